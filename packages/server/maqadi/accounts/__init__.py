@@ -1,0 +1,1 @@
+"""Users, roles and sign-in by one-time code."""

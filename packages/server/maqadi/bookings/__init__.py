@@ -1,0 +1,1 @@
+"""Seat requests, subscriptions and payments."""

@@ -1,0 +1,1 @@
+"""Errors, city time, geometry and input fields; no models."""

@@ -1,0 +1,1 @@
+"""Emergency reports and their escalation."""

@@ -1,0 +1,1 @@
+"""Lines, seats, closures, drivers and vehicles."""

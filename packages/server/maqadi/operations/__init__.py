@@ -1,0 +1,1 @@
+"""Use cases that span several apps, one package per subject."""

@@ -1,0 +1,9 @@
+"""HTTP routes of every operations subject."""
+
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("maqadi.operations.account_deletion.urls")),
+    path("", include("maqadi.operations.leaving.urls")),
+    path("", include("maqadi.operations.sessions.urls")),
+]

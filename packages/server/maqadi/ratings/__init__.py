@@ -1,0 +1,1 @@
+"""Monthly ratings and their photos."""

@@ -1,0 +1,1 @@
+"""WebSocket authentication and message delivery."""

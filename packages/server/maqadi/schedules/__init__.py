@@ -1,0 +1,1 @@
+"""Riders' weekly schedules, shifts and skipped dates."""

@@ -1,0 +1,1 @@
+"""Trip tracking links and the family page."""

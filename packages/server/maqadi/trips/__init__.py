@@ -1,0 +1,1 @@
+"""Daily trips, pickups, live positions and ETAs."""

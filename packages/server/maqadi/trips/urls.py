@@ -1,0 +1,5 @@
+"""HTTP routes."""
+
+from django.urls import URLPattern
+
+urlpatterns: list[URLPattern] = []
