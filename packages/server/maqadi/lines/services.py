@@ -1,0 +1,21 @@
+"""Line locks and seat generation."""
+
+from collections.abc import Iterable
+
+from maqadi.lines.models import Line, Seat
+
+
+def lock_lines(line_ids: Iterable[int]) -> dict[int, Line]:
+    """Lock the lines in id order and return their current state by id."""
+    lines = Line.objects.select_for_update(no_key=True).filter(id__in=list(line_ids))
+    return {line.id: line for line in lines.order_by("id")}
+
+
+def generate_seats(line: Line) -> None:
+    """Create the missing seats from 1 to `line.capacity`.
+
+    Seats above a reduced capacity stay, because past subscriptions reference them;
+    `filter_offered_seats` excludes them.
+    """
+    seats = [Seat(line=line, number=number) for number in range(1, line.capacity + 1)]
+    Seat.objects.bulk_create(seats, ignore_conflicts=True)
