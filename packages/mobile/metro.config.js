@@ -1,0 +1,7 @@
+// Metro configuration. npm hoists the dependencies to the workspace root, so Metro watches them there.
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../../node_modules')],
+});

@@ -1,0 +1,9 @@
+// Runs before every test file: installs the test doubles that the libraries ship.
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
