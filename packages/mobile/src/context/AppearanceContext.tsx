@@ -1,0 +1,45 @@
+// Resolves the light, dark or system preference to a palette.
+
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { type Colors, type ColorScheme, PALETTES } from '../theme';
+
+export type AppearancePreference = ColorScheme | 'system';
+
+interface Appearance {
+  colors: Colors;
+  scheme: ColorScheme;
+  preference: AppearancePreference;
+  setPreference: (preference: AppearancePreference) => void;
+}
+
+interface AppearanceProviderProps {
+  preference: AppearancePreference;
+  onPreferenceChange: (preference: AppearancePreference) => void;
+  children: ReactNode;
+}
+
+const AppearanceContext = createContext<Appearance | null>(null);
+
+export function AppearanceProvider({
+  preference,
+  onPreferenceChange,
+  children,
+}: AppearanceProviderProps) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const appearance = useMemo(
+    () => ({ colors: PALETTES[scheme], scheme, preference, setPreference: onPreferenceChange }),
+    [scheme, preference, onPreferenceChange],
+  );
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}
+
+export function useAppearance(): Appearance {
+  const appearance = useContext(AppearanceContext);
+  if (!appearance) {
+    throw new Error('useAppearance requires an AppearanceProvider ancestor');
+  }
+  return appearance;
+}

@@ -1,0 +1,43 @@
+// Bidirectional isolation, phone number display, names and search normalization.
+
+import { normalizeDigits } from './numbers';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** Keeps the groups of `text` in stored order, left to right, inside an Arabic sentence. */
+export function isolateLeftToRight(text: string): string {
+  // Spaces next to Arabic letters or Arabic-Indic digits resolve right-to-left even in an isolate.
+  const anchoredText = /[\u0600-\u06ff]/.test(text)
+    ? text.replace(/ /g, `${LEFT_TO_RIGHT_MARK} `)
+    : text;
+  return `${LEFT_TO_RIGHT_ISOLATE}${anchoredText}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** Formats `+9647701234567` as an isolated `0770 123 4567`. */
+export function formatPhone(phone: string): string {
+  return isolateLeftToRight(phone.replace(/^\+964(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3'));
+}
+
+export function getFirstName(fullName: string): string {
+  // A theophoric first name is written as two words, the first being "Abd".
+  return /^(\u0639\u0628\u062f\s+)?\S+/.exec(fullName.trim())?.[0] ?? '';
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Ignores diacritics, tatweel, case, digit script and the alef, teh marbuta and yeh variants. */
+export function normalizeSearchText(text: string): string {
+  return normalizeDigits(text)
+    .replace(/[\u064b-\u065f]|\u0670|\u0640/g, '')
+    .replace(/[\u0622\u0623\u0625]/g, '\u0627')
+    .replace(/\u0629/g, '\u0647')
+    .replace(/\u0649/g, '\u064a')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}

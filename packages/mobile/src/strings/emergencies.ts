@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `emergencies` subject.
+
+export const emergenciesStrings = {} as const;
+
+export const emergenciesErrors = {} as const;

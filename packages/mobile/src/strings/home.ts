@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `home` subject.
+
+export const homeStrings = {} as const;
+
+export const homeErrors = {} as const;

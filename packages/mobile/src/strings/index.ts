@@ -1,0 +1,90 @@
+// Merges every subject's texts and error messages, and exports the typed translation function.
+
+// Hermes has no Intl.PluralRules, which i18next needs for Arabic's six plural forms.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import type { ErrorCode } from '../api';
+import { accountErrors, accountStrings } from './account';
+import { authErrors, authStrings } from './auth';
+import { commonErrors, commonStrings } from './common';
+import { driverErrors, driverStrings } from './driver';
+import { emergenciesErrors, emergenciesStrings } from './emergencies';
+import { fleetErrors, fleetStrings } from './fleet';
+import { homeErrors, homeStrings } from './home';
+import { linesErrors, linesStrings } from './lines';
+import { liveTripErrors, liveTripStrings } from './liveTrip';
+import { notificationsErrors, notificationsStrings } from './notifications';
+import { paymentsErrors, paymentsStrings } from './payments';
+import { ratingsErrors, ratingsStrings } from './ratings';
+import { requestsErrors, requestsStrings } from './requests';
+import { ridersErrors, ridersStrings } from './riders';
+import { scheduleErrors, scheduleStrings } from './schedule';
+import { shareErrors, shareStrings } from './share';
+import { subscriptionErrors, subscriptionStrings } from './subscription';
+import { supportErrors, supportStrings } from './support';
+import { todayErrors, todayStrings } from './today';
+
+const translation = {
+  account: accountStrings,
+  auth: authStrings,
+  common: commonStrings,
+  driver: driverStrings,
+  emergencies: emergenciesStrings,
+  fleet: fleetStrings,
+  home: homeStrings,
+  lines: linesStrings,
+  liveTrip: liveTripStrings,
+  notifications: notificationsStrings,
+  payments: paymentsStrings,
+  ratings: ratingsStrings,
+  requests: requestsStrings,
+  riders: ridersStrings,
+  schedule: scheduleStrings,
+  share: shareStrings,
+  subscription: subscriptionStrings,
+  support: supportStrings,
+  today: todayStrings,
+} as const;
+
+/** The annotation makes tsc fail when the server adds an error code that has no Arabic text. */
+export const ERROR_TEXTS: Record<ErrorCode, string> = {
+  ...accountErrors,
+  ...authErrors,
+  ...commonErrors,
+  ...driverErrors,
+  ...emergenciesErrors,
+  ...fleetErrors,
+  ...homeErrors,
+  ...linesErrors,
+  ...liveTripErrors,
+  ...notificationsErrors,
+  ...paymentsErrors,
+  ...ratingsErrors,
+  ...requestsErrors,
+  ...ridersErrors,
+  ...scheduleErrors,
+  ...shareErrors,
+  ...subscriptionErrors,
+  ...supportErrors,
+  ...todayErrors,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'ar',
+  resources: { ar: { translation } },
+  initAsync: false,
+  // Values are rendered by Text components, which never parse markup.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;

@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `lines` subject.
+
+export const linesStrings = {} as const;
+
+export const linesErrors = {} as const;

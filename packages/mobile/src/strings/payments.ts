@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `payments` subject.
+
+export const paymentsStrings = {} as const;
+
+export const paymentsErrors = {} as const;

@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `ratings` subject.
+
+export const ratingsStrings = {} as const;
+
+export const ratingsErrors = {} as const;

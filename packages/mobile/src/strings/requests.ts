@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `requests` subject.
+
+export const requestsStrings = {} as const;
+
+export const requestsErrors = {} as const;

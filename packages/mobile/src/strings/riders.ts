@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `riders` subject.
+
+export const ridersStrings = {} as const;
+
+export const ridersErrors = {} as const;

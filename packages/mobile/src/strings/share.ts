@@ -1,0 +1,5 @@
+// Arabic texts and error messages of the `share` subject.
+
+export const shareStrings = {} as const;
+
+export const shareErrors = {} as const;
