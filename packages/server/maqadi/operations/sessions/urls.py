@@ -1,5 +1,7 @@
-"""HTTP routes."""
+"""HTTP routes of sessions."""
 
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maqadi.operations.sessions.views import SignOutView
+
+urlpatterns = [path("auth/sign-out", SignOutView.as_view())]

@@ -1,0 +1,10 @@
+"""Demo data of a Baghdad service, relative to the current time."""
+
+from django.db import transaction
+
+from dev.demo.people import seed_people
+
+
+@transaction.atomic
+def seed_demo_data() -> None:
+    seed_people()

@@ -1,0 +1,47 @@
+"""Writes to user accounts."""
+
+from uuid import UUID
+
+from django.db import transaction
+
+from maqadi.accounts.models import RiderType, Role, User
+from maqadi.common.errors import FieldRequiredError
+from maqadi.common.text import normalize_search_text
+
+
+def lock_user(user_id: UUID) -> User:
+    """Lock and reread the user's row. Inserts that only reference the row do not wait."""
+    return User.objects.select_for_update(no_key=True).get(id=user_id)
+
+
+def rename_user(user: User, full_name: str) -> None:
+    user.full_name = " ".join(full_name.split())
+    user.search_text = normalize_search_text(full_name)
+    user.save(update_fields=["full_name", "search_text"])
+
+
+@transaction.atomic
+def update_profile(user: User, *, full_name: str, rider_type: RiderType | None = None) -> None:
+    if user.role == Role.RIDER:
+        user.rider_type = rider_type or user.rider_type
+        if user.rider_type is None:
+            raise FieldRequiredError("rider_type is required for a rider", field="rider_type")
+        user.save(update_fields=["rider_type"])
+    rename_user(user, full_name)
+
+
+@transaction.atomic
+def grant_role(*, phone: str, full_name: str, role: Role) -> User:
+    """Create or convert the account of `phone`. The caller revokes a converted one's session."""
+    user, _ = User.objects.update_or_create(
+        phone=phone, defaults={"role": role, "rider_type": None, "is_active": True}
+    )
+    rename_user(user, full_name)
+    return user
+
+
+@transaction.atomic
+def register_push_token(user: User, push_token: str) -> None:
+    """Store `push_token` for `user` alone: a shared phone receives only its current account's."""
+    User.objects.filter(push_token=push_token).update(push_token="")
+    User.objects.filter(id=user.id).update(push_token=push_token)

@@ -1,0 +1,53 @@
+"""Serves HTTP and WebSockets with daphne, with the limits that the server needs."""
+
+import gc
+from argparse import ArgumentParser
+from typing import Any
+
+from daphne.server import Server
+from django.conf import settings
+from django.core.management.base import BaseCommand, CommandError
+from django.utils.module_loading import import_string
+
+from maqadi.config.asgi import application
+from maqadi.config.daphne_limits import install_body_limit
+from maqadi.realtime.consumers import MAX_MESSAGE_BYTES
+
+LISTEN_BACKLOG = 2048
+# Only this process pools connections: a prefork worker would rebuild its pool for each task.
+POOL_OPTIONS = {"min_size": 2, "max_size": 12, "timeout": 10, "reconnect_timeout": 5}
+# Fewer collections of a frozen heap keep the p99 latency of socket messages low.
+GC_THRESHOLDS = (50_000, 20, 100)
+
+
+class Command(BaseCommand):
+    help = __doc__
+
+    def add_arguments(self, parser: ArgumentParser) -> None:
+        parser.add_argument("--host", default="127.0.0.1")
+        parser.add_argument("--port", type=int, default=8000)
+        parser.add_argument(
+            "--behind-proxy",
+            action="store_true",
+            help="trust X-Forwarded-For and X-Forwarded-Proto, which the proxy must overwrite",
+        )
+
+    def handle(self, *args: Any, host: str, port: int, behind_proxy: bool, **options: Any) -> None:
+        for adapter_path in (settings.SMS_SENDER, settings.PUSH_SENDER, settings.PAYMENT_GATEWAY):
+            import_string(adapter_path)
+        settings.DATABASES["default"]["OPTIONS"]["pool"] = POOL_OPTIONS
+        install_body_limit()
+        server = Server(
+            application,
+            endpoints=[f"tcp:port={port}:interface={host}:backlog={LISTEN_BACKLOG}"],
+            proxy_forwarded_address_header="X-Forwarded-For" if behind_proxy else None,
+            proxy_forwarded_proto_header="X-Forwarded-Proto" if behind_proxy else None,
+            websocket_max_message_size=MAX_MESSAGE_BYTES,
+            websocket_max_frame_size=MAX_MESSAGE_BYTES,
+        )
+        gc.freeze()
+        gc.set_threshold(*GC_THRESHOLDS)
+        self.stdout.write(f"Serving on http://{host}:{port}")
+        server.run()
+        if server.abort_start:
+            raise CommandError(f"Cannot listen on {host}:{port}")

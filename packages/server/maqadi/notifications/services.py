@@ -1,0 +1,87 @@
+"""Creating notifications and marking them read."""
+
+import logging
+from collections.abc import Iterable, Mapping
+from functools import partial
+from itertools import islice
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from kombu.exceptions import OperationalError
+
+from maqadi.accounts.selectors import list_active_staff_ids
+from maqadi.common.clock import get_current_time
+from maqadi.notifications.models import Notification, NotificationType
+from maqadi.notifications.serializers import NotificationSerializer
+from maqadi.notifications.tasks import send_pushes
+from maqadi.realtime.groups import build_user_group
+from maqadi.realtime.layer import encode_message
+from maqadi.realtime.services import publish_events
+
+logger = logging.getLogger(__name__)
+
+PUSH_BATCH_SIZE = 100
+
+Payload = Mapping[str, object]
+
+
+def notify_users(
+    user_ids: Iterable[UUID], notification_type: NotificationType, payload: Payload
+) -> None:
+    """Save one notification per user in the current transaction, and deliver it after commit."""
+    current_time = get_current_time()
+    notifications = Notification.objects.bulk_create(
+        Notification(
+            user_id=user_id,
+            type=notification_type,
+            payload={key: value for key, value in payload.items() if value is not None},
+            created_at=current_time,
+            next_push_at=current_time,
+        )
+        for user_id in user_ids
+    )
+    notification_ids = [notification.id for notification in notifications]
+    # An emergency must not depend on the broker or the worker.
+    is_urgent = notification_type == NotificationType.EMERGENCY_RAISED
+    transaction.on_commit(partial(send_pushes if is_urgent else _enqueue_pushes, notification_ids))
+    _publish_notifications(notifications)
+
+
+def notify_staff(notification_type: NotificationType, payload: Payload) -> None:
+    notify_users(list_active_staff_ids(), notification_type, payload)
+
+
+def resend_notifications(notifications: QuerySet[Notification]) -> None:
+    """Mark `notifications` unread and deliver them again after commit, without adding rows."""
+    resent_ids = list(notifications.values_list("id", flat=True))
+    resent_notifications = Notification.objects.filter(id__in=resent_ids)
+    resent_notifications.update(read_at=None, next_push_at=get_current_time())
+    transaction.on_commit(partial(send_pushes, resent_ids))
+    _publish_notifications(list(resent_notifications))
+
+
+def mark_notifications_read(notifications: QuerySet[Notification]) -> None:
+    notifications.filter(read_at=None).update(read_at=get_current_time())
+
+
+def _publish_notifications(notifications: list[Notification]) -> None:
+    bodies = NotificationSerializer(notifications, many=True).data
+    publish_events(
+        [
+            (
+                build_user_group(notification.user_id),
+                {"text": encode_message({"type": "notification", "notification": body})},
+            )
+            for notification, body in zip(notifications, bodies, strict=True)
+        ]
+    )
+
+
+def _enqueue_pushes(notification_ids: list[int]) -> None:
+    remaining_ids = iter(notification_ids)
+    try:
+        while batch_ids := list(islice(remaining_ids, PUSH_BATCH_SIZE)):
+            send_pushes.delay(batch_ids)
+    except OperationalError as error:
+        logger.warning("The broker is unavailable; retry_pushes will send the pushes: %r", error)
