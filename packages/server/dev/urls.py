@@ -3,6 +3,7 @@
 from django.urls import include, path
 
 from dev import views
+from dev.city.tiles import serve_tile
 from maqadi.config.urls import handler400, handler404, handler500
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
@@ -18,4 +19,5 @@ urlpatterns = [
     path("dev/outbox", views.OutboxView.as_view()),
     path("dev/logins", views.LoginListView.as_view()),
     path("dev/sessions", views.SessionView.as_view()),
+    path("dev/tiles/<theme>/<int:zoom>/<int:x>/<int:y>.svg", serve_tile),
 ]

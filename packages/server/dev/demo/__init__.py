@@ -2,9 +2,11 @@
 
 from django.db import transaction
 
+from dev.demo.lines import seed_lines
 from dev.demo.people import seed_people
 
 
 @transaction.atomic
 def seed_demo_data() -> None:
     seed_people()
+    seed_lines()

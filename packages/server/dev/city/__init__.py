@@ -1,0 +1,1 @@
+"""A schematic Baghdad: approximate locations, a street grid, and map tiles that draw them."""
