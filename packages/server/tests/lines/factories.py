@@ -4,10 +4,9 @@ from datetime import date, time
 
 import factory
 
-from maqadi.accounts.models import Role
 from maqadi.lines.models import Closure, Driver, Line, Vehicle
 from maqadi.lines.services import generate_seats
-from tests.accounts.factories import UserFactory
+from tests.accounts.factories import DriverUserFactory
 
 
 class VehicleFactory(factory.django.DjangoModelFactory):
@@ -25,7 +24,7 @@ class DriverFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Driver
 
-    user = factory.SubFactory(UserFactory, role=Role.DRIVER)
+    user = factory.SubFactory(DriverUserFactory)
     display_name = "حيدر كريم"
     is_verified = True
 
