@@ -72,3 +72,7 @@ export function formatRelativeDate(date: string, today: string): string {
     }
   }
 }
+
+export function getMonthStart(date: string): string {
+  return dayjs.utc(date).startOf('month').format(DATE_FORMAT);
+}

@@ -30,6 +30,7 @@ export const commonStrings = {
   states: {
     errorTitle: 'تعذّر التحميل',
     errorMessage: 'حدث خلل أثناء جلب البيانات. أعد المحاولة بعد لحظات.',
+    offlineTitle: 'أنت خارج الشبكة',
     offlineMessage: 'تحقّق من الإنترنت، وسنحدّث الصفحة فور عودته.',
     nextPageError: 'تعذّر تحميل المزيد. أعد المحاولة',
   },
@@ -38,9 +39,6 @@ export const commonStrings = {
     recenter: 'توسيط الخريطة',
     myLocation: 'موقعي الحالي',
     pinHint: 'حرّك الخريطة لضبط الدبوس',
-    sheet: 'لوحة التفاصيل',
-    sheetHandle: 'مقبض اللوحة',
-    sheetHandleHint: 'اسحب للأعلى أو للأسفل لتغيير حجم اللوحة',
   },
   seats: {
     label: 'مقعد {{number}}',
@@ -58,6 +56,7 @@ export const commonStrings = {
     minute: 'الدقيقة',
     period: 'الفترة',
     select: 'اختر الوقت',
+    selectDate: 'اختر اليوم',
     now: 'الآن',
     ago: 'قبل {{duration}}',
     today: 'اليوم',

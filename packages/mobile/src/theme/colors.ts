@@ -15,7 +15,6 @@ const SHARED_COLORS = {
   plate: '#FFFFFF',
   onPlate: '#1C1C1C',
   star: '#F5A300',
-  scrim: '#000000',
   transparent: 'transparent',
 };
 
@@ -39,6 +38,7 @@ const LIGHT_COLORS = {
   danger: '#C42116',
   dangerTint: '#FFEBEA',
   heroBorder: '#0B0F19',
+  plateFrame: '#1C1C1C',
   selectedSegment: '#FFFFFF',
   shadow: 'rgba(0, 0, 0, 0.14)',
 };
@@ -67,6 +67,7 @@ const DARK_COLORS: Colors = {
   danger: '#FF6961',
   dangerTint: '#3A1A1A',
   heroBorder: '#3A3A3C',
+  plateFrame: '#8E8E93',
   selectedSegment: '#545458',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };

@@ -1,0 +1,89 @@
+// Fields that open the time wheel or the calendar in a sheet.
+
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+
+import { formatDate } from '../../helpers/dates';
+import { formatTimeOfDay } from '../../helpers/timeOfDay';
+import { t } from '../../strings';
+import { Button } from './Button';
+import { DateCalendar } from './DateCalendar';
+import { type FieldProps, PickerField } from './Field';
+import { Sheet } from './Sheet';
+import { TimeWheel } from './TimeWheel';
+
+export interface TimeFieldProps extends FieldProps {
+  value: string | null | undefined;
+  onChange: (time: string) => void;
+  minuteStep?: number;
+  /** Where the wheel starts while `value` is empty. */
+  initialTime?: string;
+}
+
+export function TimeField({
+  value,
+  onChange,
+  minuteStep,
+  initialTime = '08:00',
+  ...fieldProps
+}: TimeFieldProps) {
+  const [draftTime, setDraftTime] = useState<string | null>(null);
+  const closeSheet = () => setDraftTime(null);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon={Clock}
+        placeholder={t('common.time.select')}
+        valueText={value && formatTimeOfDay(value)}
+        onPress={() => setDraftTime(value || initialTime)}
+      />
+      {draftTime !== null && (
+        <Sheet isOpen onClose={closeSheet} title={fieldProps.label} isContentDraggable={false}>
+          <TimeWheel value={draftTime} onChange={setDraftTime} minuteStep={minuteStep} />
+          <Button
+            label={t('common.done')}
+            onPress={() => {
+              onChange(draftTime);
+              closeSheet();
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export interface DateFieldProps extends FieldProps {
+  value: string | null | undefined;
+  onChange: (date: string) => void;
+  minDate: string;
+  maxDate?: string;
+}
+
+export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: DateFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon={CalendarDays}
+        placeholder={t('common.time.selectDate')}
+        valueText={value && formatDate(value, { withWeekday: true })}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label}>
+        <DateCalendar
+          value={value}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={date => {
+            onChange(date);
+            setIsOpen(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+// Short notices at the top of the screen.
+
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { radius, spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { createThemedStyles } from './createThemedStyles';
+import { IconTile } from './Icon';
+import { Row } from './Layout';
+import { TONE_ICONS } from './Notice';
+
+function ToastCard({ message, tone }: { message?: string; tone: Tone }) {
+  return (
+    <Row role="alert" aria-live="polite" gap="sm" style={useStyles().toast}>
+      <IconTile icon={TONE_ICONS[tone]} tone={tone} size={32} isRound />
+      <AppText variant="label">{message}</AppText>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ text1, props, isVisible }) =>
+    isVisible && <ToastCard message={text1} tone={(props as { tone: Tone }).tone} />,
+};
+
+/** Mount once, after every other view. */
+export function ToastHost() {
+  return (
+    <Toast config={TOAST_CONFIG} type="notice" topOffset={useSafeAreaInsets().top + spacing.sm} />
+  );
+}
+
+export function showToast(message: string, tone: Tone = 'success'): void {
+  Toast.show({ type: 'notice', text1: message, props: { tone } });
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    maxWidth: '90%',
+    padding: spacing.sm,
+    paddingEnd: spacing.lg,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+}));
