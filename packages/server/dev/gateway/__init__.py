@@ -1,0 +1,1 @@
+"""A fake payment gateway with a hosted page and a signed webhook."""
