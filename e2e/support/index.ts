@@ -1,0 +1,8 @@
+// Everything that a spec file imports.
+export { expect, type Page } from '@playwright/test';
+
+export { capture } from './capture';
+export { listDeviceEvents, tapNotification, updateDevice, waitForDeviceEvent } from './device';
+export { test } from './fixtures';
+export { PERSONAS } from './personas';
+export { type ApiClient, type Server, START_TIME } from './server';

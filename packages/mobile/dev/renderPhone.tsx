@@ -1,0 +1,27 @@
+// Renders the app with the browser's stand-ins for its device adapters.
+import './phone.css';
+
+import type { ComponentType } from 'react';
+import { createRoot } from 'react-dom/client';
+import { TextInput, View, type ViewProps } from 'react-native';
+
+import { App } from '../App';
+import { previewAdapters } from './device/adapters';
+import { installBackButton } from './device/backButton';
+import { interceptTransports } from './device/transports';
+
+// react-native-web takes the layout direction from `dir`; the phone takes it from I18nManager.
+const DirectionalView = View as ComponentType<ViewProps & { dir: 'rtl' }>;
+
+export function renderPhone(rootElement: HTMLElement): void {
+  interceptTransports();
+  installBackButton();
+  // The bottom sheet's text input calls this React Native method, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  createRoot(rootElement).render(
+    <DirectionalView dir="rtl" style={{ flex: 1 }}>
+      <App adapters={previewAdapters} serverUrl={location.origin} />
+    </DirectionalView>,
+  );
+}

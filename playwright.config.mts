@@ -1,0 +1,72 @@
+// Runs the end-to-end tests and the screenshot scenarios on their own server, database and ports.
+import { defineConfig } from '@playwright/test';
+
+import {
+  E2E_PORTS,
+  findExecutable,
+  MOBILE_DIRECTORY,
+  PYTHON_PATH,
+  SERVER_DIRECTORY,
+} from './scripts/environment.mjs';
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
+if (!chromiumPath) {
+  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+}
+
+const previewUrl = `http://127.0.0.1:${E2E_PORTS.preview}`;
+
+export default defineConfig({
+  // Each test resets the one database and the one clock.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: previewUrl,
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    locale: 'ar-IQ',
+    // Differs from the city's zone, so that a screen that uses the phone's zone fails.
+    timezoneId: 'America/New_York',
+    contextOptions: { reducedMotion: 'reduce' },
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        '--disable-sync',
+        '--no-first-run',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
+  ],
+  webServer: [
+    {
+      name: 'server',
+      command: `"${PYTHON_PATH}" -m dev prepare_database && "${PYTHON_PATH}" -m dev serve --port ${E2E_PORTS.server}`,
+      cwd: SERVER_DIRECTORY,
+      env: { DJANGO_SETTINGS_MODULE: 'dev.e2e_settings' },
+      port: E2E_PORTS.server,
+      timeout: 300_000,
+    },
+    {
+      name: 'preview',
+      // A development build keeps React's warnings, which fail a test.
+      command: 'npx vite build dev --mode development --logLevel error && npx vite preview dev',
+      cwd: MOBILE_DIRECTORY,
+      env: { NODE_ENV: 'development' },
+      port: E2E_PORTS.preview,
+      timeout: 300_000,
+    },
+  ],
+});
