@@ -146,6 +146,10 @@ class Pickup(models.Model):
             return None
         return max(self.countdown_ends_at, self.planned_at)
 
+    @property
+    def sorted_events(self) -> list["PickupEvent"]:
+        return sorted(self.events.all(), key=lambda event: (event.at, event.id)) if self.pk else []
+
 
 class PickupEvent(models.Model):
     pickup = models.ForeignKey(Pickup, models.CASCADE, related_name="events", db_index=False)

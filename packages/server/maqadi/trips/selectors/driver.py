@@ -1,0 +1,74 @@
+"""A trip with all its pickups, as its driver and staff see it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from django.db.models import Q, prefetch_related_objects
+from django.shortcuts import get_object_or_404
+
+from maqadi.accounts.models import User
+from maqadi.common.clock import get_city_date
+from maqadi.trips.live.messages import TripProgress
+from maqadi.trips.live.progress import load_trip_progress
+from maqadi.trips.models import Pickup, Trip, TripStatus
+from maqadi.trips.selectors.access import filter_driver_trips
+from maqadi.trips.selectors.pickups import load_pickups
+from maqadi.trips.timetable import (
+    ONE_DAY,
+    build_today_filter,
+    compute_day_range,
+    exclude_withdrawn_pickups,
+    is_trip_today,
+)
+
+
+@dataclass(frozen=True)
+class TripDetail:
+    trip: Trip
+    pickups: list[Pickup]
+    progress: TripProgress
+
+
+@dataclass(frozen=True)
+class DriverDays:
+    today: list[TripDetail]
+    tomorrow: list[TripDetail]
+
+
+def build_trip_details(trips: Sequence[Trip], *, include_withdrawn: bool) -> list[TripDetail]:
+    pickups_by_trip = load_pickups(trips)
+    all_pickups = [pickup for pickups in pickups_by_trip.values() for pickup in pickups]
+    prefetch_related_objects(all_pickups, "rider")
+    prefetch_related_objects([pickup for pickup in all_pickups if pickup.pk], "events")
+    details = []
+    for trip in trips:
+        pickups = pickups_by_trip[trip.id]
+        listed_pickups = pickups if include_withdrawn else exclude_withdrawn_pickups(pickups)
+        details.append(TripDetail(trip, listed_pickups, load_trip_progress(trip, pickups)))
+    return details
+
+
+def list_driver_days(user: User) -> DriverDays:
+    """Return the driver's trips that have riders or are running: running first, then by time."""
+    tomorrow_start, tomorrow_end = compute_day_range(get_city_date() + ONE_DAY)
+    trips = filter_driver_trips(user).filter(
+        build_today_filter()
+        | Q(planned_start_at__gte=tomorrow_start, planned_start_at__lt=tomorrow_end)
+    )
+    details = sorted(
+        (
+            detail
+            for detail in build_trip_details(list(trips), include_withdrawn=False)
+            if detail.pickups or detail.trip.status == TripStatus.RUNNING
+        ),
+        key=lambda item: (item.trip.status != TripStatus.RUNNING, item.trip.planned_start_at),
+    )
+    return DriverDays(
+        today=[detail for detail in details if is_trip_today(detail.trip)],
+        tomorrow=[detail for detail in details if not is_trip_today(detail.trip)],
+    )
+
+
+def get_driver_trip(user: User, trip_id: int) -> TripDetail:
+    trip = get_object_or_404(filter_driver_trips(user), id=trip_id)
+    return build_trip_details([trip], include_withdrawn=False)[0]

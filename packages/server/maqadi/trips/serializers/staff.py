@@ -1,0 +1,56 @@
+"""Staff's Today list, map and trip detail, and their input."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from maqadi.common.fields import BoundedTextField, PointField, WholeNumberField
+from maqadi.lines.models import MAX_REASON_LENGTH
+from maqadi.trips.selectors.staff import TripException, TripFilter
+from maqadi.trips.serializers.base import TripSummarySerializer
+from maqadi.trips.serializers.driver import DriverTripSerializer
+
+
+class TripFilterQuerySerializer(serializers.Serializer[None]):
+    filter = serializers.ChoiceField(TripFilter.choices, default=TripFilter.ALL)
+
+
+class StaffTripRowSerializer(TripSummarySerializer):
+    driver_name = serializers.CharField(source="trip.driver.display_name", allow_null=True)
+    rider_count = serializers.IntegerField(source="trip.rider_count")
+    boarded_count = serializers.IntegerField()
+    exception = serializers.ChoiceField(
+        TripException.choices, source="state.exception", allow_null=True
+    )
+    delay_minutes = serializers.IntegerField()
+    position = PointField(source="state.last_position", allow_null=True)
+    position_updated_at = serializers.DateTimeField(
+        source="state.last_position.updated_at", allow_null=True
+    )
+
+
+class TripCountsSerializer(serializers.Serializer[Any]):
+    all = serializers.IntegerField()
+    attention = serializers.IntegerField()
+    running = serializers.IntegerField()
+    scheduled = serializers.IntegerField()
+    ended = serializers.IntegerField()
+
+
+class StaffTripSerializer(DriverTripSerializer):
+    exception = serializers.ChoiceField(TripException.choices, allow_null=True)
+    can_reopen = serializers.BooleanField()
+    other_trip_id = serializers.IntegerField(
+        allow_null=True, help_text="The line's other trip of that service date, if unstarted."
+    )
+    is_substituted = serializers.BooleanField()
+
+
+class TripCancellationSerializer(serializers.Serializer[None]):
+    note = BoundedTextField(MAX_REASON_LENGTH)
+
+
+class TripSubstitutionSerializer(serializers.Serializer[None]):
+    driver_id = WholeNumberField()
+    vehicle_id = WholeNumberField()
+    includes_other_trip = serializers.BooleanField(default=False)

@@ -1,0 +1,137 @@
+"""Marks riders near, arrived, boarded, no-show or dropped off."""
+
+from collections.abc import Collection, Sequence
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.http import Http404
+
+from maqadi.accounts.models import User
+from maqadi.common.clock import get_current_time
+from maqadi.common.topics import Topic
+from maqadi.notifications.models import NotificationType
+from maqadi.realtime.services import publish_change, publish_events
+from maqadi.trips.errors import NoShowTooEarlyError, PickupTransitionInvalidError
+from maqadi.trips.live.broadcast import build_group_event
+from maqadi.trips.live.messages import select_rider_progress
+from maqadi.trips.live.progress import load_trip_progress
+from maqadi.trips.live.tracker import PositionReport, TripTracker
+from maqadi.trips.models import (
+    AWAITING_PICKUP_STATUSES,
+    WITHDRAWN_PICKUP_STATUSES,
+    Pickup,
+    PickupEvent,
+    PickupEventKind,
+    PickupStatus,
+    Trip,
+    TripStatus,
+)
+from maqadi.trips.selectors.pickups import load_trip_pickups
+from maqadi.trips.services.announcements import (
+    list_driver_user_ids,
+    notify_about_trip,
+    publish_trip_progress,
+)
+from maqadi.trips.services.lifecycle import require_running_trip
+from maqadi.trips.services.locking import lock_driver_trip, lock_trip
+
+COUNTDOWN_DURATION = timedelta(minutes=3)
+
+# The statuses from which each event is possible. An event's value is also the resulting status.
+SOURCE_STATUSES: dict[str, tuple[str, ...]] = {
+    PickupEventKind.NEAR: (PickupStatus.WAITING,),
+    PickupEventKind.ARRIVED: (PickupStatus.WAITING, PickupStatus.NEAR),
+    PickupEventKind.BOARDED: (*AWAITING_PICKUP_STATUSES, PickupStatus.NO_SHOW),
+    PickupEventKind.NO_SHOW: AWAITING_PICKUP_STATUSES,
+    PickupEventKind.DROPPED_OFF: (PickupStatus.BOARDED,),
+}
+# Repeating these changes nothing, and on the trip home they apply to every rider.
+APPROACH_EVENT_KINDS = (PickupEventKind.NEAR, PickupEventKind.ARRIVED)
+
+
+def notify_rider(trip: Trip, pickups: Sequence[Pickup], pickup: Pickup, kind: str) -> None:
+    payload: dict[str, Any] = {"plate": trip.vehicle.plate} if trip.vehicle else {}
+    if kind == PickupEventKind.NEAR:
+        progress = select_rider_progress(load_trip_progress(trip, pickups), pickup.rider_id)
+        payload["eta_minutes"] = progress["etaMinutes"]
+        notify_about_trip([pickup.rider_id], NotificationType.DRIVER_NEAR, trip, **payload)
+    elif kind == PickupEventKind.ARRIVED and pickup.countdown_ends_at:
+        payload["deadline"] = pickup.countdown_ends_at.isoformat()
+        notify_about_trip([pickup.rider_id], NotificationType.DRIVER_ARRIVED, trip, **payload)
+    elif kind == PickupEventKind.NO_SHOW:
+        notify_about_trip([pickup.rider_id], NotificationType.NO_SHOW, trip)
+
+
+def apply_event(
+    trip: Trip, pickups: Sequence[Pickup], rider_ids: Collection[UUID], kind: str
+) -> None:
+    """Apply `kind` to those of `rider_ids` whose status allows it."""
+    now = get_current_time()
+    changed_pickups = [
+        pickup
+        for pickup in pickups
+        if pickup.rider_id in rider_ids and pickup.status in SOURCE_STATUSES[kind]
+    ]
+    for pickup in changed_pickups:
+        pickup.status = kind
+        if kind == PickupEventKind.ARRIVED:
+            pickup.countdown_ends_at = now + COUNTDOWN_DURATION
+        pickup.save(update_fields=["status", "countdown_ends_at"])
+        _, is_first = PickupEvent.objects.update_or_create(
+            pickup=pickup, kind=kind, defaults={"at": now}
+        )
+        # After an undone skip the vehicle approaches again, but "near" is sent only once.
+        if is_first or kind != PickupEventKind.NEAR:
+            notify_rider(trip, pickups, pickup, kind)
+    if changed_pickups:
+        publish_trip_progress(trip, pickups)
+        user_ids = [pickup.rider_id for pickup in changed_pickups] + list_driver_user_ids(trip)
+        publish_change(user_ids, Topic.TRIPS)
+
+
+def validate_event(pickup: Pickup, kind: str) -> None:
+    is_repeat = pickup.status == kind or (
+        kind in APPROACH_EVENT_KINDS and pickup.status not in WITHDRAWN_PICKUP_STATUSES
+    )
+    if is_repeat:
+        return
+    if pickup.status not in SOURCE_STATUSES[kind]:
+        raise PickupTransitionInvalidError(
+            f"Event {kind} is not possible from status {pickup.status}.", field="kind"
+        )
+    allowed_at = pickup.no_show_allowed_at
+    if kind == PickupEventKind.NO_SHOW and (allowed_at is None or get_current_time() < allowed_at):
+        raise NoShowTooEarlyError(
+            f"no_show needs an arrival and is allowed from {allowed_at}.", field="kind"
+        )
+
+
+@transaction.atomic
+def mark_pickup(user: User, trip_id: int, rider_id: UUID, kind: str) -> None:
+    trip = lock_driver_trip(user, trip_id)
+    require_running_trip(trip)
+    pickups = load_trip_pickups(trip)
+    pickups_by_rider = {pickup.rider_id: pickup for pickup in pickups}
+    if rider_id not in pickups_by_rider:
+        raise Http404(f"Rider {rider_id} is not on trip {trip_id}.")
+    validate_event(pickups_by_rider[rider_id], kind)
+    is_for_everyone = trip.is_home and kind in APPROACH_EVENT_KINDS
+    apply_event(trip, pickups, pickups_by_rider if is_for_everyone else [rider_id], kind)
+
+
+@transaction.atomic
+def mark_riders_near(trip_id: int, rider_ids: Collection[UUID]) -> None:
+    trip = lock_trip(trip_id)
+    if trip.status == TripStatus.RUNNING:
+        apply_event(trip, load_trip_pickups(trip), rider_ids, PickupEventKind.NEAR)
+
+
+def record_position(user: User, trip_id: int, report: PositionReport) -> None:
+    """Process one position that arrives outside the driver's socket."""
+    accepted = TripTracker(trip_id, user.id).add_position(report)
+    if accepted:
+        publish_events([build_group_event(accepted.broadcast)])
+        if accepted.near_rider_ids:
+            mark_riders_near(trip_id, accepted.near_rider_ids)

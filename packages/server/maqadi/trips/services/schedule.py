@@ -1,0 +1,117 @@
+"""A rider's schedule changes, applied to the line's open trips in the same transaction."""
+
+from collections.abc import Collection
+from datetime import date, time
+
+from django.db import transaction
+
+from maqadi.accounts.models import User
+from maqadi.accounts.services import lock_user
+from maqadi.common.clock import get_city_date
+from maqadi.common.ride_times import validate_ride_times
+from maqadi.common.topics import Topic
+from maqadi.lines.models import Line
+from maqadi.realtime.services import publish_change, publish_staff_change
+from maqadi.schedules import services as schedules
+from maqadi.trips.errors import DayNotOperatingError, RideNotChangeableError, ScheduleMissingError
+from maqadi.trips.models import Trip
+from maqadi.trips.selectors.access import filter_rider_subscriptions
+from maqadi.trips.selectors.schedule import find_rider_line
+from maqadi.trips.selectors.week import list_ride_days
+from maqadi.trips.services.locking import lock_trips
+from maqadi.trips.services.riders import filter_open_trips, refresh_rider_trips
+from maqadi.trips.timetable import ONE_DAY
+
+
+def lock_schedule(rider: User, service_date: date | None = None) -> list[Trip]:
+    """Lock the rider, then the open trips that the change can affect, and return those."""
+    lock_user(rider.id)
+    subscriptions = filter_rider_subscriptions(rider).filter(
+        end_date__gte=get_city_date() - ONE_DAY
+    )
+    trips = filter_open_trips(subscriptions.values_list("line_id", flat=True))
+    return lock_trips(trips.filter(service_date=service_date) if service_date else trips)
+
+
+def apply_schedule_change(rider: User, trips: list[Trip]) -> None:
+    refresh_rider_trips(rider, trips)
+    publish_change([rider.id], Topic.SCHEDULE, Topic.TRIPS)
+
+
+def require_operating_days(rider: User, weekdays: Collection[int], field: str) -> Line:
+    line = find_rider_line(rider)
+    if line is None:
+        raise ScheduleMissingError("The rider has no paid period, and therefore no schedule.")
+    if closed_weekdays := set(weekdays) - set(line.operating_days):
+        raise DayNotOperatingError(
+            f"Line {line.id} does not operate on weekdays {sorted(closed_weekdays)}.", field=field
+        )
+    return line
+
+
+@transaction.atomic
+def update_schedule_day(
+    rider: User,
+    weekday: int,
+    *,
+    is_enabled: bool,
+    arrival_time: time,
+    return_time: time,
+    ends_next_day: bool,
+) -> None:
+    trips = lock_schedule(rider)
+    require_operating_days(rider, [weekday] if is_enabled else [], "is_enabled")
+    validate_ride_times(arrival_time, return_time, ends_next_day)
+    schedules.save_schedule_day(
+        rider,
+        weekday,
+        is_enabled=is_enabled,
+        arrival_time=arrival_time,
+        return_time=return_time,
+        ends_next_day=ends_next_day,
+    )
+    apply_schedule_change(rider, trips)
+    publish_staff_change(Topic.LINES)
+
+
+@transaction.atomic
+def update_shift(
+    rider: User, *, start_time: time, end_time: time, ends_next_day: bool, weekdays: list[int]
+) -> None:
+    trips = lock_schedule(rider)
+    require_operating_days(rider, weekdays, "weekdays")
+    validate_ride_times(start_time, end_time, ends_next_day, field="end_time")
+    schedules.save_shift(
+        rider,
+        start_time=start_time,
+        end_time=end_time,
+        ends_next_day=ends_next_day,
+        weekdays=weekdays,
+    )
+    apply_schedule_change(rider, trips)
+    publish_staff_change(Topic.LINES)
+
+
+def require_changeable_rides(rider: User, service_date: date, directions: Collection[str]) -> None:
+    (ride_day,) = list_ride_days(rider, service_date, 1)
+    if not set(directions) <= set(ride_day.changeable_directions):
+        raise RideNotChangeableError(
+            f"On {service_date} only {ride_day.changeable_directions} can be changed.",
+            field="directions",
+        )
+
+
+@transaction.atomic
+def skip_rides(rider: User, service_date: date, directions: Collection[str]) -> None:
+    trips = lock_schedule(rider, service_date)
+    require_changeable_rides(rider, service_date, directions)
+    schedules.add_skipped_rides(rider, service_date, directions)
+    apply_schedule_change(rider, trips)
+
+
+@transaction.atomic
+def undo_skipped_rides(rider: User, service_date: date, directions: Collection[str]) -> None:
+    trips = lock_schedule(rider, service_date)
+    require_changeable_rides(rider, service_date, directions)
+    schedules.remove_skipped_rides(rider, service_date, directions)
+    apply_schedule_change(rider, trips)

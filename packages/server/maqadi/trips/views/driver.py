@@ -1,0 +1,90 @@
+"""The driver's trip endpoints."""
+
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from maqadi.accounts.models import Role
+from maqadi.accounts.views import RoleView
+from maqadi.common.topics import Topic
+from maqadi.trips.live.tracker import PositionReport
+from maqadi.trips.selectors.access import filter_driver_trips
+from maqadi.trips.selectors.driver import get_driver_trip, list_driver_days
+from maqadi.trips.serializers.driver import (
+    DriverDaysSerializer,
+    DriverTripSerializer,
+    PickupMarkSerializer,
+)
+from maqadi.trips.serializers.progress import PositionReportSerializer
+from maqadi.trips.services.lifecycle import end_trip, require_running_trip, start_trip
+from maqadi.trips.services.pickups import mark_pickup, record_position
+
+
+class BaseDriverView(RoleView):
+    allowed_roles = (Role.DRIVER,)
+
+    def respond_with_trip(self, trip_id: int) -> Response:
+        return Response(DriverTripSerializer(get_driver_trip(self.user, trip_id)).data)
+
+
+class DriverTripListView(BaseDriverView):
+    @extend_schema(
+        operation_id="getDriverTrips", tags=[Topic.TRIPS], responses=DriverDaysSerializer
+    )
+    def get(self, request: Request) -> Response:
+        return Response(DriverDaysSerializer(list_driver_days(self.user)).data)
+
+
+class DriverTripView(BaseDriverView):
+    @extend_schema(operation_id="getDriverTrip", tags=[Topic.TRIPS], responses=DriverTripSerializer)
+    def get(self, request: Request, trip_id: int) -> Response:
+        return self.respond_with_trip(trip_id)
+
+
+class StartTripView(BaseDriverView):
+    @extend_schema(
+        operation_id="startTrip", tags=[Topic.TRIPS], request=None, responses=DriverTripSerializer
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        start_trip(self.user, trip_id)
+        return self.respond_with_trip(trip_id)
+
+
+class EndTripView(BaseDriverView):
+    @extend_schema(
+        operation_id="endTrip", tags=[Topic.TRIPS], request=None, responses=DriverTripSerializer
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        end_trip(self.user, trip_id)
+        return self.respond_with_trip(trip_id)
+
+
+class PickupView(BaseDriverView):
+    @extend_schema(
+        operation_id="markPickup",
+        tags=[Topic.TRIPS],
+        request=PickupMarkSerializer,
+        responses=DriverTripSerializer,
+    )
+    def post(self, request: Request, trip_id: int, rider_id: UUID) -> Response:
+        mark_pickup(self.user, trip_id, rider_id, self.parse_body(PickupMarkSerializer)["kind"])
+        return self.respond_with_trip(trip_id)
+
+
+class PositionView(BaseDriverView):
+    @extend_schema(
+        operation_id="sendTripPosition",
+        description="For the time that the driver's socket is down.",
+        tags=[Topic.TRIPS],
+        request=PositionReportSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        require_running_trip(get_object_or_404(filter_driver_trips(self.user), id=trip_id))
+        report = PositionReport(**self.parse_body(PositionReportSerializer))
+        record_position(self.user, trip_id, report)
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,0 +1,113 @@
+"""Staff's endpoints for today's trips."""
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from maqadi.accounts.models import Role
+from maqadi.accounts.views import RoleView
+from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, slice_page
+from maqadi.common.topics import Topic
+from maqadi.trips.models import Trip
+from maqadi.trips.selectors import staff
+from maqadi.trips.serializers.staff import (
+    StaffTripRowSerializer,
+    StaffTripSerializer,
+    TripCancellationSerializer,
+    TripCountsSerializer,
+    TripFilterQuerySerializer,
+    TripSubstitutionSerializer,
+)
+from maqadi.trips.services.lifecycle import cancel_trip, finish_trip, reopen_trip
+from maqadi.trips.services.substitution import substitute_trip
+
+
+class BaseStaffView(RoleView):
+    allowed_roles = (Role.STAFF,)
+
+    def respond_with_trip(self, trip_id: int) -> Response:
+        return Response(StaffTripSerializer(staff.get_staff_trip(trip_id)).data)
+
+
+class TripListView(BaseStaffView):
+    @extend_list_schema(
+        StaffTripRowSerializer,
+        operation_id="listStaffTrips",
+        tags=[Topic.TRIPS],
+        parameters=[TripFilterQuerySerializer],
+    )
+    def get(self, request: Request) -> Response:
+        states = staff.list_today_states(self.parse_query(TripFilterQuerySerializer)["filter"])
+        page_states, next_offset = slice_page(states, **self.parse_query(PageQuerySerializer))
+        results = StaffTripRowSerializer(staff.load_trip_rows(page_states), many=True).data
+        return Response({"results": results, "next_offset": next_offset})
+
+
+class TripCountsView(BaseStaffView):
+    @extend_schema(
+        operation_id="getStaffTripCounts", tags=[Topic.TRIPS], responses=TripCountsSerializer
+    )
+    def get(self, request: Request) -> Response:
+        return Response(TripCountsSerializer(staff.count_today_trips()).data)
+
+
+class TripMapView(BaseStaffView):
+    @extend_schema(
+        operation_id="listMapTrips",
+        description=f"At most {staff.MAX_MAP_TRIP_COUNT} running trips, exceptions first.",
+        tags=[Topic.TRIPS],
+        responses=StaffTripRowSerializer(many=True),
+    )
+    def get(self, request: Request) -> Response:
+        rows = staff.load_trip_rows(staff.list_map_states())
+        return Response(StaffTripRowSerializer(rows, many=True).data)
+
+
+class TripView(BaseStaffView):
+    @extend_schema(operation_id="getStaffTrip", tags=[Topic.TRIPS], responses=StaffTripSerializer)
+    def get(self, request: Request, trip_id: int) -> Response:
+        return self.respond_with_trip(trip_id)
+
+
+class CancelTripView(BaseStaffView):
+    @extend_schema(
+        operation_id="cancelTrip",
+        tags=[Topic.TRIPS],
+        request=TripCancellationSerializer,
+        responses=StaffTripSerializer,
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        cancel_trip(trip_id, self.parse_body(TripCancellationSerializer)["note"])
+        return self.respond_with_trip(trip_id)
+
+
+class FinishTripView(BaseStaffView):
+    @extend_schema(
+        operation_id="finishTrip", tags=[Topic.TRIPS], request=None, responses=StaffTripSerializer
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        finish_trip(trip_id)
+        return self.respond_with_trip(trip_id)
+
+
+class ReopenTripView(BaseStaffView):
+    @extend_schema(
+        operation_id="reopenTrip", tags=[Topic.TRIPS], request=None, responses=StaffTripSerializer
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        reopen_trip(trip_id)
+        return self.respond_with_trip(trip_id)
+
+
+class SubstitutionView(BaseStaffView):
+    @extend_schema(
+        operation_id="substituteTrip",
+        tags=[Topic.TRIPS],
+        request=TripSubstitutionSerializer,
+        responses=StaffTripSerializer,
+    )
+    def post(self, request: Request, trip_id: int) -> Response:
+        trip = get_object_or_404(Trip, id=trip_id)
+        substitute_trip(trip, **self.parse_body(TripSubstitutionSerializer))
+        return self.respond_with_trip(trip_id)
