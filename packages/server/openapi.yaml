@@ -92,6 +92,181 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /driver/trips:
+    get:
+      operationId: getDriverTrips
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverDays'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /driver/trips/{tripId}:
+    get:
+      operationId: getDriverTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /driver/trips/{tripId}/end:
+    post:
+      operationId: endTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /driver/trips/{tripId}/pickups/{riderId}:
+    post:
+      operationId: markPickup
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: riderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PickupMarkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /driver/trips/{tripId}/positions:
+    post:
+      operationId: sendTripPosition
+      description: For the time that the driver's socket is down.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /driver/trips/{tripId}/start:
+    post:
+      operationId: startTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /health:
     get:
       operationId: checkHealth
@@ -281,6 +456,450 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /schedule:
+    get:
+      operationId: getSchedule
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - schedule
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /schedule/days/{weekday}:
+    put:
+      operationId: updateScheduleDay
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: weekday
+        schema:
+          type: integer
+        required: true
+      tags:
+      - schedule
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleDayUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /schedule/shift:
+    put:
+      operationId: saveShift
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - schedule
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /schedule/skips:
+    post:
+      operationId: skipRides
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - schedule
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RideSkipRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /schedule/skips/undo:
+    post:
+      operationId: undoSkippedRides
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - schedule
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RideSkipRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips:
+    get:
+      operationId: listStaffTrips
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - attention
+          - running
+          - scheduled
+          - ended
+          type: string
+          default: all
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTripRowPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/{tripId}:
+    get:
+      operationId: getStaffTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/{tripId}/cancel:
+    post:
+      operationId: cancelTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripCancellationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/{tripId}/finish:
+    post:
+      operationId: finishTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/{tripId}/reopen:
+    post:
+      operationId: reopenTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/{tripId}/substitution:
+    post:
+      operationId: substituteTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripSubstitutionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/counts:
+    get:
+      operationId: getStaffTripCounts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/trips/map:
+    get:
+      operationId: listMapTrips
+      description: At most 100 running trips, exceptions first.
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StaffTripRow'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /trips/{tripId}:
+    get:
+      operationId: getRiderTrip
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiderTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /trips/today:
+    get:
+      operationId: listRiderTrips
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - trips
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RiderTrip'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
 components:
   schemas:
     ChangedMessage:
@@ -319,6 +938,103 @@ components:
       - serverTime
       - timeZone
       - today
+    Direction:
+      enum:
+      - to_dest
+      - home
+      type: string
+    DriverDays:
+      type: object
+      properties:
+        today:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverTrip'
+        tomorrow:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverTrip'
+      required:
+      - today
+      - tomorrow
+    DriverTrip:
+      type: object
+      description: Serializes an object that has a `trip` attribute.
+      properties:
+        id:
+          type: integer
+        lineId:
+          type: integer
+        lineName:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        plannedStartAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          allOf:
+          - $ref: '#/components/schemas/TripCancelReason'
+          nullable: true
+        serviceDate:
+          type: string
+          format: date
+        plannedEndAt:
+          type: string
+          format: date-time
+        cancelNote:
+          type: string
+        destinationName:
+          type: string
+        destination:
+          $ref: '#/components/schemas/Point'
+        routePolyline:
+          type: string
+          description: Empty when the direction has no route.
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/TripDriver'
+          nullable: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/Vehicle'
+          nullable: true
+        pickups:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripPickup'
+        progress:
+          $ref: '#/components/schemas/TripProgress'
+      required:
+      - cancelNote
+      - cancelReason
+      - destination
+      - destinationName
+      - direction
+      - driver
+      - finishedAt
+      - id
+      - lineId
+      - lineName
+      - pickups
+      - plannedEndAt
+      - plannedStartAt
+      - progress
+      - routePolyline
+      - serviceDate
+      - startedAt
+      - status
+      - vehicle
     ErrorBody:
       type: object
       properties:
@@ -346,22 +1062,40 @@ components:
       - code_incorrect
       - code_resend_too_soon
       - code_send_limit
+      - day_not_operating
+      - driver_has_running_trip
       - field_invalid
       - field_required
       - field_too_long
       - malformed_request
       - method_not_allowed
+      - no_show_too_early
       - not_authenticated
       - not_found
       - permission_denied
       - phone_invalid
       - phone_not_iraqi
       - phone_not_mobile
+      - pickup_transition_invalid
       - profile_incomplete
+      - return_not_after_arrival
+      - ride_not_changeable
+      - ride_too_long
+      - schedule_missing
       - server_error
       - service_unavailable
       - sign_in_locked
       - sms_unavailable
+      - substitute_busy
+      - substitute_too_small
+      - substitute_unavailable
+      - trip_ended
+      - trip_has_no_riders
+      - trip_has_no_vehicle
+      - trip_not_reopenable
+      - trip_not_running
+      - trip_not_scheduled
+      - trip_not_today
       type: string
     HeartbeatMessage:
       type: object
@@ -493,6 +1227,118 @@ components:
       - emergency_acknowledged
       - refund_required
       type: string
+    PickupEvent:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PickupEventKind'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - kind
+    PickupEventKind:
+      enum:
+      - near
+      - arrived
+      - boarded
+      - no_show
+      - dropped_off
+      type: string
+    PickupMarkRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PickupEventKind'
+      required:
+      - kind
+    PickupProgress:
+      type: object
+      properties:
+        countdownEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        etaMinutes:
+          type: integer
+          nullable: true
+          description: To the pickup, or to the drop-off after boarding.
+        expectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        stopsBefore:
+          type: integer
+        isPassed:
+          type: boolean
+          description: The vehicle drove past the unresolved stop.
+        riderId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/PickupStatus'
+      required:
+      - countdownEndsAt
+      - etaMinutes
+      - expectedAt
+      - isPassed
+      - riderId
+      - status
+      - stopsBefore
+    PickupStatus:
+      enum:
+      - waiting
+      - near
+      - arrived
+      - boarded
+      - no_show
+      - dropped_off
+      - skipped
+      - left
+      type: string
+    Point:
+      type: object
+      description: A WGS 84 position.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    PositionReportRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        recordedAt:
+          type: string
+          format: date-time
+          nullable: true
+        accuracy:
+          type: number
+          format: double
+          nullable: true
+          description: In meters.
+      required:
+      - lat
+      - lng
     ProfileRequest:
       type: object
       properties:
@@ -525,6 +1371,218 @@ components:
       enum:
       - ready
       type: string
+    RideDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        weekday:
+          type: integer
+        state:
+          $ref: '#/components/schemas/RideDayState'
+        skippedDirections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Direction'
+        changeableDirections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Direction'
+      required:
+      - changeableDirections
+      - date
+      - skippedDirections
+      - state
+      - weekday
+    RideDayState:
+      enum:
+      - riding
+      - skipped
+      - 'off'
+      - closed
+      - not_covered
+      type: string
+    RideSkipRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The service date.
+        directions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Direction'
+          maxItems: 2
+      required:
+      - date
+      - directions
+    RiderProgress:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        position:
+          allOf:
+          - $ref: '#/components/schemas/VehiclePosition'
+          nullable: true
+        staleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The ETA is void from this time unless a position follows.
+        isStale:
+          type: boolean
+        isLate:
+          type: boolean
+        delayMinutes:
+          type: integer
+        serverTime:
+          type: string
+          format: date-time
+        countdownEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        etaMinutes:
+          type: integer
+          nullable: true
+          description: To the pickup, or to the drop-off after boarding.
+        expectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        stopsBefore:
+          type: integer
+        isPassed:
+          type: boolean
+          description: The vehicle drove past the unresolved stop.
+        pickupStatus:
+          $ref: '#/components/schemas/PickupStatus'
+      required:
+      - countdownEndsAt
+      - delayMinutes
+      - etaMinutes
+      - expectedAt
+      - isLate
+      - isPassed
+      - isStale
+      - pickupStatus
+      - position
+      - serverTime
+      - staleAt
+      - status
+      - stopsBefore
+    RiderProgressMessage:
+      type: object
+      description: 'To a rider: on connect, for each position and for each change
+        of state.'
+      properties:
+        type:
+          $ref: '#/components/schemas/RiderProgressMessageType'
+        tripId:
+          type: integer
+        progress:
+          $ref: '#/components/schemas/RiderProgress'
+      required:
+      - progress
+      - tripId
+      - type
+    RiderProgressMessageType:
+      enum:
+      - rider_progress
+      type: string
+    RiderTrip:
+      type: object
+      description: Serializes an object that has a `trip` attribute.
+      properties:
+        id:
+          type: integer
+        lineId:
+          type: integer
+        lineName:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        plannedStartAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          allOf:
+          - $ref: '#/components/schemas/TripCancelReason'
+          nullable: true
+        serviceDate:
+          type: string
+          format: date
+        plannedEndAt:
+          type: string
+          format: date-time
+        cancelNote:
+          type: string
+        destinationName:
+          type: string
+        destination:
+          $ref: '#/components/schemas/Point'
+        routePolyline:
+          type: string
+          description: Empty when the direction has no route.
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/TripDriver'
+          nullable: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/Vehicle'
+          nullable: true
+        seatNumber:
+          type: integer
+        pickupPoint:
+          $ref: '#/components/schemas/Point'
+        pickupNote:
+          type: string
+          description: The rider's own stop; the drop-off on the trip home.
+        pickupAt:
+          type: string
+          format: date-time
+        dropoffPoint:
+          $ref: '#/components/schemas/Point'
+        progress:
+          $ref: '#/components/schemas/RiderProgress'
+      required:
+      - cancelNote
+      - cancelReason
+      - destination
+      - destinationName
+      - direction
+      - driver
+      - dropoffPoint
+      - finishedAt
+      - id
+      - lineId
+      - lineName
+      - pickupAt
+      - pickupNote
+      - pickupPoint
+      - plannedEndAt
+      - plannedStartAt
+      - progress
+      - routePolyline
+      - seatNumber
+      - serviceDate
+      - startedAt
+      - status
+      - vehicle
     RiderType:
       enum:
       - student
@@ -536,6 +1594,117 @@ components:
       - rider
       - staff
       - driver
+      type: string
+    Schedule:
+      type: object
+      properties:
+        mode:
+          $ref: '#/components/schemas/ScheduleMode'
+        shift:
+          allOf:
+          - $ref: '#/components/schemas/Shift'
+          nullable: true
+        line:
+          allOf:
+          - $ref: '#/components/schemas/ScheduleLine'
+          nullable: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleDay'
+          description: Saturday first; empty without a paid period.
+        upcoming:
+          type: array
+          items:
+            $ref: '#/components/schemas/RideDay'
+      required:
+      - days
+      - line
+      - mode
+      - shift
+      - upcoming
+    ScheduleDay:
+      type: object
+      properties:
+        weekday:
+          type: integer
+        isEnabled:
+          type: boolean
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        isOperatingDay:
+          type: boolean
+        differsFromLine:
+          type: boolean
+      required:
+      - arrivalTime
+      - differsFromLine
+      - endsNextDay
+      - isEnabled
+      - isOperatingDay
+      - returnTime
+      - weekday
+    ScheduleDayUpdateRequest:
+      type: object
+      properties:
+        isEnabled:
+          type: boolean
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+          default: false
+      required:
+      - arrivalTime
+      - isEnabled
+      - returnTime
+    ScheduleLine:
+      type: object
+      properties:
+        name:
+          type: string
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        operatingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday, 6 Saturday.
+          maxItems: 7
+      required:
+      - arrivalTime
+      - endsNextDay
+      - name
+      - operatingDays
+      - returnTime
+    ScheduleMode:
+      enum:
+      - weekly
+      - shift
       type: string
     SendCodeRequest:
       type: object
@@ -567,12 +1736,66 @@ components:
       required:
       - token
       - user
+    Shift:
+      type: object
+      properties:
+        startTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday, 6 Saturday.
+          maxItems: 7
+      required:
+      - endTime
+      - endsNextDay
+      - startTime
+      - weekdays
+    ShiftRequest:
+      type: object
+      properties:
+        startTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday, 6 Saturday.
+          maxItems: 7
+      required:
+      - endTime
+      - endsNextDay
+      - startTime
+      - weekdays
     SocketMessage:
       oneOf:
       - $ref: '#/components/schemas/ChangedMessage'
       - $ref: '#/components/schemas/HeartbeatMessage'
       - $ref: '#/components/schemas/NotificationMessage'
       - $ref: '#/components/schemas/ReadyMessage'
+      - $ref: '#/components/schemas/RiderProgressMessage'
+      - $ref: '#/components/schemas/TripProgressMessage'
       discriminator:
         propertyName: type
         mapping:
@@ -580,6 +1803,182 @@ components:
           heartbeat: '#/components/schemas/HeartbeatMessage'
           notification: '#/components/schemas/NotificationMessage'
           ready: '#/components/schemas/ReadyMessage'
+          rider_progress: '#/components/schemas/RiderProgressMessage'
+          trip_progress: '#/components/schemas/TripProgressMessage'
+    StaffTrip:
+      type: object
+      description: Serializes an object that has a `trip` attribute.
+      properties:
+        id:
+          type: integer
+        lineId:
+          type: integer
+        lineName:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        plannedStartAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          allOf:
+          - $ref: '#/components/schemas/TripCancelReason'
+          nullable: true
+        serviceDate:
+          type: string
+          format: date
+        plannedEndAt:
+          type: string
+          format: date-time
+        cancelNote:
+          type: string
+        destinationName:
+          type: string
+        destination:
+          $ref: '#/components/schemas/Point'
+        routePolyline:
+          type: string
+          description: Empty when the direction has no route.
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/TripDriver'
+          nullable: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/Vehicle'
+          nullable: true
+        pickups:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripPickup'
+        progress:
+          $ref: '#/components/schemas/TripProgress'
+        exception:
+          allOf:
+          - $ref: '#/components/schemas/TripException'
+          nullable: true
+        canReopen:
+          type: boolean
+        otherTripId:
+          type: integer
+          nullable: true
+          description: The line's other trip of that service date, if unstarted.
+        isSubstituted:
+          type: boolean
+      required:
+      - canReopen
+      - cancelNote
+      - cancelReason
+      - destination
+      - destinationName
+      - direction
+      - driver
+      - exception
+      - finishedAt
+      - id
+      - isSubstituted
+      - lineId
+      - lineName
+      - otherTripId
+      - pickups
+      - plannedEndAt
+      - plannedStartAt
+      - progress
+      - routePolyline
+      - serviceDate
+      - startedAt
+      - status
+      - vehicle
+    StaffTripRow:
+      type: object
+      description: Serializes an object that has a `trip` attribute.
+      properties:
+        id:
+          type: integer
+        lineId:
+          type: integer
+        lineName:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        plannedStartAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReason:
+          allOf:
+          - $ref: '#/components/schemas/TripCancelReason'
+          nullable: true
+        driverName:
+          type: string
+          nullable: true
+        riderCount:
+          type: integer
+        boardedCount:
+          type: integer
+        exception:
+          allOf:
+          - $ref: '#/components/schemas/TripException'
+          nullable: true
+        delayMinutes:
+          type: integer
+        position:
+          allOf:
+          - $ref: '#/components/schemas/Point'
+          nullable: true
+        positionUpdatedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - boardedCount
+      - cancelReason
+      - delayMinutes
+      - direction
+      - driverName
+      - exception
+      - finishedAt
+      - id
+      - lineId
+      - lineName
+      - plannedStartAt
+      - position
+      - positionUpdatedAt
+      - riderCount
+      - startedAt
+      - status
+    StaffTripRowPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffTripRow'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     Topic:
       enum:
       - account
@@ -596,6 +1995,194 @@ components:
       - lines
       - fleet
       type: string
+    TripCancelReason:
+      enum:
+      - staff
+      - not_started
+      - closure
+      - not_operating
+      type: string
+    TripCancellationRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - note
+    TripCounts:
+      type: object
+      properties:
+        all:
+          type: integer
+        attention:
+          type: integer
+        running:
+          type: integer
+        scheduled:
+          type: integer
+        ended:
+          type: integer
+      required:
+      - all
+      - attention
+      - ended
+      - running
+      - scheduled
+    TripDriver:
+      type: object
+      properties:
+        id:
+          type: integer
+        displayName:
+          type: string
+        isVerified:
+          type: boolean
+        phone:
+          type: string
+          nullable: true
+          description: A rider gets it only while the trip runs.
+      required:
+      - displayName
+      - id
+      - isVerified
+      - phone
+    TripException:
+      enum:
+      - not_started
+      - unassigned
+      - stale
+      - late
+      - not_ended
+      type: string
+    TripPickup:
+      type: object
+      properties:
+        riderId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        seatNumber:
+          type: integer
+        point:
+          $ref: '#/components/schemas/Point'
+        dropoffPoint:
+          $ref: '#/components/schemas/Point'
+        note:
+          type: string
+        plannedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/PickupStatus'
+        countdownEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        noShowAllowedAt:
+          type: string
+          format: date-time
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/PickupEvent'
+      required:
+      - countdownEndsAt
+      - dropoffPoint
+      - events
+      - fullName
+      - noShowAllowedAt
+      - note
+      - phone
+      - plannedAt
+      - point
+      - riderId
+      - seatNumber
+      - status
+    TripProgress:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/TripStatus'
+        position:
+          allOf:
+          - $ref: '#/components/schemas/VehiclePosition'
+          nullable: true
+        staleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The ETA is void from this time unless a position follows.
+        isStale:
+          type: boolean
+        isLate:
+          type: boolean
+        delayMinutes:
+          type: integer
+        serverTime:
+          type: string
+          format: date-time
+        pickups:
+          type: array
+          items:
+            $ref: '#/components/schemas/PickupProgress'
+      required:
+      - delayMinutes
+      - isLate
+      - isStale
+      - pickups
+      - position
+      - serverTime
+      - staleAt
+      - status
+    TripProgressMessage:
+      type: object
+      description: 'To the driver and staff: on connect, for each position and for
+        each change of state.'
+      properties:
+        type:
+          $ref: '#/components/schemas/TripProgressMessageType'
+        tripId:
+          type: integer
+        progress:
+          $ref: '#/components/schemas/TripProgress'
+      required:
+      - progress
+      - tripId
+      - type
+    TripProgressMessageType:
+      enum:
+      - trip_progress
+      type: string
+    TripStatus:
+      enum:
+      - scheduled
+      - running
+      - finished
+      - cancelled
+      type: string
+    TripSubstitutionRequest:
+      type: object
+      properties:
+        driverId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        vehicleId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        includesOtherTrip:
+          type: boolean
+          default: false
+      required:
+      - driverId
+      - vehicleId
     UnreadCount:
       type: object
       properties:
@@ -635,6 +2222,41 @@ components:
       - phone
       - riderType
       - role
+    Vehicle:
+      type: object
+      properties:
+        id:
+          type: integer
+        plate:
+          type: string
+        model:
+          type: string
+        colour:
+          type: string
+        seatCount:
+          type: integer
+      required:
+      - colour
+      - id
+      - model
+      - plate
+      - seatCount
+    VehiclePosition:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - lat
+      - lng
+      - updatedAt
     VerifyCodeRequest:
       type: object
       properties:
