@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { t } from '../../strings';
-import { radius, spacing, type Tone, TONE_COLORS } from '../../theme';
+import { radius, type Tone, TONE_COLORS } from '../../theme';
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
