@@ -38,7 +38,7 @@ class Tile:
     def __init__(self, zoom: int, x: int, y: int, palette: Palette) -> None:
         self.zoom, self.palette = zoom, palette
         self.origin = complex(x, y) * TILE_PIXELS
-        self.world_pixels = TILE_PIXELS * 2**zoom
+        self.world_pixels: int = TILE_PIXELS * 2**zoom
         # Line widths grow more slowly than the map's scale, as on real maps.
         self.line_scale = 1.6 ** (zoom - 15)
         corners = [

@@ -87,8 +87,8 @@ def build_line(demo_line: DemoLine, driver: Driver, vehicle: Vehicle) -> Line:
         driver=driver,
         vehicle=vehicle,
         capacity=vehicle.seat_count,
-        route_to_dest=polyline.encode(route),
-        route_home=polyline.encode(route[::-1]),
+        route_to_dest=polyline.encode([*route]),
+        route_home=polyline.encode([*reversed(route)]),
     )
 
 

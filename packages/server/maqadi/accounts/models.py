@@ -1,9 +1,8 @@
 """Users and the state of their sign-in codes."""
 
 import uuid
-from typing import ClassVar
 
-from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 
 from maqadi.common.clock import get_current_time
@@ -27,7 +26,7 @@ class RiderType(models.TextChoices):
 
 class User(AbstractBaseUser):
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     # E.164; empty for a deleted account.
@@ -41,8 +40,6 @@ class User(AbstractBaseUser):
     push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True)
     is_active = models.BooleanField(default=True)
     created_at = models.DateTimeField(default=get_current_time)
-
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
 
     USERNAME_FIELD = "id"
 

@@ -36,6 +36,9 @@ class WholeNumberField(serializers.IntegerField):
     def to_internal_value(self, data: Any) -> int:
         if isinstance(data, str):
             data = THOUSANDS_SEPARATOR_PATTERN.sub("", normalize_digits(data))
+            # DRF would read "75.000" as 75, where its author may mean 75,000.
+            if "." in data:
+                self.fail("invalid")
         return super().to_internal_value(data)
 
 
@@ -56,8 +59,8 @@ class WeekdaysField(serializers.ListField):
     child = WholeNumberField(max_value=6)
 
     def __init__(self, **kwargs: Any) -> None:
-        defaults = {"allow_empty": False, "max_length": 7, "help_text": "0 is Sunday, 6 Saturday."}
-        super().__init__(**defaults | kwargs)
+        kwargs.setdefault("allow_empty", False)
+        super().__init__(max_length=7, help_text="0 is Sunday and 6 is Saturday.", **kwargs)
 
     def to_internal_value(self, data: Any) -> list[int]:
         return sorted(set(super().to_internal_value(data)))

@@ -97,7 +97,7 @@ def _get_message_type(serializer: Any) -> str:
     return str(message_type)
 
 
-def _walk_subclasses(base_class: type) -> Iterator[Any]:
+def _walk_subclasses(base_class: type[object]) -> Iterator[Any]:
     for subclass in base_class.__subclasses__():
         yield subclass
         yield from _walk_subclasses(subclass)

@@ -59,6 +59,7 @@ class GroupConsumer(AsyncWebsocketConsumer):
         self.joined_groups: list[str] = []
         self.is_authenticated = False
         self.is_closed = False
+        self.heartbeat_task: asyncio.Task[None] | None = None
         self.window_start_time = 0.0
         self.window_message_count = 0
 
@@ -85,7 +86,7 @@ class GroupConsumer(AsyncWebsocketConsumer):
 
     async def send_text(self, text: str) -> None:
         if not self.is_closed:
-            await self.base_send({"type": "websocket.send", "text": text})
+            await self.send(text)
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
         if not self.is_closed:
@@ -93,18 +94,22 @@ class GroupConsumer(AsyncWebsocketConsumer):
             await super().close(code, reason)
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        heartbeat_task = asyncio.create_task(self._send_heartbeats())
         try:
             await super().__call__(scope, receive, send)
         finally:
             self.is_closed = True
-            heartbeat_task.cancel()
+            if self.heartbeat_task:
+                self.heartbeat_task.cancel()
             for group in self.joined_groups:
                 hub.remove_member(group, self)
 
     async def dispatch(self, message: Any) -> None:
         """Skip the thread hop in which Channels closes database connections for each message."""
         await getattr(self, get_handler_name(message))(message)
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.heartbeat_task = asyncio.create_task(self._send_heartbeats())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.is_closed:

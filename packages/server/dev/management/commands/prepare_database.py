@@ -37,7 +37,7 @@ class Command(BaseCommand):
 
 def create_missing_database() -> None:
     parameters = connection.get_connection_params()
-    name = parameters["dbname"]
-    with psycopg.connect(**parameters | {"dbname": "postgres"}, autocommit=True) as server:
+    name = parameters.pop("dbname")
+    with psycopg.connect(**parameters, dbname="postgres", autocommit=True) as server:
         if not server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
