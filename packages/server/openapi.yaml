@@ -1693,7 +1693,7 @@ components:
             type: integer
             maximum: 6
             minimum: 0
-          description: 0 is Sunday, 6 Saturday.
+          description: 0 is Sunday and 6 is Saturday.
           maxItems: 7
       required:
       - arrivalTime
@@ -1755,7 +1755,7 @@ components:
             type: integer
             maximum: 6
             minimum: 0
-          description: 0 is Sunday, 6 Saturday.
+          description: 0 is Sunday and 6 is Saturday.
           maxItems: 7
       required:
       - endTime
@@ -1781,7 +1781,7 @@ components:
             type: integer
             maximum: 6
             minimum: 0
-          description: 0 is Sunday, 6 Saturday.
+          description: 0 is Sunday and 6 is Saturday.
           maxItems: 7
       required:
       - endTime
