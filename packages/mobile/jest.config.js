@@ -14,6 +14,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/tests'],
   testMatch: ['**/*.test.ts?(x)'],
+  fakeTimers: { enableGlobally: true },
   testTimeout: 30_000,
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

@@ -7,6 +7,7 @@ import { createInstance } from 'i18next';
 
 import type { ErrorCode } from '../api';
 import { accountErrors, accountStrings } from './account';
+import { appErrors, appStrings } from './app';
 import { authErrors, authStrings } from './auth';
 import { commonErrors, commonStrings } from './common';
 import { driverErrors, driverStrings } from './driver';
@@ -28,6 +29,7 @@ import { todayErrors, todayStrings } from './today';
 
 const translation = {
   account: accountStrings,
+  app: appStrings,
   auth: authStrings,
   common: commonStrings,
   driver: driverStrings,
@@ -51,6 +53,7 @@ const translation = {
 /** The annotation makes tsc fail when the server adds an error code that has no Arabic text. */
 export const ERROR_TEXTS: Record<ErrorCode, string> = {
   ...accountErrors,
+  ...appErrors,
   ...authErrors,
   ...commonErrors,
   ...driverErrors,

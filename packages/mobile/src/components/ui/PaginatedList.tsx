@@ -35,7 +35,7 @@ export function PaginatedList<Item>({
   empty,
   skeleton,
 }: PaginatedListProps<Item>) {
-  const refreshProps = useRefreshProps(() => (query.isPaused ? undefined : query.refetch()));
+  const refreshProps = useRefreshProps(query.refetch);
   // Offset pages repeat a row when another row is inserted between two page requests.
   const items = useMemo(() => {
     const rows = query.data?.pages.flatMap(page => page.results) ?? [];

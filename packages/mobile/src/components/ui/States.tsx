@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseApiError } from '../../services/apiError';
 import { t } from '../../strings';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -87,7 +88,7 @@ export function OfflineState({ onRetry }: { onRetry: () => unknown }) {
   );
 }
 
-export interface QueryLike<Data> extends Pick<UseQueryResult, 'isError' | 'isPaused'> {
+export interface QueryLike<Data> extends Pick<UseQueryResult, 'isError'> {
   data: Data | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
@@ -108,11 +109,14 @@ export function QueryState<Data>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isPaused) {
-    // A paused refetch settles only after reconnection, so the button does not wait for it.
-    return <OfflineState onRetry={() => void query.refetch()} />;
+  if (!query.isError) {
+    return skeleton;
   }
-  return query.isError ? <ErrorState onRetry={query.refetch} /> : skeleton;
+  return parseApiError(query.error).code === 'no_connection' ? (
+    <OfflineState onRetry={query.refetch} />
+  ) : (
+    <ErrorState onRetry={query.refetch} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -31,10 +31,6 @@ export function ToastHost() {
   );
 }
 
-export function showToast(message: string, tone: Tone = 'success'): void {
-  Toast.show({ type: 'notice', text1: message, props: { tone } });
-}
-
 const useStyles = createThemedStyles(colors => ({
   toast: {
     maxWidth: '90%',

@@ -1,0 +1,13 @@
+// Reads a context that has no meaningful default value.
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`The component is rendered outside ${providerName}.`);
+  }
+  return value;
+}

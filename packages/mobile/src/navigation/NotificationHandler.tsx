@@ -1,0 +1,77 @@
+// Displays incoming notifications, registers the push token and opens the target of a tap.
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { registerPushToken, type Notification } from '../api';
+import { useAccountMessage, useIsAccountSocketConnected } from '../context/AccountSocketContext';
+import { useCity } from '../context/CityContext';
+import { useDevice } from '../context/DeviceContext';
+import { useOpenNotification } from '../hooks/useNotifications';
+import type { NotificationData } from '../services/device';
+import {
+  buildLocalNotification,
+  NOTIFICATION_CHANNELS,
+  parseNotificationData,
+} from '../services/localNotifications';
+import { invalidateTopics } from '../services/queryClient';
+
+/** Registers after every connection, which retries a registration that failed offline. */
+function usePushTokenRegistration(): void {
+  const { notifications } = useDevice();
+  const isConnected = useIsAccountSocketConnected();
+
+  useEffect(() => {
+    async function registerToken(): Promise<void> {
+      const pushToken = await notifications.getPushToken();
+      if (pushToken !== null) {
+        await registerPushToken({ body: { pushToken }, throwOnError: false });
+      }
+    }
+    if (isConnected) {
+      void registerToken();
+    }
+  }, [notifications, isConnected]);
+}
+
+export function NotificationHandler() {
+  const { notifications } = useDevice();
+  const { timeZone } = useCity();
+  const queryClient = useQueryClient();
+  const openNotification = useOpenNotification();
+  usePushTokenRegistration();
+
+  function receiveNotification(notification: Notification): void {
+    invalidateTopics(queryClient, ['notifications']);
+    void notifications.display(buildLocalNotification(notification, timeZone));
+  }
+
+  useAccountMessage('notification', message => receiveNotification(message.notification));
+
+  const handleRemoteMessage = useEffectEvent((data: NotificationData) => {
+    const notification = parseNotificationData(data);
+    if (notification) {
+      receiveNotification(notification);
+    }
+  });
+
+  const handleTap = useEffectEvent((data: NotificationData | null) => {
+    const notification = parseNotificationData(data);
+    if (notification) {
+      openNotification(notification);
+    }
+  });
+
+  useEffect(() => {
+    void notifications
+      .createChannels(NOTIFICATION_CHANNELS)
+      .then(() => notifications.requestPermission());
+    void notifications.getInitialTap().then(data => handleTap(data));
+    const subscriptions = [
+      notifications.subscribeToTaps(data => handleTap(data)),
+      notifications.subscribeToRemoteMessages(data => handleRemoteMessage(data)),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [notifications]);
+
+  return null;
+}

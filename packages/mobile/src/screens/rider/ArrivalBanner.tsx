@@ -1,0 +1,4 @@
+// STUB: ArrivalBanner.
+export function ArrivalBanner() {
+  return null;
+}

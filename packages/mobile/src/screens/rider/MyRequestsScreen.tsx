@@ -1,0 +1,6 @@
+// STUB: the MyRequests screen.
+import type { RiderScreenProps } from '../../navigation/parameters';
+
+export function MyRequestsScreen(_props: RiderScreenProps<'MyRequests'>) {
+  return null;
+}

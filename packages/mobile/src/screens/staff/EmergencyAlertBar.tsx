@@ -1,0 +1,4 @@
+// STUB: EmergencyAlertBar.
+export function EmergencyAlertBar() {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB: the StaffToday screen.
+import type { StaffScreenProps } from '../../navigation/parameters';
+
+export function StaffTodayScreen(_props: StaffScreenProps<'StaffToday'>) {
+  return null;
+}

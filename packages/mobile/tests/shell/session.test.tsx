@@ -1,0 +1,87 @@
+// Restoring and ending a session, and what each ending leaves on the device.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../support/fakeAdapters';
+import { ErrorResponse } from '../support/fakeServer';
+import { FakeSocket } from '../support/fakeSocket';
+import { advanceTime, buildUser, renderApp, TOKEN } from '../support/renderApp';
+
+const REVOKED_EXPLANATION = /انتهت جلستك على هذا الهاتف/;
+
+async function signOut() {
+  fireEvent.press(await screen.findByLabelText('حسابي'));
+  fireEvent.press(await screen.findByText('تسجيل الخروج'));
+  fireEvent.press(await screen.findByText('نعم، سجّل خروجي'));
+  await screen.findByText('أرسل الرمز');
+}
+
+test('a stored token authorizes the first request', async () => {
+  const { server } = await renderApp();
+  await advanceTime(0);
+
+  expect(server.listRequests('GET /me')[0].authorization).toBe(`Token ${TOKEN}`);
+});
+
+test.each([
+  ['rider', 'جدولي'],
+  ['staff', 'الطوارئ'],
+  ['driver', 'اليوم'],
+])('a %s gets the tabs of that role', async (role, tabLabel) => {
+  await renderApp({ user: buildUser({ role }) });
+
+  expect(await screen.findByLabelText(tabLabel)).toBeOnTheScreen();
+});
+
+test('a token that outlived an uninstall does not sign anyone in', async () => {
+  const adapters = createFakeAdapters();
+  await adapters.keychain.setToken(TOKEN);
+
+  await renderApp({ user: null, adapters });
+
+  expect(await screen.findByText('أرسل الرمز')).toBeOnTheScreen();
+});
+
+test('a 401 response leads to sign-in with an explanation', async () => {
+  await renderApp({ routes: { 'GET /me': new ErrorResponse(401, 'not_authenticated') } });
+
+  expect(await screen.findByText(REVOKED_EXPLANATION)).toBeOnTheScreen();
+});
+
+test('a socket closed for an invalid token leads to sign-in with an explanation', async () => {
+  await renderApp();
+  await advanceTime(10);
+
+  act(() => FakeSocket.getLatest('/ws/account').closeFromServer(4401));
+
+  expect(await screen.findByText(REVOKED_EXPLANATION)).toBeOnTheScreen();
+});
+
+test('sign-out leaves nothing of the account on the device', async () => {
+  const { adapters } = await renderApp({ routes: { 'POST /auth/sign-out': {} } });
+  await advanceTime(2000);
+  const { id } = buildUser();
+  expect(adapters.storedItems.has(`query-cache:${id}`)).toBe(true);
+
+  await signOut();
+  await advanceTime(5000);
+
+  expect(await adapters.keychain.getToken()).toBeNull();
+  expect(JSON.stringify([...adapters.storedItems.values()])).not.toContain(id);
+  expect(adapters.notifications.cancelAll).toHaveBeenCalled();
+});
+
+test('sign-out revokes the token on the server', async () => {
+  const { server } = await renderApp({ routes: { 'POST /auth/sign-out': {} } });
+
+  await signOut();
+
+  expect(server.listRequests('POST /auth/sign-out')).toHaveLength(1);
+});
+
+test('sign-out works without a connection', async () => {
+  const { adapters } = await renderApp({ isServerReachable: false });
+
+  await signOut();
+
+  expect(await adapters.keychain.getToken()).toBeNull();
+});
