@@ -2,6 +2,7 @@
 
 from django.db import transaction
 
+from dev.demo.bookings import seed_bookings
 from dev.demo.lines import seed_lines
 from dev.demo.people import seed_people
 
@@ -10,3 +11,4 @@ from dev.demo.people import seed_people
 def seed_demo_data() -> None:
     seed_people()
     seed_lines()
+    seed_bookings()

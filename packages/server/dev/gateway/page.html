@@ -6,6 +6,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>بوابة الدفع التجريبية</title>
     <link rel="icon" href="data:," />
+    {% if is_decided %}<meta http-equiv="refresh" content="1; url={{ return_url }}" />{% endif %}
     <style>
       * { box-sizing: border-box; margin: 0; }
       body { background: #f3f6f5; color: #14211f; font: 15px/1.6 'IBM Plex Sans Arabic', system-ui, sans-serif; }
@@ -46,6 +47,8 @@
       </section>
       {% if is_expired %}
       <section class="hint" role="alert">انتهت مهلة هذه العملية. ابدأ الدفع من جديد في التطبيق.</section>
+      {% elif is_decided %}
+      <section class="hint" role="status">اكتملت العملية. نعيدك إلى مقعدي…</section>
       {% else %}
       <p class="hint">لا يُسحب أي مبلغ هنا. اختر النتيجة التي تريد تجربتها.</p>
       <form method="post">

@@ -6,14 +6,12 @@ from urllib.request import Request, urlopen
 
 from django.core import signing
 from django.http import Http404, HttpRequest, HttpResponse
-from django.shortcuts import redirect
 from django.template import Context, Template
-from django.urls import reverse
 from django.views.decorators.clickjacking import xframe_options_sameorigin
 from django.views.decorators.csrf import csrf_exempt
 
 from dev.gateway.fake import build_webhook
-from maqadi.bookings.gateway import GatewayResult, build_webhook_url
+from maqadi.bookings.gateway import GatewayResult, build_return_url, build_webhook_url
 from maqadi.common.clock import get_current_time
 
 PAGE_PATH = Path(__file__).with_name("page.html")
@@ -28,15 +26,16 @@ def serve_payment_page(request: HttpRequest, token: str) -> HttpResponse:
     except signing.BadSignature as error:
         raise Http404("The token names no gateway session.") from error
     is_expired = datetime.fromisoformat(expires_at) <= get_current_time()
-    if request.method == "POST" and not is_expired:
+    is_decided = request.method == "POST" and not is_expired
+    if is_decided:
         is_successful = request.POST.get("decision") == "succeed"
         _post_webhook(GatewayResult(session_id, amount_iqd, is_successful))
-        return redirect("payment-return")
     context = {
         "session_id": session_id,
         "amount": f"{amount_iqd:,}",
         "is_expired": is_expired,
-        "return_url": reverse("payment-return"),
+        "is_decided": is_decided,
+        "return_url": build_return_url(),
     }
     return HttpResponse(Template(PAGE_PATH.read_text("utf-8")).render(Context(context)))
 

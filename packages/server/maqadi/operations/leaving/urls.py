@@ -1,5 +1,7 @@
-"""HTTP routes."""
+"""Route of leaving a line."""
 
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maqadi.operations.leaving.views import LeaveLineView
+
+urlpatterns = [path("subscriptions/<int:subscription_id>/leave", LeaveLineView.as_view())]

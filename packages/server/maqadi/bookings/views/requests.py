@@ -1,0 +1,74 @@
+"""The rider's request endpoints."""
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from maqadi.accounts.models import Role
+from maqadi.accounts.views import RoleView
+from maqadi.bookings.models import SeatRequest
+from maqadi.bookings.selectors import filter_requests, get_request_eligibility
+from maqadi.bookings.serializers.requests import (
+    RequestEligibilitySerializer,
+    RideDetailsSerializer,
+    SeatRequestSerializer,
+)
+from maqadi.bookings.services.requests import RequestDetails, cancel_request, submit_request
+from maqadi.common.pagination import extend_list_schema
+from maqadi.common.topics import Topic
+
+
+class OwnRequestView(RoleView):
+    allowed_roles = (Role.RIDER,)
+
+    def get_own_request(self, request_id: int) -> SeatRequest:
+        return get_object_or_404(filter_requests(), id=request_id, rider=self.user)
+
+
+class RequestListView(OwnRequestView):
+    @extend_list_schema(SeatRequestSerializer, operation_id="listRequests", tags=[Topic.REQUESTS])
+    def get(self, request: Request) -> Response:
+        return self.paginate(filter_requests().filter(rider=self.user), SeatRequestSerializer)
+
+    @extend_schema(
+        operation_id="submitRequest",
+        tags=[Topic.REQUESTS, Topic.SUBSCRIPTIONS],
+        request=RideDetailsSerializer,
+        responses={201: SeatRequestSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        details = RequestDetails(**self.parse_body(RideDetailsSerializer))
+        seat_request = self.get_own_request(submit_request(self.user, details).id)
+        return Response(SeatRequestSerializer(seat_request).data, status.HTTP_201_CREATED)
+
+
+class RequestEligibilityView(OwnRequestView):
+    @extend_schema(
+        operation_id="getRequestEligibility",
+        tags=[Topic.REQUESTS, Topic.SUBSCRIPTIONS],
+        responses=RequestEligibilitySerializer,
+    )
+    def get(self, request: Request) -> Response:
+        return Response(RequestEligibilitySerializer(get_request_eligibility(self.user)).data)
+
+
+class RequestDetailView(OwnRequestView):
+    @extend_schema(
+        operation_id="getRequest", tags=[Topic.REQUESTS], responses=SeatRequestSerializer
+    )
+    def get(self, request: Request, request_id: int) -> Response:
+        return Response(SeatRequestSerializer(self.get_own_request(request_id)).data)
+
+
+class RequestCancelView(OwnRequestView):
+    @extend_schema(
+        operation_id="cancelRequest",
+        tags=[Topic.REQUESTS, Topic.SUBSCRIPTIONS],
+        request=None,
+        responses=SeatRequestSerializer,
+    )
+    def post(self, request: Request, request_id: int) -> Response:
+        cancel_request(self.get_own_request(request_id))
+        return Response(SeatRequestSerializer(self.get_own_request(request_id)).data)
