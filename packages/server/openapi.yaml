@@ -456,6 +456,270 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /payments:
+    get:
+      operationId: listReceipts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: startPayment
+      description: Opens a gateway session, or returns the one that is already open.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CheckoutPayment'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /payments/{paymentId}:
+    get:
+      operationId: getPayment
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: paymentId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CheckoutPayment'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /requests:
+    get:
+      operationId: listRequests
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeatRequestPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: submitRequest
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - requests
+      - subscriptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RideDetailsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /requests/{requestId}:
+    get:
+      operationId: getRequest
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /requests/{requestId}/cancel:
+    post:
+      operationId: cancelRequest
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /requests/{requestId}/pending-subscription:
+    put:
+      operationId: preparePayment
+      description: Creates the pending subscription of a first month or a renewal.
+        Idempotent.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentTerms'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /requests/eligibility:
+    get:
+      operationId: getRequestEligibility
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - requests
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestEligibility'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /schedule:
     get:
       operationId: getSchedule
@@ -594,6 +858,270 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests:
+    get:
+      operationId: listRequestQueue
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: queue
+        schema:
+          enum:
+          - waiting
+          - awaiting_payment
+          type: string
+          default: waiting
+          minLength: 1
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequestPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}:
+    get:
+      operationId: getStaffRequest
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/assign:
+    post:
+      operationId: assignSeat
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      - lines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeatAssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/lines:
+    get:
+      operationId: listLineCandidates
+      description: The ten active lines with a free seat that fit the request best,
+        best first.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LineCandidate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/note:
+    post:
+      operationId: saveReviewNote
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/reject:
+    post:
+      operationId: rejectRequest
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      - lines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/review:
+    post:
+      operationId: startReview
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSeatRequest'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/counts:
+    get:
+      operationId: getRequestCounts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestCounts'
           description: ''
         default:
           content:
@@ -847,6 +1375,60 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /subscriptions/{subscriptionId}/leave:
+    post:
+      operationId: leaveLine
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: subscriptionId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - subscriptions
+      - requests
+      - schedule
+      - trips
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /subscriptions/current:
+    get:
+      operationId: getSubscriptionOverview
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubscriptionOverview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /trips/{tripId}:
     get:
       operationId: getRiderTrip
@@ -902,6 +1484,34 @@ paths:
           description: ''
 components:
   schemas:
+    AssignedPickup:
+      type: object
+      properties:
+        point:
+          $ref: '#/components/schemas/Point'
+        note:
+          type: string
+        time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+      required:
+      - note
+      - point
+      - time
+    AssignedSeat:
+      type: object
+      properties:
+        line:
+          $ref: '#/components/schemas/LineSummary'
+        seatNumber:
+          type: integer
+        pickup:
+          $ref: '#/components/schemas/AssignedPickup'
+      required:
+      - line
+      - pickup
+      - seatNumber
     ChangedMessage:
       type: object
       description: The results of the operations that are tagged with `topics` are
@@ -920,6 +1530,76 @@ components:
       enum:
       - changed
       type: string
+    CheckoutPayment:
+      type: object
+      properties:
+        id:
+          type: integer
+        requestId:
+          type: integer
+        subscriptionId:
+          type: integer
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        amountIqd:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        lineName:
+          type: string
+        seatNumber:
+          type: integer
+        isRenewal:
+          type: boolean
+        reference:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        refundReason:
+          allOf:
+          - $ref: '#/components/schemas/RefundReason'
+          nullable: true
+        refundSettledAt:
+          type: string
+          format: date-time
+          nullable: true
+        gatewayUrl:
+          type: string
+        returnUrl:
+          type: string
+          readOnly: true
+          description: The gateway's page navigates here when the payer has finished.
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - amountIqd
+      - createdAt
+      - endDate
+      - expiresAt
+      - gatewayUrl
+      - id
+      - isRenewal
+      - lineName
+      - paidAt
+      - reference
+      - refundReason
+      - refundSettledAt
+      - requestId
+      - returnUrl
+      - seatNumber
+      - startDate
+      - status
+      - subscriptionId
     CityConfig:
       type: object
       properties:
@@ -938,11 +1618,30 @@ components:
       - serverTime
       - timeZone
       - today
+    DestinationType:
+      enum:
+      - university
+      - school
+      - work
+      type: string
     Direction:
       enum:
       - to_dest
       - home
       type: string
+    Driver:
+      type: object
+      properties:
+        id:
+          type: integer
+        displayName:
+          type: string
+        isVerified:
+          type: boolean
+      required:
+      - displayName
+      - id
+      - isVerified
     DriverDays:
       type: object
       properties:
@@ -1067,25 +1766,41 @@ components:
       - field_invalid
       - field_required
       - field_too_long
+      - gateway_unavailable
+      - hold_expired
+      - line_unavailable
       - malformed_request
       - method_not_allowed
+      - next_day_requires_shift
       - no_show_too_early
       - not_authenticated
       - not_found
+      - notice_not_accepted
       - permission_denied
       - phone_invalid
       - phone_not_iraqi
       - phone_not_mobile
+      - pickup_time_invalid
       - pickup_transition_invalid
+      - points_too_close
       - profile_incomplete
+      - renewal_in_progress
+      - renewal_unavailable
+      - request_already_open
+      - request_status_changed
+      - request_too_early
       - return_not_after_arrival
       - ride_not_changeable
       - ride_too_long
       - schedule_missing
+      - seat_taken
       - server_error
       - service_unavailable
       - sign_in_locked
       - sms_unavailable
+      - start_date_invalid
+      - subscription_not_active
+      - subscription_not_payable
       - substitute_busy
       - substitute_too_small
       - substitute_unavailable
@@ -1096,6 +1811,7 @@ components:
       - trip_not_running
       - trip_not_scheduled
       - trip_not_today
+      - webhook_invalid
       type: string
     HeartbeatMessage:
       type: object
@@ -1109,6 +1825,112 @@ components:
       enum:
       - heartbeat
       type: string
+    LeaveResult:
+      type: object
+      properties:
+        ratableSubscriptionId:
+          type: integer
+          nullable: true
+          description: Null when no lost period had started.
+      required:
+      - ratableSubscriptionId
+    LineCandidate:
+      type: object
+      properties:
+        line:
+          $ref: '#/components/schemas/LineSummary'
+        seats:
+          type: array
+          items:
+            $ref: '#/components/schemas/Seat'
+        startDistanceMeters:
+          type: integer
+        destinationDistanceMeters:
+          type: integer
+        arrivalDifferenceMinutes:
+          type: integer
+          description: Negative when the line is earlier.
+        returnDifferenceMinutes:
+          type: integer
+          description: Negative when the line is earlier.
+        suggestedPickupTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+      required:
+      - arrivalDifferenceMinutes
+      - destinationDistanceMeters
+      - line
+      - returnDifferenceMinutes
+      - seats
+      - startDistanceMeters
+      - suggestedPickupTime
+    LineSummary:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        neighbourhood:
+          type: string
+        destinationName:
+          type: string
+        start:
+          $ref: '#/components/schemas/Point'
+        destination:
+          $ref: '#/components/schemas/Point'
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        operatingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday and 6 is Saturday.
+          maxItems: 7
+        capacity:
+          type: integer
+        priceIqd:
+          type: integer
+      required:
+      - arrivalTime
+      - capacity
+      - destination
+      - destinationName
+      - endsNextDay
+      - id
+      - name
+      - neighbourhood
+      - operatingDays
+      - priceIqd
+      - returnTime
+      - start
+    NewPaymentRequest:
+      type: object
+      properties:
+        subscriptionId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        startDate:
+          type: string
+          format: date
+        acceptsNoRefund:
+          type: boolean
+      required:
+      - acceptsNoRefund
+      - startDate
+      - subscriptionId
     Notification:
       type: object
       properties:
@@ -1227,6 +2049,165 @@ components:
       - emergency_acknowledged
       - refund_required
       type: string
+    PaidPeriod:
+      type: object
+      properties:
+        id:
+          type: integer
+        requestId:
+          type: integer
+        status:
+          $ref: '#/components/schemas/SubscriptionStatus'
+        isRenewal:
+          type: boolean
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: The first day that is not covered.
+        line:
+          $ref: '#/components/schemas/LineSummary'
+        seatNumber:
+          type: integer
+        driver:
+          $ref: '#/components/schemas/Driver'
+        vehicle:
+          $ref: '#/components/schemas/Vehicle'
+        pickup:
+          $ref: '#/components/schemas/AssignedPickup'
+      required:
+      - driver
+      - endDate
+      - id
+      - isRenewal
+      - line
+      - pickup
+      - requestId
+      - seatNumber
+      - startDate
+      - status
+      - vehicle
+    Payment:
+      type: object
+      properties:
+        id:
+          type: integer
+        requestId:
+          type: integer
+        subscriptionId:
+          type: integer
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        amountIqd:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        lineName:
+          type: string
+        seatNumber:
+          type: integer
+        isRenewal:
+          type: boolean
+        reference:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        refundReason:
+          allOf:
+          - $ref: '#/components/schemas/RefundReason'
+          nullable: true
+        refundSettledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amountIqd
+      - createdAt
+      - endDate
+      - id
+      - isRenewal
+      - lineName
+      - paidAt
+      - reference
+      - refundReason
+      - refundSettledAt
+      - requestId
+      - seatNumber
+      - startDate
+      - status
+      - subscriptionId
+    PaymentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    PaymentStatus:
+      enum:
+      - created
+      - succeeded
+      - failed
+      - expired
+      type: string
+    PaymentTerms:
+      type: object
+      properties:
+        subscriptionId:
+          type: integer
+        isRenewal:
+          type: boolean
+        line:
+          $ref: '#/components/schemas/LineSummary'
+        seatNumber:
+          type: integer
+        amountIqd:
+          type: integer
+        today:
+          type: string
+          format: date
+        earliestStartDate:
+          type: string
+          format: date
+        latestStartDate:
+          type: string
+          format: date
+        holdExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        openPayment:
+          allOf:
+          - $ref: '#/components/schemas/CheckoutPayment'
+          nullable: true
+      required:
+      - amountIqd
+      - earliestStartDate
+      - holdExpiresAt
+      - isRenewal
+      - latestStartDate
+      - line
+      - openPayment
+      - seatNumber
+      - subscriptionId
+      - today
     PickupEvent:
       type: object
       properties:
@@ -1314,6 +2295,23 @@ components:
       required:
       - lat
       - lng
+    PointRequest:
+      type: object
+      description: A WGS 84 position.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
     PositionReportRequest:
       type: object
       properties:
@@ -1371,6 +2369,103 @@ components:
       enum:
       - ready
       type: string
+    RefundReason:
+      enum:
+      - seat_released
+      - request_closed
+      - period_already_paid
+      type: string
+    RenewalOffer:
+      type: object
+      properties:
+        requestId:
+          type: integer
+        subscriptionId:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+          description: The last day on which it can be paid.
+      required:
+      - lastDate
+      - requestId
+      - startDate
+      - subscriptionId
+    RequestBlocker:
+      enum:
+      - open_request
+      - paid_period
+      - renewal_in_progress
+      type: string
+    RequestCounts:
+      type: object
+      properties:
+        submittedCount:
+          type: integer
+        waitingCount:
+          type: integer
+          description: Submitted or under review.
+        awaitingPaymentCount:
+          type: integer
+      required:
+      - awaitingPaymentCount
+      - submittedCount
+      - waitingCount
+    RequestEligibility:
+      type: object
+      properties:
+        blocker:
+          allOf:
+          - $ref: '#/components/schemas/RequestBlocker'
+          nullable: true
+        openRequestId:
+          type: integer
+          nullable: true
+        paidUntilDate:
+          type: string
+          format: date
+          nullable: true
+        allowedFromDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - allowedFromDate
+      - blocker
+      - openRequestId
+      - paidUntilDate
+    RequestRider:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        riderType:
+          allOf:
+          - $ref: '#/components/schemas/RiderType'
+          nullable: true
+      required:
+      - fullName
+      - id
+      - phone
+      - riderType
+    RequestStatus:
+      enum:
+      - submitted
+      - under_review
+      - seat_assigned
+      - awaiting_payment
+      - active
+      - rejected
+      - cancelled
+      type: string
     RideDay:
       type: object
       properties:
@@ -1403,6 +2498,45 @@ components:
       - closed
       - not_covered
       type: string
+    RideDetailsRequest:
+      type: object
+      properties:
+        start:
+          $ref: '#/components/schemas/PointRequest'
+        startLabel:
+          type: string
+          minLength: 1
+          maxLength: 80
+        destination:
+          $ref: '#/components/schemas/PointRequest'
+        destinationType:
+          $ref: '#/components/schemas/DestinationType'
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        scheduleMode:
+          $ref: '#/components/schemas/ScheduleMode'
+      required:
+      - arrivalTime
+      - destination
+      - destinationName
+      - destinationType
+      - endsNextDay
+      - returnTime
+      - scheduleMode
+      - start
+      - startLabel
     RideSkipRequest:
       type: object
       properties:
@@ -1706,6 +2840,155 @@ components:
       - weekly
       - shift
       type: string
+    Seat:
+      type: object
+      properties:
+        number:
+          type: integer
+        status:
+          $ref: '#/components/schemas/SeatStatus'
+      required:
+      - number
+      - status
+    SeatAssignmentRequest:
+      type: object
+      properties:
+        lineId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        seatNumber:
+          type: integer
+          maximum: 50
+          minimum: 1
+        pickup:
+          $ref: '#/components/schemas/PointRequest'
+        pickupTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        pickupNote:
+          type: string
+          maxLength: 120
+        staffNote:
+          type: string
+          maxLength: 300
+      required:
+      - lineId
+      - pickup
+      - pickupTime
+      - seatNumber
+    SeatRequest:
+      type: object
+      properties:
+        start:
+          $ref: '#/components/schemas/Point'
+        startLabel:
+          type: string
+          maxLength: 80
+        destination:
+          $ref: '#/components/schemas/Point'
+        destinationType:
+          $ref: '#/components/schemas/DestinationType'
+        destinationName:
+          type: string
+          maxLength: 80
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        scheduleMode:
+          $ref: '#/components/schemas/ScheduleMode'
+        id:
+          type: integer
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+        subscriptionStatus:
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionStatus'
+          nullable: true
+          description: Status of the latest paid subscription; null before payment.
+        assignment:
+          allOf:
+          - $ref: '#/components/schemas/AssignedSeat'
+          nullable: true
+          readOnly: true
+        staffNote:
+          type: string
+        holdExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        holdReleasedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        assignedAt:
+          type: string
+          format: date-time
+          nullable: true
+        activatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - activatedAt
+      - arrivalTime
+      - assignedAt
+      - assignment
+      - closedAt
+      - createdAt
+      - destination
+      - destinationName
+      - destinationType
+      - endsNextDay
+      - holdExpiresAt
+      - holdReleasedAt
+      - id
+      - returnTime
+      - reviewedAt
+      - scheduleMode
+      - staffNote
+      - start
+      - startLabel
+      - status
+      - subscriptionStatus
+    SeatRequestPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatRequest'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    SeatStatus:
+      enum:
+      - free
+      - held
+      - taken
+      type: string
     SendCodeRequest:
       type: object
       properties:
@@ -1805,6 +3088,123 @@ components:
           ready: '#/components/schemas/ReadyMessage'
           rider_progress: '#/components/schemas/RiderProgressMessage'
           trip_progress: '#/components/schemas/TripProgressMessage'
+    StaffNoteRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - text
+    StaffSeatRequest:
+      type: object
+      properties:
+        start:
+          $ref: '#/components/schemas/Point'
+        startLabel:
+          type: string
+          maxLength: 80
+        destination:
+          $ref: '#/components/schemas/Point'
+        destinationType:
+          $ref: '#/components/schemas/DestinationType'
+        destinationName:
+          type: string
+          maxLength: 80
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        scheduleMode:
+          $ref: '#/components/schemas/ScheduleMode'
+        id:
+          type: integer
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+        subscriptionStatus:
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionStatus'
+          nullable: true
+          description: Status of the latest paid subscription; null before payment.
+        assignment:
+          allOf:
+          - $ref: '#/components/schemas/AssignedSeat'
+          nullable: true
+          readOnly: true
+        staffNote:
+          type: string
+        holdExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        holdReleasedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        assignedAt:
+          type: string
+          format: date-time
+          nullable: true
+        activatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rider:
+          $ref: '#/components/schemas/RequestRider'
+      required:
+      - activatedAt
+      - arrivalTime
+      - assignedAt
+      - assignment
+      - closedAt
+      - createdAt
+      - destination
+      - destinationName
+      - destinationType
+      - endsNextDay
+      - holdExpiresAt
+      - holdReleasedAt
+      - id
+      - returnTime
+      - reviewedAt
+      - rider
+      - scheduleMode
+      - staffNote
+      - start
+      - startLabel
+      - status
+      - subscriptionStatus
+    StaffSeatRequestPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffSeatRequest'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     StaffTrip:
       type: object
       description: Serializes an object that has a `trip` attribute.
@@ -1979,6 +3379,38 @@ components:
       required:
       - nextOffset
       - results
+    SubscriptionOverview:
+      type: object
+      properties:
+        today:
+          type: string
+          format: date
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaidPeriod'
+          description: The current period, then prepaid ones.
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/RenewalOffer'
+          nullable: true
+        renewalOpensDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - periods
+      - renewal
+      - renewalOpensDate
+      - today
+    SubscriptionStatus:
+      enum:
+      - pending_activation
+      - active
+      - expired
+      - left
+      - cancelled
+      type: string
     Topic:
       enum:
       - account
