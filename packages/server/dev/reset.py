@@ -1,20 +1,19 @@
 """Emptying the development database and its Redis keys."""
 
-from django.apps import apps
 from django.db import connection, transaction
 
 from maqadi.common.redis import build_redis_key, get_redis_client
 
-KEPT_APP_LABELS = {"auth", "contenttypes"}
+KEPT_TABLE_PREFIXES = ("auth_", "django_")
 
 
 def delete_all_data() -> None:
     """Delete every row and restart the ids. DELETE is much faster than TRUNCATE on small tables."""
-    tables = {
-        model._meta.db_table
-        for model in apps.get_models(include_auto_created=True)
-        if model._meta.managed and model._meta.app_label not in KEPT_APP_LABELS
-    }
+    tables = [
+        table
+        for table in connection.introspection.table_names()
+        if not table.startswith(KEPT_TABLE_PREFIXES)
+    ]
     # History tables come last, since deleting a tracked row adds to them.
     ordered_tables = sorted(tables, key=lambda table: table.endswith(("event", "context")))
     with transaction.atomic(), connection.cursor() as cursor:

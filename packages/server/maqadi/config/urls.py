@@ -11,8 +11,6 @@ urlpatterns = [
     path("", include("maqadi.home.urls")),
     path("", include("maqadi.accounts.urls")),
     path("", include("maqadi.notifications.urls")),
-    path("", include("maqadi.lines.urls")),
-    path("", include("maqadi.schedules.urls")),
     path("", include("maqadi.bookings.urls")),
     path("", include("maqadi.support.urls")),
     path("", include("maqadi.trips.urls")),

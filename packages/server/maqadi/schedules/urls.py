@@ -1,5 +1,0 @@
-"""HTTP routes."""
-
-from django.urls import URLPattern
-
-urlpatterns: list[URLPattern] = []
