@@ -11,7 +11,7 @@ import { installBackButton } from './device/backButton';
 import { interceptTransports } from './device/transports';
 
 // react-native-web takes the layout direction from `dir`; the phone takes it from I18nManager.
-const DirectionalView = View as ComponentType<ViewProps & { dir: 'rtl' }>;
+const DirectionalView = View as ComponentType<ViewProps & { dir?: 'rtl' }>;
 
 export function renderPhone(rootElement: HTMLElement): void {
   interceptTransports();

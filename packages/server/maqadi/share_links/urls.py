@@ -1,5 +1,10 @@
-"""HTTP routes."""
+"""HTTP routes of share links."""
 
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maqadi.share_links import views
+
+urlpatterns = [
+    path("trips/<int:trip_id>/share-link", views.ShareLinkView.as_view()),
+    path("t", views.render_family_page),
+]
