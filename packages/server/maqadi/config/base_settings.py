@@ -30,6 +30,8 @@ INSTALLED_APPS = [
     "rest_framework",
     "rest_framework.authtoken",
     "drf_spectacular",
+    # Supplies the static files of Leaflet for the family page.
+    "leaflet",
     "pghistory",
     "pgtrigger",
     "maqadi.accounts",
