@@ -1457,6 +1457,85 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /trips/{tripId}/share-link:
+    get:
+      operationId: getShareLink
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - share_links
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentShareLink'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createShareLink
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - share_links
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: revokeShareLink
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: tripId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - share_links
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /trips/today:
     get:
       operationId: listRiderTrips
@@ -1618,6 +1697,15 @@ components:
       - serverTime
       - timeZone
       - today
+    CurrentShareLink:
+      type: object
+      properties:
+        link:
+          allOf:
+          - $ref: '#/components/schemas/ShareLink'
+          nullable: true
+      required:
+      - link
     DestinationType:
       enum:
       - university
@@ -3019,6 +3107,13 @@ components:
       required:
       - token
       - user
+    ShareLink:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     Shift:
       type: object
       properties:
