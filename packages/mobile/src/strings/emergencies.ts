@@ -1,5 +1,89 @@
-// Arabic texts and error messages of the `emergencies` subject.
+// Arabic texts and error messages of emergency reports, for reporters and staff.
 
-export const emergenciesStrings = {} as const;
+export const emergenciesStrings = {
+  title: 'الطوارئ',
+  question: 'هل أنت في خطر؟',
+  explanation: 'يصل بلاغك فوراً إلى غرفة عمليات مقعدي مع موقعك.',
+  hiddenFromDriver: 'لن يعلم السائق ببلاغك.',
+  raise: 'أرسل بلاغ طوارئ',
+  raiseAgain: 'إرسال بلاغ جديد',
+  confirmation: {
+    title: 'إرسال بلاغ الطوارئ؟',
+    message: 'سننبّه فريق العمليات الآن ونرسل إليه موقعك ورقم هاتفك.',
+    confirm: 'نعم، أرسل البلاغ',
+  },
+  states: {
+    queued: {
+      title: 'لم يُرسل بعد',
+      message: 'بلاغك محفوظ في هاتفك وسنواصل المحاولة حتى يصل. لا تنتظر: اتصل بالشرطة الآن.',
+    },
+    open: { title: 'وصل بلاغك', message: 'ننبّه فريق العمليات الآن. أبقِ هاتفك قريباً منك.' },
+    acknowledged: {
+      title: 'الفريق يتابع بلاغك',
+      message: 'استلم أحد أفراد الفريق بلاغك وسيتصل بك.',
+    },
+    closed: { title: 'أُغلق البلاغ', message: 'أنهى الفريق متابعة بلاغك. نتمنى لك السلامة.' },
+  },
+  steps: {
+    saved: 'حُفظ في هاتفك',
+    sent: 'وصل إلى غرفة العمليات',
+    waitingForNetwork: 'بانتظار عودة الاتصال',
+    sending: 'جارٍ الإرسال',
+    acknowledged: 'استلمه الفريق',
+  },
+  position: {
+    attached: 'موقعك مرفق بالبلاغ',
+    missing: 'بلا موقع',
+    missingHint: 'سنرفق موقعك حين يتوفر. أخبر الفريق بمكانك عند اتصاله.',
+    deniedHint: 'إذن الموقع مغلق. افتحه من الإعدادات لنرفق موقعك.',
+    attach: 'أرفق موقعي',
+    openSettings: 'افتح الإعدادات',
+  },
+  police: {
+    call: 'اتصل بالشرطة {{number}}',
+    copy: 'نسخ رقم الشرطة',
+    copied: 'نُسخ رقم الشرطة {{number}}',
+  },
+  staff: {
+    title: 'بلاغات الطوارئ',
+    detailTitle: 'بلاغ طوارئ',
+    alert: 'بلاغ طوارئ لم يُستلم',
+    alertWithCount: 'بلاغات طوارئ لم تُستلم: {{total}}',
+    statuses: { open: 'لم يُستلم', acknowledged: 'قيد المتابعة', closed: 'مغلق' },
+    roles: { rider: 'راكب', driver: 'سائق', staff: 'موظف' },
+    map: 'خريطة البلاغات',
+    closedList: 'البلاغات المغلقة',
+    emptyTitle: 'لا بلاغات مفتوحة',
+    emptyMessage: 'سيظهر أي بلاغ جديد هنا فور وصوله، مع تنبيه في كل الشاشات.',
+    closedEmptyTitle: 'لا بلاغات مغلقة',
+    closedEmptyMessage: 'تبقى البلاغات هنا بعد إغلاقها مع ملاحظات الفريق.',
+    showMore: 'عرض المزيد',
+    deletedReporter: 'حساب محذوف',
+    noTrip: 'خارج الرحلات',
+    noPosition: 'وصل البلاغ بلا موقع. اسأل صاحبه عن مكانه.',
+    escalated: 'نُبّه المناوب',
+    delayed: 'تأخر وصول البلاغ: ضغط صاحبه الزر {{time}}، وقد يكون مكانه تغيّر.',
+    callReporter: 'اتصل بـ{{name}}',
+    callDriver: 'اتصل بالسائق',
+    driverNotTold: 'السائق لا يعلم بهذا البلاغ',
+    phone: 'الهاتف',
+    position: 'الموقع',
+    accuracy: 'بدقة {{distance}}',
+    openPosition: 'افتح في تطبيق الخرائط',
+    trip: 'الرحلة',
+    driver: 'السائق',
+    vehicle: 'المركبة',
+    timeline: 'مسار البلاغ',
+    steps: { received: 'وصل البلاغ', acknowledged: 'الاستلام', closed: 'الإغلاق' },
+    acknowledge: 'استلام البلاغ',
+    close: 'إغلاق البلاغ',
+    closeMessage: 'اكتب ما حدث وما فعله الفريق. لا يمكن فتح البلاغ بعد إغلاقه.',
+    closingNote: 'ملاحظة الإغلاق',
+    closingNoteRequired: 'اكتب ملاحظة قبل الإغلاق',
+  },
+} as const;
 
-export const emergenciesErrors = {} as const;
+export const emergenciesErrors = {
+  emergency_already_closed: 'أغلق زميلك هذا البلاغ قبل قليل.',
+  emergency_not_acknowledged: 'استلم البلاغ أولاً ثم أغلقه.',
+} as const;

@@ -1,5 +1,58 @@
-// Arabic texts and error messages of the `ratings` subject.
+// Arabic texts and error messages of rating a month and of staff's ratings screen.
 
-export const ratingsStrings = {} as const;
+export const ratingsStrings = {
+  title: 'قيّم شهرك',
+  question: 'كيف كانت رحلاتك؟',
+  driver: 'مع {{name}}',
+  criteria: {
+    punctuality: 'الالتزام بالموعد',
+    conduct: 'تعامل السائق',
+    cleanliness: 'نظافة المركبة',
+  },
+  grades: { 1: 'سيّئ', 2: 'مقبول', 3: 'جيد', 4: 'جيد جداً', 5: 'ممتاز' },
+  stars: '{{value}} من 5',
+  starsRequired: 'اختر عدد النجوم',
+  comment: 'تعليق (اختياري)',
+  commentPlaceholder: 'ما الذي أعجبك؟ وما الذي نحسّنه؟',
+  commentHint: 'يراه فريق مقعدي فقط، ولا يصل إلى السائق.',
+  photo: {
+    label: 'صورة (اختياري)',
+    camera: 'الكاميرا',
+    library: 'المعرض',
+    attached: 'الصورة المرفقة',
+    remove: 'إزالة الصورة',
+    denied: 'اسمح للتطبيق بالوصول إلى الكاميرا والصور من إعدادات الهاتف.',
+    unavailable: 'تعذّر فتح الكاميرا أو الصورة. جرّب صورة من المعرض.',
+    open: 'عرض الصورة',
+    loadFailed: 'تعذّر تحميل الصورة',
+  },
+  submit: 'إرسال التقييم',
+  skip: 'تخطَّ',
+  thanksTitle: 'شكراً لتقييمك',
+  thanksMessage: 'رأيك يساعدنا على تحسين الخط لكل ركابه.',
+  staff: {
+    title: 'التقييمات',
+    view: 'طريقة العرض',
+    latest: 'الأحدث',
+    line: 'الخطوط',
+    driver: 'السائقون',
+    lowestFirst: 'الأقل تقييماً أولاً',
+    deletedRider: 'حساب محذوف',
+    emptyTitle: 'لا تقييمات بعد',
+    emptyMessage: 'يقيّم الركاب شهرهم عند انتهاء الاشتراك أو ترك الخط.',
+  },
+  ratingCount_zero: 'لا تقييمات',
+  ratingCount_one: 'تقييم واحد',
+  ratingCount_two: 'تقييمان',
+  ratingCount_few: '{{count}} تقييمات',
+  ratingCount_many: '{{count}} تقييماً',
+  ratingCount_other: '{{count}} تقييم',
+} as const;
 
-export const ratingsErrors = {} as const;
+export const ratingsErrors = {
+  already_rated: 'قيّمت هذا الشهر من قبل. شكراً لك.',
+  rating_not_allowed: 'يمكنك تقييم الشهر بعد انتهاء الاشتراك أو ترك الخط.',
+  photo_invalid: 'هذا الملف ليس صورة نستطيع قراءتها. اختر صورة أخرى.',
+  photo_too_large: 'حجم الصورة أكبر من 5 ميغابايت. اختر صورة أصغر.',
+  photo_too_many_pixels: 'أبعاد الصورة كبيرة جداً. اختر صورة أصغر.',
+} as const;

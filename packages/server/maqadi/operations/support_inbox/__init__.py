@@ -1,0 +1,1 @@
+"""The staff inbox, which shows each support thread beside its rider's line."""

@@ -1,0 +1,43 @@
+"""Input and output shapes of the staff support inbox."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from maqadi.accounts.models import User
+from maqadi.bookings.models import Subscription
+from maqadi.common.fields import BoundedTextField
+from maqadi.support.models import SupportCategory, SupportStatus
+from maqadi.support.serializers import SupportThreadSerializer
+
+SEARCH_MAX_LENGTH = 100
+
+
+class InboxQuerySerializer(serializers.Serializer[Any]):
+    status = serializers.ChoiceField(SupportStatus.choices, required=False)
+    category = serializers.ChoiceField(SupportCategory.choices, required=False)
+    search = BoundedTextField(SEARCH_MAX_LENGTH, required=False, allow_blank=True)
+
+
+class SupportRiderPeriodSerializer(serializers.Serializer[Subscription]):
+    line_name = serializers.CharField(source="line.name")
+    seat_number = serializers.IntegerField(source="seat.number")
+    driver_name = serializers.CharField(source="line.driver.display_name")
+
+
+class SupportRiderSerializer(serializers.Serializer[User]):
+    id = serializers.UUIDField()
+    full_name = serializers.CharField()
+    phone = serializers.CharField()
+    paid_periods = SupportRiderPeriodSerializer(many=True, help_text="The current one is first.")
+
+
+class StaffSupportThreadSerializer(SupportThreadSerializer):
+    unread_count = serializers.IntegerField(source="staff_unread_count")
+    rider = SupportRiderSerializer()
+
+
+class SupportCountsSerializer(serializers.Serializer[Any]):
+    open_count = serializers.IntegerField()
+    answered_count = serializers.IntegerField()
+    closed_count = serializers.IntegerField()

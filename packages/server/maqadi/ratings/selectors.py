@@ -1,0 +1,80 @@
+"""Read queries for the rating offer and for staff's view of ratings."""
+
+from typing import Any
+
+from django.db.models import Avg, Count, F, Q, QuerySet, TextChoices
+from django.db.models.functions import TruncDate
+
+from maqadi.accounts.models import Role, User
+from maqadi.bookings.models import Subscription, SubscriptionStatus
+from maqadi.common.clock import get_city_date
+from maqadi.ratings.models import CRITERIA, Rating
+
+
+class RatingGrouping(TextChoices):
+    LINE = "line"
+    DRIVER = "driver"
+
+
+def filter_ratable_subscriptions(rider: User) -> QuerySet[Subscription]:
+    """Return the subscriptions that started and have ended, whether or not the expiry job ran."""
+    has_run_out = Q(
+        status__in=(SubscriptionStatus.ACTIVE, SubscriptionStatus.EXPIRED),
+        end_date__lte=get_city_date(),
+    )
+    was_left_after_start = Q(status=SubscriptionStatus.LEFT, start_date__lte=TruncDate("left_at"))
+    return rider.subscriptions.filter(has_run_out | was_left_after_start)
+
+
+def find_subscription_to_rate(rider: User) -> Subscription | None:
+    """Return the latest ended subscription unless it is rated or skipped. One query."""
+    subscription = (
+        filter_ratable_subscriptions(rider)
+        .select_related("line__driver", "rating", "rating_skip")
+        .order_by("-start_date", "-id")
+        .first()
+    )
+    if hasattr(subscription, "rating") or hasattr(subscription, "rating_skip"):
+        return None
+    return subscription
+
+
+def filter_visible_ratings(user: User) -> QuerySet[Rating]:
+    """Return every rating for a staff `user`, and the user's own ratings otherwise."""
+    if user.role == Role.STAFF:
+        return Rating.objects.all()
+    return Rating.objects.filter(subscription__rider=user)
+
+
+def filter_ratings(*, line_id: int | None = None, driver_id: int | None = None) -> QuerySet[Rating]:
+    """Return ratings, newest first, with what StaffRatingSerializer reads."""
+    ratings = Rating.objects.select_related("subscription__rider", "line", "driver")
+    if line_id is not None:
+        ratings = ratings.filter(line_id=line_id)
+    if driver_id is not None:
+        ratings = ratings.filter(driver_id=driver_id)
+    return ratings
+
+
+def compute_averages(ratings: QuerySet[Rating]) -> dict[str, Any]:
+    """Return `rating_count` and the averages of `ratings`, which are 0 without a rating."""
+    return ratings.aggregate(**_build_aggregates())
+
+
+def filter_group_averages(group: str) -> QuerySet[Rating, dict[str, Any]]:
+    """Return one row of averages for each rated line or driver, lowest average first."""
+    name_field = "line__name" if group == RatingGrouping.LINE else "driver__display_name"
+    return (
+        Rating.objects.values(group_id=F(f"{group}_id"), name=F(name_field))
+        .annotate(**_build_aggregates())
+        .order_by("overall_average", "group_id")
+    )
+
+
+def _build_aggregates() -> dict[str, Any]:
+    star_total = F("punctuality") + F("conduct") + F("cleanliness")
+    return {
+        "rating_count": Count("id"),
+        "overall_average": Avg(star_total, default=0) / len(CRITERIA),
+        **{f"{criterion}_average": Avg(criterion, default=0) for criterion in CRITERIA},
+    }
