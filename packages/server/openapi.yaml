@@ -267,6 +267,69 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /emergencies:
+    get:
+      operationId: listEmergencies
+      description: List the user's own reports, newest first.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createEmergency
+      description: Store a report, or add the position to one that was sent without
+        it.
+      tags:
+      - emergencies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEmergencyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Emergency'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /health:
     get:
       operationId: checkHealth
@@ -540,6 +603,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CheckoutPayment'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /ratings/{ratingId}/photo:
+    get:
+      operationId: getRatingPhoto
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: isThumbnail
+        schema:
+          type: boolean
+          default: false
+      - in: path
+        name: ratingId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           content:
@@ -865,6 +962,293 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /staff/emergencies:
+    get:
+      operationId: listStaffEmergencies
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: isClosed
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEmergencyPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/emergencies/{emergencyId}:
+    get:
+      operationId: getStaffEmergency
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: emergencyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEmergency'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/emergencies/{emergencyId}/acknowledge:
+    post:
+      operationId: acknowledgeEmergency
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: emergencyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEmergency'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/emergencies/{emergencyId}/close:
+    post:
+      operationId: closeEmergency
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: emergencyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - emergencies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmergencyClosingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEmergency'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/emergencies/summary:
+    get:
+      operationId: getEmergencySummary
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencySummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/ratings:
+    get:
+      operationId: listRatings
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: driverId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: lineId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRatingPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/ratings/averages:
+    get:
+      operationId: getRatingAverages
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: driverId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: lineId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatingAverages'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/ratings/groups:
+    get:
+      operationId: listRatingGroups
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: group
+        schema:
+          enum:
+          - line
+          - driver
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatingGroupPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /staff/requests:
     get:
       operationId: listRequestQueue
@@ -1123,6 +1507,165 @@ paths:
               schema:
                 $ref: '#/components/schemas/RequestCounts'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/support/counts:
+    get:
+      operationId: getSupportCounts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/support/threads:
+    get:
+      operationId: listStaffSupportThreads
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - question
+          - complaint
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          minLength: 1
+      tags:
+      - support
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSupportThreadPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/support/threads/{threadId}:
+    get:
+      operationId: getStaffSupportThread
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSupportThread'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/support/threads/{threadId}/close:
+    post:
+      operationId: closeSupportThread
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/support/threads/{threadId}/reopen:
+    post:
+      operationId: reopenSupportThread
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1407,6 +1950,91 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /subscriptions/{subscriptionId}/rating:
+    get:
+      operationId: getRatableSubscription
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: subscriptionId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatableSubscription'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createRating
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: subscriptionId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - ratings
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewRatingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rating'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /subscriptions/{subscriptionId}/rating/skip:
+    post:
+      operationId: skipRating
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: subscriptionId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - ratings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /subscriptions/current:
     get:
       operationId: getSubscriptionOverview
@@ -1423,6 +2051,202 @@ paths:
               schema:
                 $ref: '#/components/schemas/SubscriptionOverview'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /support/threads:
+    get:
+      operationId: listSupportThreads
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportThreadPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createSupportThread
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - support
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSupportThreadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportThread'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /support/threads/{threadId}:
+    get:
+      operationId: getSupportThread
+      description: Base of the views that address one thread. Another rider's thread
+        answers 404.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportThread'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /support/threads/{threadId}/messages:
+    get:
+      operationId: listSupportMessages
+      description: List the thread's messages, newest first.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportMessagePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: sendSupportMessage
+      description: Base of the views that address one thread. Another rider's thread
+        answers 404.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSupportMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportMessage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /support/threads/{threadId}/read:
+    post:
+      operationId: markSupportThreadRead
+      description: Base of the views that address one thread. Another rider's thread
+        answers 404.
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - support
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupportReadMarkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1822,6 +2646,122 @@ components:
       - startedAt
       - status
       - vehicle
+    Emergency:
+      type: object
+      description: What the reporter sees.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/EmergencyStatus'
+        position:
+          allOf:
+          - $ref: '#/components/schemas/Point'
+          nullable: true
+        reportedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - acknowledgedAt
+      - closedAt
+      - createdAt
+      - id
+      - position
+      - reportedAt
+      - status
+    EmergencyClosingRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - note
+    EmergencyDriver:
+      type: object
+      properties:
+        displayName:
+          type: string
+        phone:
+          type: string
+      required:
+      - displayName
+      - phone
+    EmergencyPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Emergency'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    EmergencyReporter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+          description: Empty once the account is deleted.
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - fullName
+      - id
+      - phone
+      - role
+    EmergencyStatus:
+      enum:
+      - open
+      - acknowledged
+      - closed
+      type: string
+    EmergencySummary:
+      type: object
+      properties:
+        openCount:
+          type: integer
+        acknowledgedCount:
+          type: integer
+        oldestOpen:
+          allOf:
+          - $ref: '#/components/schemas/StaffEmergency'
+          nullable: true
+      required:
+      - acknowledgedCount
+      - oldestOpen
+      - openCount
+    EmergencyTrip:
+      type: object
+      properties:
+        id:
+          type: integer
+        lineName:
+          type: string
+      required:
+      - id
+      - lineName
     ErrorBody:
       type: object
       properties:
@@ -1844,6 +2784,7 @@ components:
     ErrorCode:
       enum:
       - account_deactivated
+      - already_rated
       - body_too_large
       - code_expired
       - code_incorrect
@@ -1851,6 +2792,8 @@ components:
       - code_send_limit
       - day_not_operating
       - driver_has_running_trip
+      - emergency_already_closed
+      - emergency_not_acknowledged
       - field_invalid
       - field_required
       - field_too_long
@@ -1868,10 +2811,14 @@ components:
       - phone_invalid
       - phone_not_iraqi
       - phone_not_mobile
+      - photo_invalid
+      - photo_too_large
+      - photo_too_many_pixels
       - pickup_time_invalid
       - pickup_transition_invalid
       - points_too_close
       - profile_incomplete
+      - rating_not_allowed
       - renewal_in_progress
       - renewal_unavailable
       - request_already_open
@@ -1892,6 +2839,7 @@ components:
       - substitute_busy
       - substitute_too_small
       - substitute_unavailable
+      - too_many_support_threads
       - trip_ended
       - trip_has_no_riders
       - trip_has_no_vehicle
@@ -2003,6 +2951,34 @@ components:
       - priceIqd
       - returnTime
       - start
+    NewEmergencyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeat is the same report.
+        reportedAt:
+          type: string
+          format: date-time
+        tripId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        position:
+          allOf:
+          - $ref: '#/components/schemas/PointRequest'
+          nullable: true
+        accuracyMeters:
+          type: number
+          format: double
+          maximum: 40000000
+          minimum: 0
+          nullable: true
+      required:
+      - id
+      - reportedAt
     NewPaymentRequest:
       type: object
       properties:
@@ -2019,6 +2995,68 @@ components:
       - acceptsNoRefund
       - startDate
       - subscriptionId
+    NewRatingRequest:
+      type: object
+      properties:
+        punctuality:
+          type: integer
+          maximum: 5
+          minimum: 1
+        conduct:
+          type: integer
+          maximum: 5
+          minimum: 1
+        cleanliness:
+          type: integer
+          maximum: 5
+          minimum: 1
+        comment:
+          type: string
+          maxLength: 1000
+        photo:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP of at most 5 MB.
+      required:
+      - cleanliness
+      - conduct
+      - punctuality
+    NewSupportMessageRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeat with the same id stores nothing new.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - clientId
+      - text
+    NewSupportThreadRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeat with the same id stores nothing new.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 100
+        category:
+          $ref: '#/components/schemas/SupportCategory'
+      required:
+      - category
+      - clientId
+      - subject
+      - text
     Notification:
       type: object
       properties:
@@ -2445,6 +3483,124 @@ components:
           maxLength: 4096
       required:
       - pushToken
+    RatableSubscription:
+      type: object
+      properties:
+        subscriptionId:
+          type: integer
+        lineName:
+          type: string
+        driverName:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        isRated:
+          type: boolean
+          readOnly: true
+      required:
+      - driverName
+      - endDate
+      - isRated
+      - lineName
+      - startDate
+      - subscriptionId
+    Rating:
+      type: object
+      properties:
+        id:
+          type: integer
+        punctuality:
+          type: integer
+        conduct:
+          type: integer
+        cleanliness:
+          type: integer
+        comment:
+          type: string
+        hasPhoto:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - cleanliness
+      - comment
+      - conduct
+      - createdAt
+      - hasPhoto
+      - id
+      - punctuality
+    RatingAverages:
+      type: object
+      properties:
+        ratingCount:
+          type: integer
+        overallAverage:
+          type: number
+          format: double
+          description: Averages are 0 without a rating.
+        punctualityAverage:
+          type: number
+          format: double
+        conductAverage:
+          type: number
+          format: double
+        cleanlinessAverage:
+          type: number
+          format: double
+      required:
+      - cleanlinessAverage
+      - conductAverage
+      - overallAverage
+      - punctualityAverage
+      - ratingCount
+    RatingGroup:
+      type: object
+      properties:
+        ratingCount:
+          type: integer
+        overallAverage:
+          type: number
+          format: double
+          description: Averages are 0 without a rating.
+        punctualityAverage:
+          type: number
+          format: double
+        conductAverage:
+          type: number
+          format: double
+        cleanlinessAverage:
+          type: number
+          format: double
+        id:
+          type: integer
+        name:
+          type: string
+      required:
+      - cleanlinessAverage
+      - conductAverage
+      - id
+      - name
+      - overallAverage
+      - punctualityAverage
+      - ratingCount
+    RatingGroupPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatingGroup'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     ReadyMessage:
       type: object
       description: The token is accepted and the socket receives its groups' messages.
@@ -3173,6 +4329,7 @@ components:
       - $ref: '#/components/schemas/NotificationMessage'
       - $ref: '#/components/schemas/ReadyMessage'
       - $ref: '#/components/schemas/RiderProgressMessage'
+      - $ref: '#/components/schemas/SupportMessageEvent'
       - $ref: '#/components/schemas/TripProgressMessage'
       discriminator:
         propertyName: type
@@ -3182,7 +4339,93 @@ components:
           notification: '#/components/schemas/NotificationMessage'
           ready: '#/components/schemas/ReadyMessage'
           rider_progress: '#/components/schemas/RiderProgressMessage'
+          support_message: '#/components/schemas/SupportMessageEvent'
           trip_progress: '#/components/schemas/TripProgressMessage'
+    StaffEmergency:
+      type: object
+      description: What the reporter sees.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/EmergencyStatus'
+        position:
+          allOf:
+          - $ref: '#/components/schemas/Point'
+          nullable: true
+        reportedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        reporter:
+          $ref: '#/components/schemas/EmergencyReporter'
+        accuracyMeters:
+          type: number
+          format: double
+          nullable: true
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/EmergencyTrip'
+          nullable: true
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/EmergencyDriver'
+          nullable: true
+        vehicle:
+          allOf:
+          - $ref: '#/components/schemas/Vehicle'
+          nullable: true
+        isEscalated:
+          type: boolean
+        acknowledgedByName:
+          type: string
+          nullable: true
+        closedByName:
+          type: string
+          nullable: true
+        closingNote:
+          type: string
+      required:
+      - accuracyMeters
+      - acknowledgedAt
+      - acknowledgedByName
+      - closedAt
+      - closedByName
+      - closingNote
+      - createdAt
+      - driver
+      - id
+      - isEscalated
+      - position
+      - reportedAt
+      - reporter
+      - status
+      - trip
+      - vehicle
+    StaffEmergencyPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffEmergency'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     StaffNoteRequest:
       type: object
       properties:
@@ -3192,6 +4435,55 @@ components:
           maxLength: 300
       required:
       - text
+    StaffRating:
+      type: object
+      properties:
+        id:
+          type: integer
+        punctuality:
+          type: integer
+        conduct:
+          type: integer
+        cleanliness:
+          type: integer
+        comment:
+          type: string
+        hasPhoto:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        riderName:
+          type: string
+          description: Empty once the account is deleted.
+        lineName:
+          type: string
+        driverName:
+          type: string
+      required:
+      - cleanliness
+      - comment
+      - conduct
+      - createdAt
+      - driverName
+      - hasPhoto
+      - id
+      - lineName
+      - punctuality
+      - riderName
+    StaffRatingPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffRating'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     StaffSeatRequest:
       type: object
       properties:
@@ -3294,6 +4586,48 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffSeatRequest'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    StaffSupportThread:
+      type: object
+      properties:
+        id:
+          type: integer
+        subject:
+          type: string
+        category:
+          $ref: '#/components/schemas/SupportCategory'
+        status:
+          $ref: '#/components/schemas/SupportStatus'
+        lastMessageAt:
+          type: string
+          format: date-time
+        lastMessageText:
+          type: string
+        unreadCount:
+          type: integer
+        rider:
+          $ref: '#/components/schemas/SupportRider'
+      required:
+      - category
+      - id
+      - lastMessageAt
+      - lastMessageText
+      - rider
+      - status
+      - subject
+      - unreadCount
+    StaffSupportThreadPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffSupportThread'
         nextOffset:
           type: integer
           nullable: true
@@ -3506,6 +4840,165 @@ components:
       - left
       - cancelled
       type: string
+    SupportCategory:
+      enum:
+      - question
+      - complaint
+      type: string
+    SupportCounts:
+      type: object
+      properties:
+        openCount:
+          type: integer
+        answeredCount:
+          type: integer
+        closedCount:
+          type: integer
+      required:
+      - answeredCount
+      - closedCount
+      - openCount
+    SupportMessage:
+      type: object
+      properties:
+        id:
+          type: integer
+        threadId:
+          type: integer
+        clientId:
+          type: string
+          format: uuid
+        isFromStaff:
+          type: boolean
+        senderName:
+          type: string
+        text:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - id
+      - isFromStaff
+      - senderName
+      - sentAt
+      - text
+      - threadId
+    SupportMessageEvent:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/SupportMessageEventType'
+        message:
+          $ref: '#/components/schemas/SupportMessage'
+      required:
+      - message
+      - type
+    SupportMessageEventType:
+      enum:
+      - support_message
+      type: string
+    SupportMessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportMessage'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    SupportReadMarkRequest:
+      type: object
+      properties:
+        lastMessageId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - lastMessageId
+    SupportRider:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        paidPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportRiderPeriod'
+          description: The current one is first.
+      required:
+      - fullName
+      - id
+      - paidPeriods
+      - phone
+    SupportRiderPeriod:
+      type: object
+      properties:
+        lineName:
+          type: string
+        seatNumber:
+          type: integer
+        driverName:
+          type: string
+      required:
+      - driverName
+      - lineName
+      - seatNumber
+    SupportStatus:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
+    SupportThread:
+      type: object
+      properties:
+        id:
+          type: integer
+        subject:
+          type: string
+        category:
+          $ref: '#/components/schemas/SupportCategory'
+        status:
+          $ref: '#/components/schemas/SupportStatus'
+        lastMessageAt:
+          type: string
+          format: date-time
+        lastMessageText:
+          type: string
+        unreadCount:
+          type: integer
+      required:
+      - category
+      - id
+      - lastMessageAt
+      - lastMessageText
+      - status
+      - subject
+      - unreadCount
+    SupportThreadPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportThread'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     Topic:
       enum:
       - account
