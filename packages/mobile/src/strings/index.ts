@@ -7,6 +7,7 @@ import { createInstance } from 'i18next';
 
 import type { ErrorCode } from '../api';
 import { accountErrors, accountStrings } from './account';
+import { accountDeletionErrors, accountDeletionStrings } from './accountDeletion';
 import { appErrors, appStrings } from './app';
 import { authErrors, authStrings } from './auth';
 import { commonErrors, commonStrings } from './common';
@@ -29,6 +30,7 @@ import { todayErrors, todayStrings } from './today';
 
 const translation = {
   account: accountStrings,
+  accountDeletion: accountDeletionStrings,
   app: appStrings,
   auth: authStrings,
   common: commonStrings,
@@ -53,6 +55,7 @@ const translation = {
 /** The annotation makes tsc fail when the server adds an error code that has no Arabic text. */
 export const ERROR_TEXTS: Record<ErrorCode, string> = {
   ...accountErrors,
+  ...accountDeletionErrors,
   ...appErrors,
   ...authErrors,
   ...commonErrors,

@@ -1,5 +1,7 @@
-"""HTTP routes."""
+"""Route of account deletion."""
 
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maqadi.operations.account_deletion.views import AccountDeletionView
+
+urlpatterns = [path("me/deletion", AccountDeletionView.as_view())]
