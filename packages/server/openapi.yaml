@@ -394,6 +394,48 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /me/deletion:
+    get:
+      operationId: getDeletionPreview
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - subscriptions
+      - requests
+      - payments
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionPreview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: deleteAccount
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /me/push-token:
     put:
       operationId: registerPushToken
@@ -2530,6 +2572,25 @@ components:
           nullable: true
       required:
       - link
+    DeletionPreview:
+      type: object
+      properties:
+        lostPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/Subscription'
+        hasOpenRequest:
+          type: boolean
+        pendingRefundIqd:
+          type: integer
+        hasUnclosedEmergency:
+          type: boolean
+          description: Deletion is refused while true.
+      required:
+      - hasOpenRequest
+      - hasUnclosedEmergency
+      - lostPeriods
+      - pendingRefundIqd
     DestinationType:
       enum:
       - university
@@ -2793,6 +2854,7 @@ components:
       - day_not_operating
       - driver_has_running_trip
       - emergency_already_closed
+      - emergency_in_progress
       - emergency_not_acknowledged
       - field_invalid
       - field_required
@@ -4808,6 +4870,43 @@ components:
       required:
       - nextOffset
       - results
+    Subscription:
+      type: object
+      properties:
+        id:
+          type: integer
+        requestId:
+          type: integer
+        status:
+          $ref: '#/components/schemas/SubscriptionStatus'
+        isRenewal:
+          type: boolean
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: The first day that is not covered.
+        line:
+          $ref: '#/components/schemas/LineSummary'
+        seatNumber:
+          type: integer
+        driver:
+          $ref: '#/components/schemas/Driver'
+        vehicle:
+          $ref: '#/components/schemas/Vehicle'
+      required:
+      - driver
+      - endDate
+      - id
+      - isRenewal
+      - line
+      - requestId
+      - seatNumber
+      - startDate
+      - status
+      - vehicle
     SubscriptionOverview:
       type: object
       properties:
