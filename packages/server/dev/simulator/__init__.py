@@ -1,0 +1,1 @@
+"""Drives the demo lines' vehicles without a phone."""
