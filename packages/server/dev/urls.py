@@ -11,6 +11,7 @@ __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 urlpatterns = [
     path("", include("maqadi.config.urls")),
     path("", include("dev.gateway.urls")),
+    path("", include("dev.simulator.urls")),
     path("dev/reset", views.ResetView.as_view()),
     path("dev/clock", views.ClockView.as_view()),
     path("dev/periodic-tasks", views.PeriodicTasksView.as_view()),

@@ -5,6 +5,7 @@ from django.db import transaction
 from dev.demo.bookings import seed_bookings
 from dev.demo.lines import seed_lines
 from dev.demo.people import seed_people
+from dev.demo.trips import seed_trips
 
 
 @transaction.atomic
@@ -12,3 +13,4 @@ def seed_demo_data() -> None:
     seed_people()
     seed_lines()
     seed_bookings()
+    seed_trips()

@@ -26,7 +26,7 @@ from maqadi.trips.timetable import exclude_withdrawn_pickups
 
 UNSTARTED_LINE_NAME = DEMO_LINES[2].name
 SILENT_LINE_NAME = DEMO_LINES[3].name
-LINE_DELAYS = {DEMO_LINES[5].name: timedelta(minutes=12)}
+LINE_DELAYS = {DEMO_LINES[4].name: timedelta(minutes=15)}
 # Line 1 is left to the dev panel and to the demo driver.
 FLEET_LINE_NAMES = [line.name for line in DEMO_LINES[1:] if line.name != UNSTARTED_LINE_NAME]
 

@@ -75,6 +75,9 @@ class Trip(models.Model):
     last_lat = models.FloatField(null=True)
     last_lng = models.FloatField(null=True)
     last_at = models.DateTimeField(null=True)
+    # Where the vehicle was when its driver was replaced mid-trip, until the next pickup mark.
+    handover_lat = models.FloatField(null=True)
+    handover_lng = models.FloatField(null=True)
 
     class Meta:
         constraints = [
@@ -98,6 +101,12 @@ class Trip(models.Model):
     @property
     def is_home(self) -> bool:
         return self.direction == Direction.HOME
+
+    @property
+    def handover_point(self) -> Point | None:
+        if self.handover_lat is None or self.handover_lng is None:
+            return None
+        return Point(self.handover_lat, self.handover_lng)
 
     @property
     def route_shape(self) -> str:

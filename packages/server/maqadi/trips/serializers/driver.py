@@ -32,6 +32,11 @@ class TripPickupSerializer(serializers.Serializer[Pickup]):
 class DriverTripSerializer(BaseTripSerializer):
     pickups = TripPickupSerializer(many=True)
     progress = TripProgressField()
+    handover_point = PointField(
+        source="trip.handover_point",
+        allow_null=True,
+        help_text="The previous driver's last position, until the substitute marks a pickup.",
+    )
 
 
 class DriverDaysSerializer(serializers.Serializer[DriverDays]):

@@ -117,6 +117,9 @@ def mark_pickup(user: User, trip_id: int, rider_id: UUID, kind: str) -> None:
     if rider_id not in pickups_by_rider:
         raise Http404(f"Rider {rider_id} is not on trip {trip_id}.")
     validate_event(pickups_by_rider[rider_id], kind)
+    if trip.handover_point:
+        trip.handover_lat = trip.handover_lng = None
+        trip.save(update_fields=["handover_lat", "handover_lng"])
     is_for_everyone = trip.is_home and kind in APPROACH_EVENT_KINDS
     apply_event(trip, pickups, pickups_by_rider if is_for_everyone else [rider_id], kind)
 

@@ -12,6 +12,7 @@ from maqadi.trips.errors import (
     SubstituteTooSmallError,
     SubstituteUnavailableError,
 )
+from maqadi.trips.live.progress import load_trip_progress
 from maqadi.trips.models import OPEN_TRIP_STATUSES, Trip, TripStatus
 from maqadi.trips.selectors.pickups import load_trip_pickups
 from maqadi.trips.selectors.staff import filter_other_leg
@@ -58,6 +59,8 @@ def substitute_locked_trip(trip: Trip, driver: Driver, vehicle: Vehicle) -> None
 
     publish_change(list_driver_user_ids(trip), Topic.TRIPS)
     if driver != trip.driver:
+        if position := load_trip_progress(trip, pickups)["position"]:
+            trip.handover_lat, trip.handover_lng = position["lat"], position["lng"]
         notify_about_trip(
             [driver.user_id],
             NotificationType.TRIP_ASSIGNED,
