@@ -2687,6 +2687,12 @@ components:
             $ref: '#/components/schemas/TripPickup'
         progress:
           $ref: '#/components/schemas/TripProgress'
+        handoverPoint:
+          allOf:
+          - $ref: '#/components/schemas/Point'
+          nullable: true
+          description: The previous driver's last position, until the substitute marks
+            a pickup.
       required:
       - cancelNote
       - cancelReason
@@ -2695,6 +2701,7 @@ components:
       - direction
       - driver
       - finishedAt
+      - handoverPoint
       - id
       - lineId
       - lineName
@@ -4754,6 +4761,12 @@ components:
             $ref: '#/components/schemas/TripPickup'
         progress:
           $ref: '#/components/schemas/TripProgress'
+        handoverPoint:
+          allOf:
+          - $ref: '#/components/schemas/Point'
+          nullable: true
+          description: The previous driver's last position, until the substitute marks
+            a pickup.
         exception:
           allOf:
           - $ref: '#/components/schemas/TripException'
@@ -4776,6 +4789,7 @@ components:
       - driver
       - exception
       - finishedAt
+      - handoverPoint
       - id
       - isSubstituted
       - lineId
