@@ -3,6 +3,7 @@
 from django.db import transaction
 
 from dev.demo.bookings import seed_bookings
+from dev.demo.care import seed_care
 from dev.demo.lines import seed_lines
 from dev.demo.people import seed_people
 from dev.demo.trips import seed_trips
@@ -14,3 +15,4 @@ def seed_demo_data() -> None:
     seed_lines()
     seed_bookings()
     seed_trips()
+    seed_care()
