@@ -45,6 +45,7 @@ export function getNotificationTarget({
     case 'trip_substituted':
       return buildTarget('LiveTrip', { tripId });
     case 'line_closure':
+    case 'line_reopened':
       return { name: 'Tabs', params: { screen: 'Schedule' } };
     case 'support_reply':
       return buildTarget('SupportThread', { threadId });

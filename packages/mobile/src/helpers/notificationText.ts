@@ -27,6 +27,7 @@ export function buildNotificationText(
   timeZone: string,
 ): NotificationText {
   const { lineName, seatNumber, personName, plate, etaMinutes, deadline, text } = payload;
+  const dayCount = payload.dayCount ?? 1;
   const date = payload.date && formatDate(payload.date, { withWeekday: true });
   return {
     title: t(`notifications.types.${type}.title`),
@@ -39,6 +40,11 @@ export function buildNotificationText(
       plate && t('notifications.details.plate', { plate: isolateLeftToRight(plate) }),
       date &&
         (type === 'renewal_reminder' ? t('notifications.details.lastRenewalDate', { date }) : date),
+      type === 'line_closure' &&
+        dayCount > 1 &&
+        t('notifications.details.closureLength', {
+          duration: t('common.days', { count: dayCount }),
+        }),
       deadline && formatDeadline(deadline, timeZone),
     ),
   };

@@ -12,6 +12,7 @@ export const notificationsStrings = {
     plate: 'اللوحة {{plate}}',
     eta: 'يصل خلال {{duration}}',
     holdDeadline: 'محجوز حتى {{dateTime}}',
+    closureLength: 'لمدة {{duration}}',
     lastRenewalDate: 'آخر يوم للتجديد {{date}}',
   },
   types: {
@@ -41,7 +42,8 @@ export const notificationsStrings = {
     trip_cancelled: { title: 'أُلغيت رحلتك', message: 'نعتذر عن الإزعاج.' },
     trip_reopened: { title: 'عادت رحلتك', message: 'الرحلة قائمة من جديد.' },
     trip_substituted: { title: 'تغيّر السائق أو المركبة', message: 'تحقّق من اللوحة قبل الصعود.' },
-    line_closure: { title: 'يوم توقف للخط', message: 'لا رحلات في هذا اليوم.' },
+    line_closure: { title: 'توقف رحلات خطك', message: 'لا رحلات في هذا اليوم.' },
+    line_reopened: { title: 'أُلغي يوم التوقف', message: 'رحلاتك في هذا اليوم قائمة كالمعتاد.' },
     announcement: { title: 'إعلان من فريق مقعدي', message: 'لديك إعلان جديد.' },
     support_reply: { title: 'ردّ فريق الدعم', message: 'افتح المحادثة لقراءة الرد.' },
     emergency_acknowledged: {

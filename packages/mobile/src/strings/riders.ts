@@ -2,4 +2,6 @@
 
 export const ridersStrings = {} as const;
 
-export const ridersErrors = {} as const;
+export const ridersErrors = {
+  rider_not_seated: 'لم يعد لهذا الراكب مقعد على الخط.',
+} as const;

@@ -30,6 +30,7 @@ class NotificationType(models.TextChoices):
     TRIP_SUBSTITUTED = "trip_substituted"
     TRIP_ASSIGNED = "trip_assigned"
     LINE_CLOSURE = "line_closure"
+    LINE_REOPENED = "line_reopened"
     ANNOUNCEMENT = "announcement"
     SUPPORT_REPLY = "support_reply"
     SUPPORT_MESSAGE = "support_message"

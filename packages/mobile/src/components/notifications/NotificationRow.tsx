@@ -44,6 +44,7 @@ const SYMBOLS: Record<NotificationType, [LucideIcon, Tone]> = {
   trip_reopened: [Bus, 'success'],
   trip_substituted: [Bus, 'warning'],
   line_closure: [CalendarX, 'warning'],
+  line_reopened: [CalendarClock, 'success'],
   announcement: [Megaphone, 'accent'],
   support_reply: [Headset, 'accent'],
   emergency_acknowledged: [Siren, 'success'],

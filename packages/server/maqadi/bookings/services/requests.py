@@ -90,14 +90,18 @@ def require_request_status(request: SeatRequest, statuses: tuple[RequestStatus, 
         )
 
 
-def _validate_details(details: RequestDetails) -> None:
-    distance_meters = compute_distance_meters(details.start, details.destination)
+def validate_trip_distance(start: Point, destination: Point) -> None:
+    distance_meters = compute_distance_meters(start, destination)
     if distance_meters < MIN_TRIP_DISTANCE_METERS:
         raise PointsTooCloseError(
             f"The points are {int(distance_meters)} m apart; "
             f"the minimum is {MIN_TRIP_DISTANCE_METERS} m.",
             field="destination",
         )
+
+
+def _validate_details(details: RequestDetails) -> None:
+    validate_trip_distance(details.start, details.destination)
     if details.ends_next_day and details.schedule_mode != ScheduleMode.SHIFT:
         raise NextDayRequiresShiftError(
             "ends_next_day requires schedule_mode=shift.", field="ends_next_day"

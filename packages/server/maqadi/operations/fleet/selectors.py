@@ -1,0 +1,37 @@
+"""Queries on drivers and vehicles, each with the active lines that it serves."""
+
+from django.db.models import Prefetch, Q, QuerySet
+
+from maqadi.common.text import normalize_search_text
+from maqadi.lines.models import Driver, Line, Vehicle
+from maqadi.operations.search import build_user_filter
+
+
+def build_plate_key(plate: str) -> str:
+    return "".join(filter(str.isalnum, normalize_search_text(plate)))
+
+
+def filter_drivers(*, search: str = "", is_assignable: bool = False) -> QuerySet[Driver]:
+    """Return the active drivers first, and among them those who await verification."""
+    drivers = Driver.objects.filter(build_user_filter(search, prefix="user__"))
+    if is_assignable:
+        drivers = drivers.filter(is_verified=True, is_active=True)
+    return (
+        drivers.select_related("user")
+        .prefetch_related(_prefetch_active_lines())
+        .order_by("-is_active", "is_verified", "user__search_text", "id")
+    )
+
+
+def filter_vehicles(*, search: str = "", is_assignable: bool = False) -> QuerySet[Vehicle]:
+    vehicles = Vehicle.objects.filter(
+        Q(plate_key__contains=build_plate_key(search)) | Q(model__icontains=search)
+    )
+    if is_assignable:
+        vehicles = vehicles.filter(is_active=True)
+    return vehicles.prefetch_related(_prefetch_active_lines()).order_by("-is_active", "-id")
+
+
+def _prefetch_active_lines() -> "Prefetch[str]":
+    lines = Line.objects.filter(is_active=True).order_by("arrival_time", "id")
+    return Prefetch("lines", lines, to_attr="active_lines")

@@ -1,0 +1,60 @@
+"""Event tables that django-pghistory fills through triggers.
+
+Each tracks a proxy, as the library advises for another app's model: the triggers then belong to
+this app's migrations.
+"""
+
+import pghistory
+
+from maqadi.bookings.models import Payment
+from maqadi.emergencies.models import Emergency
+from maqadi.lines.models import Driver, Line, Seat, Vehicle
+
+
+@pghistory.track(
+    fields=[
+        "name",
+        "price_iqd",
+        "arrival_time",
+        "return_time",
+        "operating_days",
+        "capacity",
+        "driver",
+        "vehicle",
+        "is_active",
+    ],
+    model_name="LineEvent",
+)
+class TrackedLine(Line):
+    class Meta:
+        proxy = True
+
+
+@pghistory.track(fields=["line", "number", "rider"], model_name="SeatEvent")
+class TrackedSeat(Seat):
+    class Meta:
+        proxy = True
+
+
+@pghistory.track(fields=["display_name", "is_verified", "is_active"], model_name="DriverEvent")
+class TrackedDriver(Driver):
+    class Meta:
+        proxy = True
+
+
+@pghistory.track(fields=["plate", "seat_count", "is_active"], model_name="VehicleEvent")
+class TrackedVehicle(Vehicle):
+    class Meta:
+        proxy = True
+
+
+@pghistory.track(pghistory.UpdateEvent(), fields=["refund_settled_at"], model_name="RefundEvent")
+class TrackedPayment(Payment):
+    class Meta:
+        proxy = True
+
+
+@pghistory.track(fields=["status"], model_name="EmergencyEvent")
+class TrackedEmergency(Emergency):
+    class Meta:
+        proxy = True

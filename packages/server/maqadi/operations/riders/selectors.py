@@ -1,0 +1,18 @@
+"""The staff's directory of riders."""
+
+from django.db.models import Prefetch, QuerySet
+
+from maqadi.accounts.models import Role, User
+from maqadi.lines.models import Seat
+from maqadi.operations.search import build_user_filter
+
+
+def filter_riders(search: str = "") -> QuerySet[User]:
+    """Return riders by name, with their seats. Deleted and nameless accounts are left out."""
+    seats = Seat.objects.select_related("line").order_by("-status", "id")
+    return (
+        User.objects.filter(build_user_filter(search), role=Role.RIDER)
+        .exclude(full_name="")
+        .prefetch_related(Prefetch("seats", seats))
+        .order_by("search_text", "id")
+    )

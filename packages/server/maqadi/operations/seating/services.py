@@ -1,0 +1,101 @@
+"""Editing a pickup, and moving a paid rider to another seat or line."""
+
+from dataclasses import dataclass
+from datetime import time
+
+from django.db import transaction
+
+from maqadi.bookings.errors import LineUnavailableError
+from maqadi.bookings.models import RequestStatus, SeatRequest
+from maqadi.bookings.selectors import filter_paid_periods
+from maqadi.bookings.services.announcements import publish_booking_change
+from maqadi.bookings.services.locking import lock_request
+from maqadi.bookings.services.review import validate_pickup_time
+from maqadi.bookings.services.seats import find_free_seat, free_seat, take_seat
+from maqadi.common.errors import FieldRequiredError
+from maqadi.common.geometry import Point
+from maqadi.lines.models import Line, Seat
+from maqadi.notifications.models import NotificationType
+from maqadi.notifications.services import notify_users
+from maqadi.operations.seating.errors import RiderNotSeatedError
+from maqadi.operations.seating.selectors import (
+    SEATED_SUBSCRIPTION_STATUSES,
+    filter_seated_requests,
+)
+from maqadi.schedules.services import apply_operating_days
+from maqadi.trips.services.locking import lock_trips
+from maqadi.trips.services.riders import filter_open_trips, refresh_rider_trips
+
+
+@dataclass(frozen=True)
+class PickupDetails:
+    pickup: Point
+    pickup_time: time
+    pickup_note: str
+
+
+@transaction.atomic
+def update_pickup(request: SeatRequest, details: PickupDetails) -> None:
+    request = lock_request(request)
+    seat = _require_seat(request)
+    _apply_pickup(request, seat.line, details)
+    request.save()
+    _propagate_seating(request, seat, NotificationType.PICKUP_CHANGED, {seat.line_id})
+
+
+@transaction.atomic
+def move_rider(
+    request: SeatRequest, *, line_id: int, seat_number: int, pickup: PickupDetails | None = None
+) -> None:
+    """Move the request and its current, prepaid and pending subscriptions; dates are kept."""
+    request = lock_request(request, line_id)
+    old_seat = _require_seat(request)
+    if request.status != RequestStatus.ACTIVE:
+        raise RiderNotSeatedError(f"Request {request.id} has not been paid.")
+    line = Line.objects.filter(id=line_id, is_active=True).first()
+    if line is None:
+        raise LineUnavailableError(f"No active line has id {line_id}.", field="line_id")
+    is_other_line = line.id != old_seat.line_id
+    if pickup:
+        _apply_pickup(request, line, pickup)
+    elif is_other_line:
+        raise FieldRequiredError("pickup is required for another line.", field="pickup")
+    seat = find_free_seat(line, seat_number)
+
+    free_seat(old_seat)
+    take_seat(seat, request.rider_id)
+    request.line, request.seat = line, seat
+    request.save()
+    request.subscriptions.filter(status__in=SEATED_SUBSCRIPTION_STATUSES).update(
+        line=line, seat=seat
+    )
+    # The schedule belongs to the earliest paid period, which can be another request's.
+    current_period = filter_paid_periods(request.rider_id).first()
+    if is_other_line and current_period and current_period.request_id == request.id:
+        apply_operating_days(request.rider, line.operating_days)
+    _propagate_seating(request, seat, NotificationType.SEAT_MOVED, {old_seat.line_id, line.id})
+
+
+def _require_seat(request: SeatRequest) -> Seat:
+    if request.seat is None or not filter_seated_requests().filter(id=request.id).exists():
+        raise RiderNotSeatedError(f"Request {request.id} has no seat.")
+    return request.seat
+
+
+def _apply_pickup(request: SeatRequest, line: Line, details: PickupDetails) -> None:
+    validate_pickup_time(details.pickup_time, line)
+    request.pickup_lat, request.pickup_lng = details.pickup
+    request.pickup_time = details.pickup_time
+    request.pickup_note = details.pickup_note
+
+
+def _propagate_seating(
+    request: SeatRequest, seat: Seat, notification_type: NotificationType, line_ids: set[int]
+) -> None:
+    refresh_rider_trips(request.rider, lock_trips(filter_open_trips(line_ids)))
+    notify_users(
+        [request.rider_id],
+        notification_type,
+        {"request_id": request.id, "line_name": seat.line.name, "seat_number": seat.number},
+    )
+    publish_booking_change(request.rider_id)
