@@ -1004,6 +1004,451 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /staff/accounts:
+    get:
+      operationId: listStaffAccounts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - fleet
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAccountPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createStaffAccount
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - fleet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkAccountInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAccount'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/accounts/{userId}/activation:
+    put:
+      operationId: setStaffAccountActive
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAccount'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/announcements:
+    get:
+      operationId: listAnnouncements
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: lineId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Lists only this line's records and those of all lines.
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnouncementPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: sendAnnouncement
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - lines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/closures:
+    get:
+      operationId: listClosures
+      description: The closures from today on, earliest first.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: lineId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Lists only this line's records and those of all lines.
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosurePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createClosures
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosureInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Closure'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/closures/{closureId}:
+    delete:
+      operationId: deleteClosure
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: closureId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/drivers:
+    get:
+      operationId: listDrivers
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: isAssignable
+        schema:
+          type: boolean
+          default: false
+        description: True lists only those that can be assigned to a line.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - fleet
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetDriverPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createDriver
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DriverInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetDriver'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/drivers/{driverId}:
+    get:
+      operationId: getDriver
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: driverId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetDriver'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: updateDriver
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: driverId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DriverInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetDriver'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/drivers/{driverId}/activation:
+    put:
+      operationId: setDriverActive
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: driverId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetDriver'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /staff/emergencies:
     get:
       operationId: listStaffEmergencies
@@ -1161,6 +1606,375 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /staff/history:
+    get:
+      operationId: listHistory
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: recordId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 36
+        required: true
+      - in: query
+        name: subject
+        schema:
+          enum:
+          - line
+          - driver
+          - vehicle
+          - refund
+          - emergency
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - lines
+      - fleet
+      - payments
+      - emergencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryEntryPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines:
+    get:
+      operationId: listLines
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      - in: query
+        name: subset
+        schema:
+          enum:
+          - active
+          - has_free_seats
+          - needs_assignment
+          - inactive
+          type: string
+          default: active
+          minLength: 1
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLinePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createLine
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - lines
+      - fleet
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LineInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLineDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/{lineId}:
+    get:
+      operationId: getLine
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLineDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: updateLine
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - fleet
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LineInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLineDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/{lineId}/activation:
+    put:
+      operationId: setLineActive
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - fleet
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLineDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/{lineId}/route:
+    put:
+      operationId: saveLineRoute
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - fleet
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffLineDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/{lineId}/seats:
+    get:
+      operationId: listLineSeats
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - schedule
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PlannedSeat'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/{lineId}/traces:
+    get:
+      operationId: listLineTraces
+      description: The traces of the latest five finished trips, which staff can adopt
+        as the route.
+      parameters:
+      - in: query
+        name: direction
+        schema:
+          enum:
+          - to_dest
+          - home
+          type: string
+          minLength: 1
+        required: true
+      - in: path
+        name: lineId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TripTrace'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/lines/counts:
+    get:
+      operationId: getLineCounts
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - lines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LineCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /staff/ratings:
     get:
       operationId: listRatings
@@ -1285,6 +2099,72 @@ paths:
               schema:
                 $ref: '#/components/schemas/RatingGroupPage'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/refunds:
+    get:
+      operationId: listRefunds
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: isSettled
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RefundPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/refunds/{paymentId}/settlement:
+    post:
+      operationId: settleRefund
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: paymentId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1436,6 +2316,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /staff/requests/{requestId}/move:
+    post:
+      operationId: moveRider
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - requests
+      - subscriptions
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /staff/requests/{requestId}/note:
     post:
       operationId: saveReviewNote
@@ -1464,6 +2377,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/StaffSeatRequest'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/requests/{requestId}/pickup:
+    put:
+      operationId: updatePickup
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lines
+      - requests
+      - subscriptions
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PickupInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1548,6 +2494,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RequestCounts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/riders:
+    get:
+      operationId: listRiders
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiderSummaryPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/riders/{riderId}:
+    get:
+      operationId: getRider
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: riderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - subscriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiderDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/riders/{riderId}/payments:
+    get:
+      operationId: listRiderPayments
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: path
+        name: riderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/riders/{riderId}/requests:
+    get:
+      operationId: listRiderRequests
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: path
+        name: riderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeatRequestPage'
           description: ''
         default:
           content:
@@ -1953,6 +3057,183 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/StaffTripRow'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/vehicles:
+    get:
+      operationId: listVehicles
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: query
+        name: isAssignable
+        schema:
+          type: boolean
+          default: false
+        description: True lists only those that can be assigned to a line.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - fleet
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetVehiclePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: createVehicle
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetVehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/vehicles/{vehicleId}:
+    get:
+      operationId: getVehicle
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetVehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: updateVehicle
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetVehicle'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /staff/vehicles/{vehicleId}/activation:
+    put:
+      operationId: setVehicleActive
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: integer
+        required: true
+      tags:
+      - fleet
+      - lines
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetVehicle'
           description: ''
         default:
           content:
@@ -2429,6 +3710,66 @@ paths:
           description: ''
 components:
   schemas:
+    ActivationRequest:
+      type: object
+      properties:
+        isActive:
+          type: boolean
+      required:
+      - isActive
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: integer
+        lineName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        senderName:
+          type: string
+        riderCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - lineName
+      - riderCount
+      - senderName
+      - text
+    AnnouncementInputRequest:
+      type: object
+      properties:
+        lineId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+          description: Null means all lines.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - lineId
+      - text
+    AnnouncementPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     AssignedPickup:
       type: object
       properties:
@@ -2563,6 +3904,62 @@ components:
       - serverTime
       - timeZone
       - today
+    Closure:
+      type: object
+      properties:
+        id:
+          type: integer
+        lineName:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+      required:
+      - date
+      - id
+      - lineName
+      - reason
+    ClosureInputRequest:
+      type: object
+      properties:
+        lineId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+          description: Null means all lines.
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+          description: Inclusive.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - firstDate
+      - lastDate
+      - lineId
+      - reason
+    ClosurePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Closure'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     CurrentShareLink:
       type: object
       properties:
@@ -2629,6 +4026,23 @@ components:
       required:
       - today
       - tomorrow
+    DriverInputRequest:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        isVerified:
+          type: boolean
+      required:
+      - fullName
+      - isVerified
+      - phone
     DriverTrip:
       type: object
       description: Serializes an object that has a `trip` attribute.
@@ -2854,12 +4268,18 @@ components:
       - account_deactivated
       - already_rated
       - body_too_large
+      - capacity_drops_seat
+      - capacity_exceeds_vehicle
+      - closure_date_invalid
+      - closure_exists
       - code_expired
       - code_incorrect
       - code_resend_too_soon
       - code_send_limit
       - day_not_operating
+      - driver_assignment_overlap
       - driver_has_running_trip
+      - driver_not_assignable
       - emergency_already_closed
       - emergency_in_progress
       - emergency_not_acknowledged
@@ -2868,6 +4288,8 @@ components:
       - field_too_long
       - gateway_unavailable
       - hold_expired
+      - last_staff_account
+      - line_has_riders
       - line_unavailable
       - malformed_request
       - method_not_allowed
@@ -2877,6 +4299,7 @@ components:
       - not_found
       - notice_not_accepted
       - permission_denied
+      - phone_in_use
       - phone_invalid
       - phone_not_iraqi
       - phone_not_mobile
@@ -2885,6 +4308,7 @@ components:
       - photo_too_many_pixels
       - pickup_time_invalid
       - pickup_transition_invalid
+      - plate_in_use
       - points_too_close
       - profile_incomplete
       - rating_not_allowed
@@ -2896,7 +4320,11 @@ components:
       - return_not_after_arrival
       - ride_not_changeable
       - ride_too_long
+      - rider_has_booking
+      - rider_not_seated
+      - route_invalid
       - schedule_missing
+      - seat_count_below_capacity
       - seat_taken
       - server_error
       - service_unavailable
@@ -2916,8 +4344,106 @@ components:
       - trip_not_running
       - trip_not_scheduled
       - trip_not_today
+      - vehicle_assignment_overlap
+      - vehicle_not_assignable
       - webhook_invalid
       type: string
+    FieldChange:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/HistoryField'
+        previousValue:
+          type: string
+          nullable: true
+          description: Booleans are true or false, lists are comma-separated, references
+            are names.
+        value:
+          type: string
+          nullable: true
+          description: Booleans are true or false, lists are comma-separated, references
+            are names.
+      required:
+      - field
+      - previousValue
+      - value
+    FleetDriver:
+      type: object
+      properties:
+        id:
+          type: integer
+        displayName:
+          type: string
+        isVerified:
+          type: boolean
+        phone:
+          type: string
+        isActive:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServedLine'
+      required:
+      - displayName
+      - id
+      - isActive
+      - isVerified
+      - lines
+      - phone
+    FleetDriverPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FleetDriver'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    FleetVehicle:
+      type: object
+      properties:
+        id:
+          type: integer
+        plate:
+          type: string
+        model:
+          type: string
+        colour:
+          type: string
+        seatCount:
+          type: integer
+        isActive:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServedLine'
+      required:
+      - colour
+      - id
+      - isActive
+      - lines
+      - model
+      - plate
+      - seatCount
+    FleetVehiclePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FleetVehicle'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     HeartbeatMessage:
       type: object
       description: Sent every 20 seconds.
@@ -2929,6 +4455,62 @@ components:
     HeartbeatMessageType:
       enum:
       - heartbeat
+      type: string
+    HistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        changedAt:
+          type: string
+          format: date-time
+        staffName:
+          type: string
+        seatNumber:
+          type: integer
+          nullable: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldChange'
+          description: Empty when the record was created.
+      required:
+      - changedAt
+      - changes
+      - id
+      - seatNumber
+      - staffName
+    HistoryEntryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    HistoryField:
+      enum:
+      - name
+      - price_iqd
+      - arrival_time
+      - return_time
+      - operating_days
+      - capacity
+      - driver_id
+      - vehicle_id
+      - rider_id
+      - is_active
+      - display_name
+      - is_verified
+      - plate
+      - seat_count
+      - refund_settled_at
+      - status
       type: string
     LeaveResult:
       type: object
@@ -2970,6 +4552,113 @@ components:
       - seats
       - startDistanceMeters
       - suggestedPickupTime
+    LineCounts:
+      type: object
+      properties:
+        activeCount:
+          type: integer
+        hasFreeSeatsCount:
+          type: integer
+        needsAssignmentCount:
+          type: integer
+        inactiveCount:
+          type: integer
+        assignableDriverCount:
+          type: integer
+        assignableVehicleCount:
+          type: integer
+      required:
+      - activeCount
+      - assignableDriverCount
+      - assignableVehicleCount
+      - hasFreeSeatsCount
+      - inactiveCount
+      - needsAssignmentCount
+    LineDriver:
+      type: object
+      properties:
+        id:
+          type: integer
+        displayName:
+          type: string
+        isVerified:
+          type: boolean
+        phone:
+          type: string
+        isActive:
+          type: boolean
+      required:
+      - displayName
+      - id
+      - isActive
+      - isVerified
+      - phone
+    LineInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Blank names the line after its neighbourhood and destination.
+          maxLength: 170
+        neighbourhood:
+          type: string
+          minLength: 1
+          maxLength: 80
+        start:
+          $ref: '#/components/schemas/PointRequest'
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        destination:
+          $ref: '#/components/schemas/PointRequest'
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        operatingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday and 6 is Saturday.
+          maxItems: 7
+        driverId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        vehicleId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        capacity:
+          type: integer
+          maximum: 50
+          minimum: 1
+        priceIqd:
+          type: integer
+          maximum: 5000000
+          minimum: 1000
+      required:
+      - arrivalTime
+      - capacity
+      - destination
+      - destinationName
+      - driverId
+      - endsNextDay
+      - neighbourhood
+      - operatingDays
+      - priceIqd
+      - returnTime
+      - start
+      - vehicleId
     LineSummary:
       type: object
       properties:
@@ -3020,6 +4709,46 @@ components:
       - priceIqd
       - returnTime
       - start
+    LineVehicle:
+      type: object
+      properties:
+        id:
+          type: integer
+        plate:
+          type: string
+        model:
+          type: string
+        colour:
+          type: string
+        seatCount:
+          type: integer
+        isActive:
+          type: boolean
+      required:
+      - colour
+      - id
+      - isActive
+      - model
+      - plate
+      - seatCount
+    MoveInputRequest:
+      type: object
+      properties:
+        lineId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        seatNumber:
+          type: integer
+          maximum: 50
+          minimum: 1
+        pickup:
+          allOf:
+          - $ref: '#/components/schemas/PickupInputRequest'
+          description: Required for another line.
+      required:
+      - lineId
+      - seatNumber
     NewEmergencyRequest:
       type: object
       properties:
@@ -3237,6 +4966,7 @@ components:
       - trip_substituted
       - trip_assigned
       - line_closure
+      - line_reopened
       - announcement
       - support_reply
       - support_message
@@ -3422,6 +5152,22 @@ components:
       - no_show
       - dropped_off
       type: string
+    PickupInputRequest:
+      type: object
+      properties:
+        pickup:
+          $ref: '#/components/schemas/PointRequest'
+        pickupTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        pickupNote:
+          type: string
+          maxLength: 120
+      required:
+      - pickup
+      - pickupNote
+      - pickupTime
     PickupMarkRequest:
       type: object
       properties:
@@ -3473,6 +5219,21 @@ components:
       - skipped
       - left
       type: string
+    PlannedSeat:
+      type: object
+      properties:
+        number:
+          type: integer
+        status:
+          $ref: '#/components/schemas/SeatStatus'
+        holder:
+          allOf:
+          - $ref: '#/components/schemas/SeatHolder'
+          nullable: true
+      required:
+      - holder
+      - number
+      - status
     Point:
       type: object
       description: A WGS 84 position.
@@ -3682,6 +5443,84 @@ components:
       enum:
       - ready
       type: string
+    Refund:
+      type: object
+      properties:
+        id:
+          type: integer
+        requestId:
+          type: integer
+        subscriptionId:
+          type: integer
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        amountIqd:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        lineName:
+          type: string
+        seatNumber:
+          type: integer
+        isRenewal:
+          type: boolean
+        reference:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        refundReason:
+          allOf:
+          - $ref: '#/components/schemas/RefundReason'
+          nullable: true
+        refundSettledAt:
+          type: string
+          format: date-time
+          nullable: true
+        rider:
+          $ref: '#/components/schemas/RequestRider'
+        settledByName:
+          type: string
+          nullable: true
+      required:
+      - amountIqd
+      - createdAt
+      - endDate
+      - id
+      - isRenewal
+      - lineName
+      - paidAt
+      - reference
+      - refundReason
+      - refundSettledAt
+      - requestId
+      - rider
+      - seatNumber
+      - settledByName
+      - startDate
+      - status
+      - subscriptionId
+    RefundPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     RefundReason:
       enum:
       - seat_released
@@ -3865,6 +5704,36 @@ components:
       required:
       - date
       - directions
+    RiderDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        riderType:
+          allOf:
+          - $ref: '#/components/schemas/RiderType'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaidPeriod'
+          readOnly: true
+          description: The current period, then prepaid ones.
+      required:
+      - createdAt
+      - fullName
+      - id
+      - periods
+      - phone
+      - riderType
     RiderProgress:
       type: object
       properties:
@@ -3940,6 +5809,57 @@ components:
       enum:
       - rider_progress
       type: string
+    RiderSeat:
+      type: object
+      properties:
+        number:
+          type: integer
+        status:
+          $ref: '#/components/schemas/SeatStatus'
+        lineName:
+          type: string
+      required:
+      - lineName
+      - number
+      - status
+    RiderSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        riderType:
+          allOf:
+          - $ref: '#/components/schemas/RiderType'
+          nullable: true
+        seats:
+          type: array
+          items:
+            $ref: '#/components/schemas/RiderSeat'
+          description: Taken seats, then held ones.
+      required:
+      - fullName
+      - id
+      - phone
+      - riderType
+      - seats
+    RiderSummaryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RiderSummary'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     RiderTrip:
       type: object
       description: Serializes an object that has a `trip` attribute.
@@ -4042,6 +5962,18 @@ components:
       - staff
       - driver
       type: string
+    RouteInputRequest:
+      type: object
+      properties:
+        direction:
+          $ref: '#/components/schemas/Direction'
+        shape:
+          type: string
+          description: Blank removes the route.
+          maxLength: 12000
+      required:
+      - direction
+      - shape
     Schedule:
       type: object
       properties:
@@ -4119,6 +6051,23 @@ components:
       - arrivalTime
       - isEnabled
       - returnTime
+    ScheduleDifference:
+      type: object
+      properties:
+        weekday:
+          type: integer
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+      required:
+      - arrivalTime
+      - returnTime
+      - weekday
     ScheduleLine:
       type: object
       properties:
@@ -4191,6 +6140,39 @@ components:
       - pickup
       - pickupTime
       - seatNumber
+    SeatHolder:
+      type: object
+      properties:
+        requestId:
+          type: integer
+        rider:
+          $ref: '#/components/schemas/RequestRider'
+        pickup:
+          $ref: '#/components/schemas/AssignedPickup'
+        holdExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        paidStartDate:
+          type: string
+          format: date
+          nullable: true
+        paidEndDate:
+          type: string
+          format: date
+          nullable: true
+        scheduleDifferences:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleDifference'
+      required:
+      - holdExpiresAt
+      - paidEndDate
+      - paidStartDate
+      - pickup
+      - requestId
+      - rider
+      - scheduleDifferences
     SeatRequest:
       type: object
       properties:
@@ -4322,6 +6304,26 @@ components:
       required:
       - phone
       - resendAfterSeconds
+    ServedLine:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+      required:
+      - arrivalTime
+      - id
+      - name
+      - returnTime
     Session:
       type: object
       properties:
@@ -4410,6 +6412,36 @@ components:
           rider_progress: '#/components/schemas/RiderProgressMessage'
           support_message: '#/components/schemas/SupportMessageEvent'
           trip_progress: '#/components/schemas/TripProgressMessage'
+    StaffAccount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        phone:
+          type: string
+        isActive:
+          type: boolean
+      required:
+      - fullName
+      - id
+      - isActive
+      - phone
+    StaffAccountPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAccount'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
     StaffEmergency:
       type: object
       description: What the reporter sees.
@@ -4489,6 +6521,153 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffEmergency'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+    StaffLine:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        neighbourhood:
+          type: string
+        destinationName:
+          type: string
+        start:
+          $ref: '#/components/schemas/Point'
+        destination:
+          $ref: '#/components/schemas/Point'
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        operatingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday and 6 is Saturday.
+          maxItems: 7
+        capacity:
+          type: integer
+        priceIqd:
+          type: integer
+        isActive:
+          type: boolean
+        driver:
+          $ref: '#/components/schemas/LineDriver'
+        vehicle:
+          $ref: '#/components/schemas/LineVehicle'
+        occupiedSeatCount:
+          type: integer
+          description: Held and taken seats.
+      required:
+      - arrivalTime
+      - capacity
+      - destination
+      - destinationName
+      - driver
+      - endsNextDay
+      - id
+      - isActive
+      - name
+      - neighbourhood
+      - occupiedSeatCount
+      - operatingDays
+      - priceIqd
+      - returnTime
+      - start
+      - vehicle
+    StaffLineDetail:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        neighbourhood:
+          type: string
+        destinationName:
+          type: string
+        start:
+          $ref: '#/components/schemas/Point'
+        destination:
+          $ref: '#/components/schemas/Point'
+        arrivalTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        returnTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 07:30
+        endsNextDay:
+          type: boolean
+        operatingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday and 6 is Saturday.
+          maxItems: 7
+        capacity:
+          type: integer
+        priceIqd:
+          type: integer
+        isActive:
+          type: boolean
+        driver:
+          $ref: '#/components/schemas/LineDriver'
+        vehicle:
+          $ref: '#/components/schemas/LineVehicle'
+        occupiedSeatCount:
+          type: integer
+          description: Held and taken seats.
+        routeToDest:
+          type: string
+          description: An encoded polyline; empty without a route.
+        routeHome:
+          type: string
+          description: An encoded polyline; empty without a route.
+      required:
+      - arrivalTime
+      - capacity
+      - destination
+      - destinationName
+      - driver
+      - endsNextDay
+      - id
+      - isActive
+      - name
+      - neighbourhood
+      - occupiedSeatCount
+      - operatingDays
+      - priceIqd
+      - returnTime
+      - routeHome
+      - routeToDest
+      - start
+      - vehicle
+    StaffLinePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffLine'
         nextOffset:
           type: integer
           nullable: true
@@ -5316,6 +7495,22 @@ components:
       required:
       - driverId
       - vehicleId
+    TripTrace:
+      type: object
+      properties:
+        tripId:
+          type: integer
+        serviceDate:
+          type: string
+          format: date
+        shape:
+          type: string
+          readOnly: true
+          description: The simplified trace, encoded.
+      required:
+      - serviceDate
+      - shape
+      - tripId
     UnreadCount:
       type: object
       properties:
@@ -5374,6 +7569,30 @@ components:
       - model
       - plate
       - seatCount
+    VehicleInputRequest:
+      type: object
+      properties:
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 30
+        model:
+          type: string
+          minLength: 1
+          maxLength: 80
+        colour:
+          type: string
+          minLength: 1
+          maxLength: 30
+        seatCount:
+          type: integer
+          maximum: 50
+          minimum: 1
+      required:
+      - colour
+      - model
+      - plate
+      - seatCount
     VehiclePosition:
       type: object
       properties:
@@ -5403,6 +7622,20 @@ components:
           maxLength: 40
       required:
       - code
+      - phone
+    WorkAccountInputRequest:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - fullName
       - phone
   securitySchemes:
     tokenAuth:
