@@ -1,5 +1,7 @@
-"""HTTP routes."""
+"""HTTP routes of home."""
 
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maqadi.home.views import HomeView
+
+urlpatterns = [path("home", HomeView.as_view())]
