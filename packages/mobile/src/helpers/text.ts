@@ -4,15 +4,10 @@ import { normalizeDigits } from './numbers';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
-const LEFT_TO_RIGHT_MARK = '\u200e';
 
-/** Keeps the groups of `text` in stored order, left to right, inside an Arabic sentence. */
+/** Keeps the groups of `text` in stored order inside an Arabic sentence. */
 export function isolateLeftToRight(text: string): string {
-  // Spaces next to Arabic letters or Arabic-Indic digits resolve right-to-left even in an isolate.
-  const anchoredText = /[\u0600-\u06ff]/.test(text)
-    ? text.replace(/ /g, `${LEFT_TO_RIGHT_MARK} `)
-    : text;
-  return `${LEFT_TO_RIGHT_ISOLATE}${anchoredText}${POP_DIRECTIONAL_ISOLATE}`;
+  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
 /** Formats `+9647701234567` as an isolated `0770 123 4567`. */

@@ -16,6 +16,7 @@ export const commonStrings = {
   done: 'تم',
   all: 'الكل',
   call: 'اتصال',
+  dialerFailed: 'تعذّر فتح الاتصال. الرقم: {{phone}}',
   retry: 'أعد المحاولة',
   search: 'بحث',
   clearSearch: 'مسح البحث',

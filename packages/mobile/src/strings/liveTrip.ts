@@ -1,5 +1,77 @@
-// Arabic texts and error messages of the `liveTrip` subject.
+// Arabic texts of the rider's live trip and the arrival banner.
 
-export const liveTripStrings = {} as const;
+export const liveTripStrings = {
+  title: 'تتبّع الرحلة',
+  map: 'خريطة الرحلة',
+  vehicle: 'موقع المركبة',
+  directions: { to_dest: 'رحلة الذهاب', home: 'رحلة العودة' },
+  arrivesIn: 'يصل خلال {{duration}}',
+  dropoffIn: 'وصولك خلال {{duration}}',
+  lastUpdated: 'آخر تحديث {{time}}',
+  staleMessage: 'هذا آخر موقع للمركبة، ويعود وقت الوصول مع عودة الإشارة.',
+  offlineMessage: 'هذا آخر موقع وصلنا، ونحدّثه فور عودة الإنترنت.',
+  started: 'انطلق سائقك',
+  onBoard: 'أنت في الطريق',
+  awaitingPosition: 'بانتظار موقع المركبة',
+  passed: 'تجاوز السائق نقطتك',
+  passedMessage: 'اتصل به لتتفقا على مكان اللقاء.',
+  approachingDropoff: 'المركبة عند نقطة نزولك أو بعدها',
+  stopsBefore_zero: 'أنت التالي',
+  stopsBefore_one: 'قبلك راكب واحد',
+  stopsBefore_two: 'قبلك راكبان',
+  stopsBefore_few: 'قبلك {{count}} ركاب',
+  stopsBefore_many: 'قبلك {{count}} راكباً',
+  stopsBefore_other: 'قبلك {{count}} راكب',
+  pills: {
+    onTime: 'في الموعد',
+    late: 'متأخر {{duration}}',
+    stale: 'انقطع الموقع',
+    offline: 'بلا اتصال',
+    notStarted: 'لم تبدأ',
+  },
+  scheduled: 'صعودك {{time}}',
+  scheduledMessage: 'سننبّهك حين ينطلق سائقك',
+  arrived: 'وصل سائقك',
+  waitingAtPickup: 'ينتظرك عند نقطة صعودك',
+  yourSeat: 'مقعدك {{number}}',
+  outcomes: {
+    droppedOff: { title: 'الحمد لله على السلامة', message: 'وصلت، وتوقّف تتبّع هذه الرحلة.' },
+    finished: { title: 'انتهت الرحلة', message: 'توقّف التتبّع، ومقعدك بانتظارك في رحلتك القادمة.' },
+    noShow: {
+      title: 'فاتتك الرحلة',
+      message: 'انتظرك السائق ثم أكمل طريقه. مقعدك محفوظ لرحلتك القادمة.',
+    },
+    skipped: { title: 'لن تركب هذه الرحلة', message: 'لن يتوقف السائق عندك هذه المرة.' },
+    cancelled: { title: 'أُلغيت الرحلة', message: 'نعتذر، لن تسير هذه الرحلة.' },
+  },
+  cancelReasons: {
+    staff: 'نعتذر، ألغى فريق العمليات هذه الرحلة.',
+    closure: 'الخط متوقف في هذا اليوم.',
+    not_operating: 'الخط لا يعمل في هذا اليوم.',
+    not_started: 'لم يُسجَّل انطلاق هذه الرحلة في موعدها.',
+  },
+  track: {
+    start: 'الانطلاق',
+    started: 'انطلق',
+    pickup: 'نقطة صعودك',
+    dropoff: 'نقطة نزولك',
+  },
+  noDriver: 'لم يُحدَّد السائق بعد',
+  callDriver: 'اتصل بالسائق',
+  share: 'مشاركة الرحلة',
+  emergency: 'طوارئ',
+  support: 'الدعم',
+  home: 'الرئيسية',
+  details: { pickup: 'الصعود', seat: 'المقعد' },
+  unavailable: {
+    title: 'هذه الرحلة غير متاحة',
+    message: 'لم تعد ضمن ركابها. تجد رحلاتك الحالية في الرئيسية.',
+  },
+  banner: {
+    near: 'سائقك قريب',
+    getReady: 'استعد للخروج',
+    arrivedMessage: 'اخرج الآن، السائق بانتظارك',
+  },
+} as const;
 
 export const liveTripErrors = {} as const;

@@ -75,7 +75,7 @@ export function CountdownRing({
             stroke={remainingSeconds > WARNING_SECONDS ? colors.success : colors.warning}
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
             strokeLinecap="round"
-            transform="matrix(0 -1 -1 0 100 100)"
+            transform="rotate(-90 50 50)"
           />
         </Svg>
       </View>

@@ -49,8 +49,10 @@ const PIN_PATH = 'M0 0c-9-10-14-16-14-23a14 14 0 0 1 28 0c0 7-5 13-14 23Z';
 
 export const BACKDROP_SHAPES: Shape[] = [
   drawFill(buildCircle(100, 76, 66), 'accentTint'),
-  drawFill(buildCircle(22, 50, 4) + buildCircle(180, 98, 3), 'accentHalo'),
-  drawLine('M172 28v10M167 33h10', 'accent', 2),
+  drawFill(
+    buildCircle(22, 50, 4) + buildCircle(180, 98, 3) + buildCircle(170, 24, 5),
+    'accentHalo',
+  ),
 ];
 
 export const ILLUSTRATION_SHAPES = {
@@ -82,7 +84,7 @@ export const ILLUSTRATION_SHAPES = {
   seat: [
     { path: BRAND_MARK_PATH, fill: 'accentFill', transform: 'translate(47 22) scale(2.2)' },
     drawLine('M56 120h88', 'text', 2.5),
-    ...drawBadge(146, 46, PLUS_GLYPH, 'heroEnd'),
+    ...drawBadge(146, 46, CHECK_GLYPH, 'successFill'),
   ],
   requests: [
     drawPaper(buildBox(62, 28, 76, 98, 10)),

@@ -1,0 +1,64 @@
+// The ride's driver and vehicle, and its line, pickup and seat.
+
+import Armchair from 'lucide-react-native/icons/armchair';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCityTime } from '../../helpers/cityTime';
+import { getPickupName, type Ride } from '../../helpers/ridePhase';
+import { joinDetails } from '../../helpers/text';
+import { t } from '../../strings';
+import { AppText, Avatar, Card, Column, DetailRow, Icon, Plate, Row } from '../ui';
+
+export function RideDriver({ ride: { driver, vehicle } }: { ride: Ride }) {
+  return (
+    <Row isWrapping gap="sm">
+      <Row style={styles.identity}>
+        {driver && <Avatar name={driver.displayName} />}
+        <Column flex={1} gap="none">
+          <Row gap="xs">
+            <AppText variant="heading">{driver?.displayName ?? t('liveTrip.noDriver')}</AppText>
+            {driver?.isVerified && (
+              <View accessible role="img" aria-label={t('common.verified')}>
+                <Icon icon={BadgeCheck} size={17} color="accent" />
+              </View>
+            )}
+          </Row>
+          {vehicle && (
+            <AppText variant="caption" color="textSecondary">
+              {joinDetails(vehicle.model, vehicle.colour)}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      {vehicle && <Plate plate={vehicle.plate} />}
+    </Row>
+  );
+}
+
+export function RideDetails({ ride, timeZone }: { ride: Ride; timeZone: string }) {
+  return (
+    <Card>
+      <DetailRow
+        icon={Route}
+        label={t(`liveTrip.directions.${ride.direction}`)}
+        value={ride.lineName}
+      />
+      <DetailRow
+        icon={MapPin}
+        label={t('liveTrip.details.pickup')}
+        value={joinDetails(getPickupName(ride), formatCityTime(ride.pickupAt, timeZone))}
+      />
+      <DetailRow
+        icon={Armchair}
+        label={t('liveTrip.details.seat')}
+        value={t('common.seats.label', { number: ride.seatNumber })}
+      />
+    </Card>
+  );
+}
+
+// The plate wraps to its own line when the name would get less than the basis.
+const styles = StyleSheet.create({ identity: { flexGrow: 1, flexBasis: 190 } });

@@ -1,0 +1,81 @@
+// The two parts of the live trip that subscribe to positions: the map and the ETA.
+
+import { useMemo, useState } from 'react';
+
+import type { RiderProgress } from '../../../api';
+import { buildMapContent } from '../../../components/liveTrip/mapContent';
+import { RideEta, type Signal } from '../../../components/liveTrip/RideEta';
+import type { MapPadding } from '../../../components/ui';
+import { useAppearance } from '../../../context/AppearanceContext';
+import { useCity } from '../../../context/CityContext';
+import { useDevice } from '../../../context/DeviceContext';
+import { parseRouteShape } from '../../../helpers/geometry';
+import type { Ride } from '../../../helpers/ridePhase';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsStale } from '../../../hooks/useIsStale';
+import { useOwnLocation } from '../../../hooks/useOwnLocation';
+import { useRiderProgress } from '../../../hooks/useRiderTrip';
+import type { MapCamera } from '../../../services/device';
+import { t } from '../../../strings';
+
+function useSignal(progress: RiderProgress | undefined): Signal {
+  const isOnline = useIsOnline();
+  const isStale = useIsStale(progress);
+  if (!isOnline) {
+    return 'offline';
+  }
+  return isStale ? 'stale' : 'live';
+}
+
+export function LiveEta({ ride }: { ride: Ride }) {
+  const { today, timeZone } = useCity();
+  const progress = useRiderProgress(ride.id);
+  const signal = useSignal(progress);
+  return (
+    progress && (
+      <RideEta ride={ride} progress={progress} signal={signal} today={today} timeZone={timeZone} />
+    )
+  );
+}
+
+interface LiveMapProps {
+  ride: Ride;
+  padding: MapPadding;
+  /** The number of presses of the recenter button. */
+  recenterCount: number;
+}
+
+export function LiveMap({ ride, padding, recenterCount }: LiveMapProps) {
+  const { Map } = useDevice();
+  const { scheme } = useAppearance();
+  const progress = useRiderProgress(ride.id);
+  const isLive = useSignal(progress) === 'live';
+  const ownPosition = useOwnLocation(recenterCount);
+  const lineRoute = useMemo(() => parseRouteShape(ride.routePolyline), [ride.routePolyline]);
+  const { markers, route, focusPoints } = buildMapContent({
+    ride,
+    lineRoute,
+    progress,
+    isLive,
+    ownPosition,
+  });
+
+  // The camera follows the vehicle until the rider pans, and again after the next recenter.
+  const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
+  const camera: MapCamera =
+    frozenCamera?.revision === recenterCount
+      ? frozenCamera
+      : { kind: 'fit', points: focusPoints, revision: recenterCount };
+
+  return (
+    <Map
+      accessibilityLabel={t('liveTrip.map')}
+      camera={camera}
+      isDark={scheme === 'dark'}
+      markers={markers}
+      route={route}
+      padding={{ ...padding, left: 0, right: 0 }}
+      onCenterChange={() => setFrozenCamera(camera)}
+    />
+  );
+}
