@@ -2,7 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, time
+from typing import NamedTuple
+from uuid import UUID
 
 from django.db.models import Exists, OuterRef, QuerySet
 
@@ -11,6 +13,16 @@ from maqadi.common.clock import get_weekday
 from maqadi.schedules.models import ScheduleDay, SkippedRide
 from maqadi.trips.models import Pickup, PickupStatus, Trip
 from maqadi.trips.timetable import compute_stop_time, is_operating_date, set_planned_fields
+
+
+class RiderStop(NamedTuple):
+    line_id: int
+    rider_id: UUID
+    seat_number: int
+    lat: float
+    lng: float
+    note: str
+    pickup_time: time
 
 
 def filter_trips() -> QuerySet[Trip]:
@@ -33,50 +45,53 @@ def compute_pickups(trips: Sequence[Trip]) -> list[list[Pickup]]:
     return pickup_lists
 
 
-def compute_date_pickups(service_date: date, trips: Sequence[Trip]) -> list[list[Pickup]]:
+def load_stops_by_line(service_date: date, line_ids: set[int]) -> dict[int, list[RiderStop]]:
+    """Return the stops of the riders whose subscription and schedule cover `service_date`."""
     disabled_day = ScheduleDay.objects.filter(
         rider=OuterRef("rider"), weekday=get_weekday(service_date), is_enabled=False
     )
-    rows = (
-        filter_riding_subscriptions(service_date)
-        .filter(~Exists(disabled_day), line_id__in={trip.line_id for trip in trips})
-        .values_list(
-            "line_id",
-            "rider_id",
-            "seat__number",
-            "request__pickup_lat",
-            "request__pickup_lng",
-            "request__pickup_note",
-            "request__pickup_time",
-        )
+    subscriptions = filter_riding_subscriptions(service_date).filter(
+        ~Exists(disabled_day), line_id__in=line_ids
     )
     stops_by_line = defaultdict(list)
-    for line_id, *stop in rows:
-        stops_by_line[line_id].append(stop)
-    skips = set(
-        SkippedRide.objects.filter(
-            service_date=service_date, rider_id__in=[row[1] for row in rows]
-        ).values_list("rider_id", "direction")
+    for row in subscriptions.values_list(
+        "line_id",
+        "rider_id",
+        "seat__number",
+        "request__pickup_lat",
+        "request__pickup_lng",
+        "request__pickup_note",
+        "request__pickup_time",
+    ):
+        stop = RiderStop._make(row)
+        stops_by_line[stop.line_id].append(stop)
+    return stops_by_line
+
+
+def build_pickup(trip: Trip, stop: RiderStop, *, is_skipped: bool) -> Pickup:
+    return Pickup(
+        trip=trip,
+        rider_id=stop.rider_id,
+        status=PickupStatus.SKIPPED if is_skipped else PickupStatus.WAITING,
+        seat_number=stop.seat_number,
+        stop_lat=stop.lat,
+        stop_lng=stop.lng,
+        stop_note=stop.note,
+        stop_at=compute_stop_time(trip.line, trip.service_date, stop.pickup_time),
     )
+
+
+def compute_date_pickups(service_date: date, trips: Sequence[Trip]) -> list[list[Pickup]]:
+    stops_by_line = load_stops_by_line(service_date, {trip.line_id for trip in trips})
+    rider_ids = [stop.rider_id for stops in stops_by_line.values() for stop in stops]
+    skipped_rides = SkippedRide.objects.filter(service_date=service_date, rider_id__in=rider_ids)
+    skips = set(skipped_rides.values_list("rider_id", "direction"))
     return [
         sort_pickups(
             trip,
             [
-                Pickup(
-                    trip=trip,
-                    rider_id=rider_id,
-                    status=PickupStatus.SKIPPED
-                    if (rider_id, trip.direction) in skips
-                    else PickupStatus.WAITING,
-                    seat_number=seat_number,
-                    stop_lat=lat,
-                    stop_lng=lng,
-                    stop_note=note,
-                    stop_at=compute_stop_time(trip.line, service_date, pickup_time),
-                )
-                for rider_id, seat_number, lat, lng, note, pickup_time in stops_by_line[
-                    trip.line_id
-                ]
+                build_pickup(trip, stop, is_skipped=(stop.rider_id, trip.direction) in skips)
+                for stop in stops_by_line[trip.line_id]
             ],
         )
         for trip in trips

@@ -1,14 +1,16 @@
 """Starting, ending, cancelling and reopening a trip, by a person or by timeout."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from functools import partial
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from maqadi.accounts.models import User
 from maqadi.accounts.services import lock_user
 from maqadi.common.clock import get_current_time
+from maqadi.lines.models import Driver
 from maqadi.notifications.models import NotificationType
 from maqadi.trips.errors import (
     DriverHasRunningTripError,
@@ -45,9 +47,9 @@ from maqadi.trips.services.traces import save_live_positions
 from maqadi.trips.timetable import TRIP_TIMEOUT, is_trip_today
 
 
-def require_no_running_trip(driver_id: int | None) -> None:
-    if Trip.objects.filter(driver_id=driver_id, status=TripStatus.RUNNING).exists():
-        raise DriverHasRunningTripError(f"Driver {driver_id} already has a running trip.")
+def require_no_running_trip(driver: Driver | None) -> None:
+    if driver and driver.trips.filter(status=TripStatus.RUNNING).exists():
+        raise DriverHasRunningTripError(f"Driver {driver.id} already has a running trip.")
 
 
 def require_open_trip(trip: Trip) -> None:
@@ -76,7 +78,7 @@ def start_trip(user: User, trip_id: int) -> None:
         raise TripHasNoRidersError(f"Trip {trip.id} has no riders.")
     if trip.vehicle is None:
         raise TripHasNoVehicleError(f"Trip {trip.id} has no active vehicle.")
-    require_no_running_trip(trip.driver_id)
+    require_no_running_trip(trip.driver)
 
     trip.status = TripStatus.RUNNING
     trip.started_at = get_current_time()
@@ -91,25 +93,27 @@ def start_trip(user: User, trip_id: int) -> None:
     announce_trip_change(trip, pickups)
 
 
-def close_trip(trip: Trip, status: TripStatus, pickups: Sequence[Pickup]) -> None:
+def close_trip(trip: Trip, status: TripStatus, pickups: Sequence[Pickup]) -> datetime:
+    """Give `trip` its final `status`, and return its end time."""
     trip.status = status
     trip.finished_at = get_current_time()
     trip.save()
     announce_trip_change(trip, pickups)
     if trip.started_at:
         transaction.on_commit(partial(save_live_positions, [trip.id]), robust=True)
+    return trip.finished_at
 
 
 def finish_locked_trip(trip: Trip) -> None:
     """Drop off everyone on board an outbound trip. Unresolved pickups stay as they are."""
     pickups = load_trip_pickups(trip)
-    close_trip(trip, TripStatus.FINISHED, pickups)
+    finished_at = close_trip(trip, TripStatus.FINISHED, pickups)
     if trip.is_home:
         return
     boarded_pickups = [pickup for pickup in pickups if pickup.status == PickupStatus.BOARDED]
     trip.pickups.filter(status=PickupStatus.BOARDED).update(status=PickupStatus.DROPPED_OFF)
     PickupEvent.objects.bulk_create(
-        PickupEvent(pickup=pickup, kind=PickupEventKind.DROPPED_OFF, at=trip.finished_at)
+        PickupEvent(pickup=pickup, kind=PickupEventKind.DROPPED_OFF, at=finished_at)
         for pickup in boarded_pickups
     )
 
@@ -149,7 +153,7 @@ def cancel_trip(trip_id: int, note: str) -> None:
 
 def revert_automatic_dropoffs(trip: Trip) -> None:
     events = PickupEvent.objects.filter(
-        pickup__trip=trip, kind=PickupEventKind.DROPPED_OFF, at=trip.finished_at
+        pickup__trip=trip, kind=PickupEventKind.DROPPED_OFF, at=F("pickup__trip__finished_at")
     )
     trip.pickups.filter(id__in=events.values("pickup_id")).update(status=PickupStatus.BOARDED)
     events.delete()
@@ -162,7 +166,7 @@ def reopen_trip(trip_id: int) -> None:
     if not can_reopen_trip(trip):
         raise TripNotReopenableError(f"Trip {trip.id} is open, closed by date, or not today's.")
     if trip.started_at:
-        require_no_running_trip(trip.driver_id)
+        require_no_running_trip(trip.driver)
         if not trip.is_home:
             revert_automatic_dropoffs(trip)
         reconcile_stored_pickups(trip, [pickup.rider_id for pickup in trip.pickups.all()])

@@ -1,0 +1,190 @@
+"""Positions: filtering, near detection, ETA, lateness, staleness and their storage."""
+
+from unittest import mock
+
+import polyline
+import pytest
+from redis import ConnectionError as RedisConnectionError
+from redis import Redis
+
+from maqadi.common.redis import build_redis_key, get_redis_client
+from maqadi.notifications.models import Notification
+from maqadi.trips.live.tracker import PositionReport, TripTracker
+from maqadi.trips.models import SegmentTimes, TraceChunk
+from maqadi.trips.selectors.traces import list_trace_points
+from maqadi.trips.services import traces
+from tests.helpers import list_push_types
+from tests.trips.support import DISTANT_POINT, FIRST_STOP, SECOND_STOP, THIRD_STOP
+
+
+def drive_south(trip_client, set_time, start_lat, step_count):
+    """Send a position every 10 s, each about 110 m south of the previous one."""
+    for index in range(step_count):
+        set_time(f"2027-01-10T07:{10 + index // 6}:{index % 6}0")
+        trip_client.send_position((start_lat - index * 0.001, 44.3450))
+
+
+def test_out_of_order_position_is_dropped_and_near_is_pushed_once(running, riders, set_time):
+    set_time("2027-01-10T07:00:46")
+
+    for lat, recorded_time in [(33.3230, "00:40"), (33.3260, "00:05"), (33.3228, "00:45")]:
+        running.send_position((lat, 44.3450), recordedAt=f"2027-01-10T07:{recorded_time}+03:00")
+
+    running.end()
+    assert [point.lat for point in list_trace_points(running.trip)] == [33.3230, 33.3228]
+    assert list_push_types(riders[0]) == ["trip_started", "driver_near"]
+
+
+def test_near_notification_carries_the_eta(running, riders):
+    running.send_position((33.3230, 44.3450))
+
+    payload = Notification.objects.get(type="driver_near").payload
+    assert payload["eta_minutes"] == running.get_progress(riders[0])["etaMinutes"] > 0
+
+
+def test_silent_trip_is_stale_and_has_no_eta(running, riders, set_time):
+    set_time("2027-01-10T07:10")
+    running.send_position(DISTANT_POINT)
+    set_time("2027-01-10T07:12")
+
+    progress = running.get_progress(riders[0])
+
+    assert (progress["isStale"], progress["etaMinutes"]) == (True, None)
+    assert progress["position"]["updatedAt"] == "2027-01-10T04:10:00+00:00"
+    assert running.get_staff_view()["exception"] == "stale"
+
+
+def test_standing_vehicle_is_late_with_a_finite_eta(running, riders, set_time):
+    for minute in range(30, 41):
+        set_time(f"2027-01-10T07:{minute}")
+        running.send_position(DISTANT_POINT)
+
+    progress = running.get_progress(riders[0])
+
+    assert (progress["pickupStatus"], progress["isLate"]) == ("waiting", True)
+    assert 0 < progress["etaMinutes"] < 60
+    assert running.get_staff_view()["exception"] == "late"
+
+
+def test_eta_counts_the_stops_before_the_riders(running, riders):
+    running.send_position(DISTANT_POINT)
+
+    first, third = running.get_progress(riders[0]), running.get_progress(riders[2])
+
+    assert (first["stopsBefore"], third["stopsBefore"]) == (0, 2)
+    assert first["etaMinutes"] < third["etaMinutes"]
+
+
+def test_eta_refers_to_the_drop_off_after_boarding(running, riders):
+    running.send_position(FIRST_STOP)
+
+    running.mark(riders[0], "boarded")
+
+    boarded, last_waiting = running.get_progress(riders[0]), running.get_progress(riders[2])
+    assert boarded["etaMinutes"] > last_waiting["etaMinutes"]
+
+
+def test_passed_stop_leaves_the_eta_but_stays_unresolved(running, riders, set_time):
+    drive_south(running, set_time, FIRST_STOP[0], 6)
+
+    progress = running.get_progress(riders[0])
+
+    assert (progress["isPassed"], progress["etaMinutes"]) == (True, None)
+    assert progress["pickupStatus"] == "near"
+    assert running.get_progress(riders[1])["stopsBefore"] == 0
+
+
+@pytest.mark.parametrize(
+    ("point", "fields"), [(THIRD_STOP, {}), ((33.3419, 44.3450), {"accuracy": 900})]
+)
+def test_impossible_or_inaccurate_position_is_dropped(running, riders, set_time, point, fields):
+    running.send_position(DISTANT_POINT)
+    set_time("2027-01-10T07:00:05")
+
+    running.send_position(point, **fields)
+
+    assert running.get_progress(riders[0])["position"]["lat"] == DISTANT_POINT[0]
+
+
+def test_tracking_recovers_after_a_bad_first_fix(running, riders, set_time):
+    running.send_position((48.85, 2.35))
+
+    drive_south(running, set_time, DISTANT_POINT[0], 3)
+
+    assert running.get_progress(riders[0])["position"]["lng"] == 44.3450
+
+
+def test_future_recorded_time_does_not_block_later_positions(running, riders, set_time):
+    running.send_position(DISTANT_POINT, recordedAt="2030-01-01T00:00:00Z")
+    set_time("2027-01-10T07:00:05")
+
+    running.send_position((33.3418, 44.3450))
+
+    assert running.get_progress(riders[0])["position"]["lat"] == 33.3418
+
+
+def test_position_needs_no_sql(running, django_assert_num_queries):
+    tracker = TripTracker(running.trip.id, running.driver.id)
+
+    with django_assert_num_queries(0):
+        assert tracker.add_position(PositionReport(*DISTANT_POINT))
+
+
+def test_tracking_continues_after_redis_loses_its_data(running, riders):
+    get_redis_client().delete(*get_redis_client().keys(build_redis_key("trip", "*")))
+
+    running.send_position(DISTANT_POINT)
+
+    assert running.get_progress(riders[0])["etaMinutes"] > 0
+
+
+def test_saved_position_is_shown_while_redis_is_down(running, riders):
+    running.send_position(DISTANT_POINT)
+    traces.save_running_trip_positions()
+
+    with mock.patch.object(Redis, "mget", side_effect=RedisConnectionError):
+        progress = running.get_progress(riders[0])
+
+    assert progress["position"]["lat"] == DISTANT_POINT[0]
+
+
+def test_finished_trip_teaches_its_routes_segment_times(running, line, set_time):
+    line.route_to_dest = polyline.encode([DISTANT_POINT, FIRST_STOP, SECOND_STOP])
+    line.save()
+    drive_south(running, set_time, DISTANT_POINT[0], 12)
+    running.end()
+
+    traces.process_ended_traces()
+
+    segment_times = SegmentTimes.objects.get(line=line, direction="to_dest")
+    assert segment_times.seconds[10] == pytest.approx(25 / 11.1, rel=0.05)
+
+
+def test_changed_route_is_learned_again(line):
+    SegmentTimes.objects.create(line=line, direction="home", route_shape="old", seconds=[1.0])
+
+    traces.process_ended_traces()
+
+    assert SegmentTimes.objects.get().seconds == []
+
+
+def test_chunks_are_merged_after_the_trip(running, set_time):
+    running.send_position(DISTANT_POINT)
+    traces.save_running_trip_positions()
+    drive_south(running, set_time, DISTANT_POINT[0], 2)
+    running.end()
+
+    traces.process_ended_traces()
+
+    assert len(TraceChunk.objects.get().positions) == 3
+
+
+@pytest.mark.parametrize(("date", "is_kept"), [("2027-02-08", True), ("2027-02-10", False)])
+def test_trace_is_kept_for_thirty_days(running, set_time, date, is_kept):
+    running.send_position(DISTANT_POINT)
+    running.end()
+    set_time(f"{date}T07:00")
+
+    traces.purge_old_traces()
+
+    assert TraceChunk.objects.exists() is is_kept

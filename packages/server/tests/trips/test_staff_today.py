@@ -1,0 +1,72 @@
+"""Staff's Today: order, filters, counts and the map."""
+
+import pytest
+
+from tests.trips.factories import TripFactory
+from tests.trips.support import DISTANT_POINT
+
+
+@pytest.fixture
+def client(outbound, create_client):
+    return create_client(outbound.staff)
+
+
+def list_rows(client, trip_filter="all"):
+    return client.get("/staff/trips", {"filter": trip_filter}).json()["results"]
+
+
+def test_exceptions_come_before_running_and_scheduled_trips(running, client, set_time):
+    overdue_trip = TripFactory()
+    TripFactory(status="finished")
+    set_time("2027-01-10T07:06")
+    running.send_position(DISTANT_POINT)
+
+    rows = list_rows(client)
+
+    assert (rows[0]["id"], rows[0]["exception"]) == (overdue_trip.id, "not_started")
+    assert [row["status"] for row in rows[1:]] == ["running", "scheduled", "finished"]
+
+
+def test_counts_equal_the_lengths_of_the_filtered_lists(running, client, set_time):
+    set_time("2027-01-10T07:06")
+
+    counts = client.get("/staff/trips/counts").json()
+
+    assert counts == {"all": 2, "attention": 1, "running": 1, "scheduled": 1, "ended": 0}
+    assert counts == {name: len(list_rows(client, name)) for name in counts}
+
+
+def test_trip_that_runs_long_past_its_end_is_not_ended(running, client, set_time):
+    set_time("2027-01-10T08:31")
+
+    assert list_rows(client, "attention")[0]["exception"] == "not_ended"
+
+
+def test_trips_without_riders_are_hidden(client):
+    empty_trip = TripFactory(rider_count=0)
+
+    assert empty_trip.id not in [row["id"] for row in list_rows(client)]
+
+
+def test_row_counts_the_boarded_riders(running, riders, client):
+    running.mark(riders[0], "boarded")
+
+    (row,) = list_rows(client, "running")
+
+    assert (row["boardedCount"], row["riderCount"]) == (1, 3)
+
+
+def test_map_has_the_running_trips_with_a_position(running, client):
+    TripFactory(is_running=True)
+    running.send_position(DISTANT_POINT)
+
+    (row,) = client.get("/staff/trips/map").json()
+
+    assert row["position"] == {"lat": DISTANT_POINT[0], "lng": DISTANT_POINT[1]}
+
+
+def test_list_has_a_fixed_query_count(client, django_assert_num_queries):
+    TripFactory.create_batch(5, is_running=True)
+
+    with django_assert_num_queries(4):
+        assert len(list_rows(client)) == 7
