@@ -345,6 +345,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /home:
+    get:
+      operationId: getHome
+      description: A view for the roles in `allowed_roles`. Staff writes name their
+        user in the history.
+      tags:
+      - subscriptions
+      - requests
+      - schedule
+      - trips
+      - ratings
+      - notifications
+      - support
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /me:
     get:
       operationId: getProfile
@@ -4512,6 +4540,54 @@ components:
       - refund_settled_at
       - status
       type: string
+    Home:
+      type: object
+      properties:
+        today:
+          type: string
+          format: date
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaidPeriod'
+          description: The current period, then prepaid ones.
+        request:
+          allOf:
+          - $ref: '#/components/schemas/SeatRequest'
+          nullable: true
+          description: The open request, or a rejection that left no seat.
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/RenewalOffer'
+          nullable: true
+        ratingOffer:
+          allOf:
+          - $ref: '#/components/schemas/RatingOffer'
+          nullable: true
+        trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/RiderTrip'
+          description: 'Today''s trips: running first, then by time.'
+        rideDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/RideDay'
+          description: 15 days, from the Friday before the current week.
+        unreadNotificationCount:
+          type: integer
+        unreadReplyCount:
+          type: integer
+      required:
+      - periods
+      - ratingOffer
+      - renewal
+      - request
+      - rideDays
+      - today
+      - trips
+      - unreadNotificationCount
+      - unreadReplyCount
     LeaveResult:
       type: object
       properties:
@@ -5431,6 +5507,27 @@ components:
       required:
       - nextOffset
       - results
+    RatingOffer:
+      type: object
+      properties:
+        subscriptionId:
+          type: integer
+        lineName:
+          type: string
+        driverName:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - driverName
+      - endDate
+      - lineName
+      - startDate
+      - subscriptionId
     ReadyMessage:
       type: object
       description: The token is accepted and the socket receives its groups' messages.
