@@ -9,7 +9,7 @@ from maqadi.common.fields import BoundedTextField
 from maqadi.common.text import normalize_search_text
 
 MAX_SEARCH_LENGTH = 80
-TYPED_PHONE_PATTERN = re.compile(r"\+?[0-9\s().-]+")
+TYPED_PHONE_PATTERN = re.compile(r"[+(\s]*[0-9][0-9\s().-]*")
 DIALING_PREFIX_PATTERN = re.compile(r"^(00964|964)?0?")
 
 
@@ -32,10 +32,8 @@ def build_user_filter(search: str, prefix: str = "") -> Q:
     if not TYPED_PHONE_PATTERN.fullmatch(normalized_search):
         return build_text_filter(f"{prefix}search_text", search)
     digits = re.sub(r"\D", "", normalized_search)
-    is_dialed_form = digits.startswith(("07", "964", "00964"))
-    if is_dialed_form:
-        national_digits = DIALING_PREFIX_PATTERN.sub("", digits)
-        return Q((f"{prefix}phone__startswith", f"+964{national_digits}")) | Q(
-            (f"{prefix}phone__endswith", digits)
-        )
-    return Q((f"{prefix}phone__contains", digits))
+    national_digits = DIALING_PREFIX_PATTERN.sub("", digits)
+    # The digits are either the start of the number as it is dialed, or any part of it.
+    return Q((f"{prefix}phone__startswith", f"+964{national_digits}")) | Q(
+        (f"{prefix}phone__contains", digits)
+    )

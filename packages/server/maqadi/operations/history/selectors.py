@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, cast
 
 from django.core.exceptions import ValidationError
 from django.db.models import Model, QuerySet, TextChoices
@@ -55,11 +55,12 @@ SUBJECT_SOURCES: dict[str, tuple[type[Model], tuple[str, ...]]] = {
     HistorySubject.EMERGENCY: (Emergency, ("operations.EmergencyEvent",)),
 }
 
+USER_NAMES = User.objects.values_list("id", "full_name")
 # The rows that each foreign key points to, as (id, name).
 NAME_SOURCES: dict[str, QuerySet[Any, Any]] = {
     HistoryField.DRIVER: Driver.objects.values_list("id", "display_name"),
     HistoryField.VEHICLE: Vehicle.objects.values_list("id", "plate"),
-    HistoryField.RIDER: User.objects.values_list("id", "full_name"),
+    HistoryField.RIDER: USER_NAMES,
 }
 
 
@@ -86,7 +87,8 @@ def filter_staff_events(*, subject: str, record_id: str) -> QuerySet[Events]:
         record = model._default_manager.get(pk=record_id)
     except (ValueError, ValidationError) as error:
         raise NotFoundError(f"record_id is not the id of a {subject}.") from error
-    events: QuerySet[Events] = Events.objects.across(*event_models).references(record)
+    all_events = Events.objects.across(*event_models)  # type: ignore[no-untyped-call]
+    events: QuerySet[Events] = all_events.references(record)
     return (
         events.filter(pgh_context__has_key="user")
         .exclude(pgh_model="operations.SeatEvent", pgh_label="insert")
@@ -95,16 +97,17 @@ def filter_staff_events(*, subject: str, record_id: str) -> QuerySet[Events]:
 
 
 def build_history_entries(events: Sequence[Events]) -> list[HistoryEntry]:
-    staff_names = _load_names(HistoryField.RIDER, {event.pgh_context["user"] for event in events})
+    contexts = [cast(dict[str, str], event.pgh_context) for event in events]
+    staff_names = _load_names(USER_NAMES, {context["user"] for context in contexts})
     entries = [
         HistoryEntry(
             id=event.pgh_slug,
-            changed_at=datetime.fromisoformat(event.pgh_context["at"]),
-            staff_name=staff_names[event.pgh_context["user"]],
+            changed_at=datetime.fromisoformat(context["at"]),
+            staff_name=staff_names[context["user"]],
             seat_number=event.pgh_data.get("number"),
             changes=_list_changes(event),
         )
-        for event in events
+        for event, context in zip(events, contexts, strict=True)
     ]
     _replace_ids_with_names([change for entry in entries for change in entry.changes])
     return entries
@@ -137,11 +140,11 @@ def _replace_ids_with_names(changes: list[FieldChange]) -> None:
             changes_by_field[change.field].append(change)
     for field, field_changes in changes_by_field.items():
         ids = {value for item in field_changes for value in (item.previous_value, item.value)}
-        names = _load_names(field, ids - {None})
+        names = _load_names(NAME_SOURCES[field], ids - {None})
         for change in field_changes:
             change.previous_value = change.previous_value and names[change.previous_value]
             change.value = change.value and names[change.value]
 
 
-def _load_names(field: str, ids: set[Any]) -> dict[str, str]:
-    return {str(row_id): name for row_id, name in NAME_SOURCES[field].filter(id__in=ids)}
+def _load_names(names: QuerySet[Any, Any], ids: set[Any]) -> dict[str, str]:
+    return {str(row_id): name for row_id, name in names.filter(id__in=ids)}

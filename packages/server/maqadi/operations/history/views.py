@@ -23,5 +23,6 @@ class HistoryView(RoleView):
     def get(self, request: Request) -> Response:
         events = filter_staff_events(**self.parse_query(HistoryQuerySerializer))
         page_events, next_offset = slice_page(events, **self.parse_query(PageQuerySerializer))
-        entries = HistoryEntrySerializer(build_history_entries(page_events), many=True)
-        return Response({"results": entries.data, "next_offset": next_offset})
+        entries = build_history_entries(page_events)
+        results = [HistoryEntrySerializer(entry).data for entry in entries]
+        return Response({"results": results, "next_offset": next_offset})

@@ -36,7 +36,7 @@ def encode_trace(trace: Sequence[Point]) -> str:
     tolerance_meters = TRACE_TOLERANCE_METERS
     while len(points := simplify_trace(trace, tolerance_meters)) > MAX_ROUTE_POINT_COUNT:
         tolerance_meters *= 2
-    return str(polyline.encode(points)) if points else ""
+    return polyline.encode([*points]) if points else ""
 
 
 def simplify_trace(trace: Sequence[Point], tolerance_meters: float) -> list[Point]:

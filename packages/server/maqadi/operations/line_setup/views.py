@@ -126,4 +126,4 @@ class LineTraceListView(RoleView):
         line = get_object_or_404(Line, id=line_id)
         trips = filter_traced_trips(line.id, **self.parse_query(RouteDirectionSerializer))
         latest_trips = trips.prefetch_related("trace_chunks")[:OFFERED_TRACE_COUNT]
-        return Response(TripTraceSerializer(latest_trips, many=True).data)
+        return Response([TripTraceSerializer(trip).data for trip in latest_trips])

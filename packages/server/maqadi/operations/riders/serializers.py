@@ -26,4 +26,4 @@ class RiderDetailSerializer(RequestRiderSerializer):
 
     @extend_schema_field(PaidPeriodSerializer(many=True))
     def get_periods(self, rider: User) -> Any:
-        return PaidPeriodSerializer(filter_paid_periods(rider), many=True).data
+        return [PaidPeriodSerializer(period).data for period in filter_paid_periods(rider)]

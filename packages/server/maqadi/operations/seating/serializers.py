@@ -8,9 +8,8 @@ from maqadi.bookings.models.requests import MAX_PICKUP_NOTE_LENGTH
 from maqadi.bookings.serializers.requests import AssignedPickupSerializer
 from maqadi.bookings.serializers.review import RequestRiderSerializer
 from maqadi.common.fields import BoundedTextField, PointField, TimeOfDayField, WholeNumberField
-from maqadi.lines.models import MAX_SEAT_COUNT
-from maqadi.lines.serializers import SeatSerializer
-from maqadi.operations.seating.selectors import SeatHolder
+from maqadi.lines.models import MAX_SEAT_COUNT, SeatStatus
+from maqadi.operations.seating.selectors import PlannedSeat, SeatHolder
 from maqadi.operations.seating.services import PickupDetails
 from maqadi.schedules.models import ScheduleDay
 
@@ -31,7 +30,9 @@ class SeatHolderSerializer(serializers.Serializer[SeatHolder]):
     schedule_differences = ScheduleDifferenceSerializer(many=True)
 
 
-class PlannedSeatSerializer(SeatSerializer):
+class PlannedSeatSerializer(serializers.Serializer[PlannedSeat]):
+    number = serializers.IntegerField()
+    status = serializers.ChoiceField(SeatStatus.choices)
     holder = SeatHolderSerializer(allow_null=True)
 
 

@@ -1,0 +1,59 @@
+"""The rider directory."""
+
+import pytest
+
+from tests.accounts.factories import RiderFactory
+from tests.bookings.factories import PaymentFactory
+from tests.operations.helpers import list_values
+
+
+@pytest.mark.parametrize(
+    "search",
+    [
+        "فاطمة",
+        "فاطمه",
+        "فَاطِمَة",
+        "فاطـــمة",
+        "اسراء مصطفي",
+        "مصطفى فاطمة",
+        "عبدالله",
+        "07701234567",
+        "٠٧٧٠١٢٣",
+        "+964 770 123 4567",
+        "009647701234567",
+        "\u2068770-123\u2069",
+        "4567",
+    ],
+)
+def test_rider_is_found_in_any_spelling(staff_client, search):
+    rider = RiderFactory(full_name="فاطمة إسراء مصطفى عبد الله", phone="+9647701234567")
+    RiderFactory(full_name="زهراء علي", phone="+9647810000000")
+
+    assert list_values(staff_client.get("/staff/riders", {"search": search}), "id") == [
+        str(rider.id)
+    ]
+
+
+@pytest.mark.parametrize("search", ["%", "_", "()", "+"])
+def test_punctuation_matches_nobody(staff_client, search):
+    RiderFactory()
+
+    assert list_values(staff_client.get("/staff/riders", {"search": search}), "id") == []
+
+
+def test_directory_omits_staff_and_deleted_accounts(staff_client):
+    RiderFactory(phone="", full_name="", is_active=False)
+
+    assert list_values(staff_client.get("/staff/riders"), "id") == []
+
+
+def test_rider_record_holds_only_that_riders_bookings(staff_client):
+    payment, _ = PaymentFactory.create_batch(2)
+    subscription = payment.subscription
+    path = f"/staff/riders/{subscription.rider_id}"
+
+    assert [period["id"] for period in staff_client.get(path).json()["periods"]] == [
+        subscription.id
+    ]
+    assert list_values(staff_client.get(f"{path}/requests"), "id") == [subscription.request_id]
+    assert list_values(staff_client.get(f"{path}/payments"), "id") == [payment.id]
