@@ -1,7 +1,7 @@
 // `npm run dev`: checks the prerequisites, prepares the database and starts every process.
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { createServer } from 'node:net';
 
 import concurrently from 'concurrently';
@@ -47,12 +47,14 @@ if (preparation.status !== 0) {
   process.exit(1);
 }
 
+mkdirSync(`${SERVER_DIRECTORY}/var`, { recursive: true });
+
 const python = `"${PYTHON_PATH}"`;
 const celery = `${python} -m celery --quiet --app maqadi.config.celery`;
 const serverCommands = [
   { name: 'server', command: `${python} -m dev serve --port ${DEV_PORTS.server}` },
   { name: 'worker', command: `${celery} worker --concurrency 2 --loglevel warning` },
-  { name: 'beat', command: `${celery} beat --loglevel warning` },
+  { name: 'beat', command: `${celery} beat --schedule var/beat-schedule --loglevel warning` },
 ];
 const mobileCommands = [
   { name: 'metro', command: `react-native start --no-interactive --port ${DEV_PORTS.metro}` },
