@@ -13,11 +13,24 @@ import { interceptTransports } from './device/transports';
 // react-native-web takes the layout direction from `dir`; the phone takes it from I18nManager.
 const DirectionalView = View as ComponentType<ViewProps & { dir?: 'rtl' }>;
 
+/** The bottom sheet's text input finds its native node through methods that the browser lacks. */
+function supportSheetTextInputs(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode() {
+        return this;
+      },
+    });
+  }
+}
+
 export function renderPhone(rootElement: HTMLElement): void {
   interceptTransports();
   installBackButton();
-  // The bottom sheet's text input calls this React Native method, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  supportSheetTextInputs();
 
   createRoot(rootElement).render(
     <DirectionalView dir="rtl" style={{ flex: 1 }}>
