@@ -30,8 +30,9 @@ INSTALLED_APPS = [
     "rest_framework",
     "rest_framework.authtoken",
     "drf_spectacular",
-    # Supplies the static files of Leaflet for the family page.
+    # The map library and the icons of the family page.
     "leaflet",
+    "lucide",
     "pghistory",
     "pgtrigger",
     "maqadi.accounts",
