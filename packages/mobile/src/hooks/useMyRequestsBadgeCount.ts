@@ -1,4 +1,7 @@
-// STUB: the count on the MyRequests tab; 0 hides the badge.
+// The count on the MyRequests tab: 1 while a held seat awaits payment.
+import { useRequests } from './useRequests';
+
 export function useMyRequestsBadgeCount(): number {
-  return 0;
+  const latestRequest = useRequests().data?.pages[0]?.results[0];
+  return latestRequest?.status === 'awaiting_payment' ? 1 : 0;
 }

@@ -1,4 +1,6 @@
-// STUB: the count on the RequestQueue tab; 0 hides the badge.
+// The count on the RequestQueue tab: the requests that nobody has opened.
+import { useRequestCounts } from './useRequestReview';
+
 export function useRequestQueueBadgeCount(): number {
-  return 0;
+  return useRequestCounts().data?.submittedCount ?? 0;
 }

@@ -1,5 +1,48 @@
-// Arabic texts and error messages of the `subscription` subject.
+// Arabic texts and error messages of the subscription, its renewal and leaving a line.
 
-export const subscriptionStrings = {} as const;
+export const subscriptionStrings = {
+  title: 'اشتراكي',
+  monthly: 'اشتراكك الشهري',
+  yourSeat: 'مقعدك',
+  lineTimes: 'الوصول {{arrival}} · العودة {{return}}',
+  progress: 'ما مضى من الاشتراك',
+  daysLeft_zero: 'انتهى',
+  daysLeft_one: 'اليوم الأخير',
+  daysLeft_two: 'بقي يومان',
+  daysLeft_few: 'بقيت {{count}} أيام',
+  daysLeft_many: 'بقي {{count}} يوماً',
+  daysLeft_other: 'بقي {{count}} يوم',
+  startsOn: 'يبدأ {{date}}',
+  endsOn: 'ينتهي في {{date}}',
+  period: 'الفترة المدفوعة',
+  prepaidPeriod: 'الشهر التالي، مدفوع',
+  renewalDueTitle: 'جدّد لتحتفظ بمقعدك',
+  renewalDueMessage: 'آخر يوم للتجديد {{date}}. لا نجدّد تلقائياً.',
+  renewalOpens: 'التجديد',
+  renewalOpensOn: 'يُتاح من {{date}}',
+  renew: 'جدّد الاشتراك',
+  receipts: 'الإيصالات',
+  noReceipts: 'يظهر هنا إيصال لكل شهر تدفعه.',
+  emptyTitle: 'لا اشتراك لديك الآن',
+  emptyMessage: 'اطلب مقعداً على خط يناسب دوامك.',
+  leave: {
+    action: 'ترك الخط',
+    actionHint: 'يُتاح مقعدك لغيرك فوراً',
+    title: 'ترك الخط؟',
+    message: 'يُتاح المقعد {{number}} لغيرك فوراً، ولن يمرّ السائق عليك بعد الآن.',
+    lostDays_zero: 'لا أيام متبقية',
+    lostDays_one: 'تخسر يوماً مدفوعاً',
+    lostDays_two: 'تخسر يومين مدفوعين',
+    lostDays_few: 'تخسر {{count}} أيام مدفوعة',
+    lostDays_many: 'تخسر {{count}} يوماً مدفوعاً',
+    lostDays_other: 'تخسر {{count}} يوم مدفوع',
+    noRefund: 'المبلغ المدفوع لا يُسترد',
+    confirm: 'نعم، اترك الخط',
+    keep: 'أبقِ مقعدي',
+    left: 'تركت الخط',
+  },
+} as const;
 
-export const subscriptionErrors = {} as const;
+export const subscriptionErrors = {
+  subscription_not_active: 'هذا الاشتراك انتهى من قبل.',
+} as const;

@@ -1,6 +1,128 @@
-// STUB: the Pay screen.
-import type { RiderScreenProps } from '../../navigation/parameters';
+// The terms of a first month or a renewal, which the rider accepts before the gateway opens.
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 
-export function PayScreen(_props: RiderScreenProps<'Pay'>) {
-  return null;
+import type { PaymentTerms } from '../../api';
+import { PaymentSummary } from '../../components/booking/PaymentSummary';
+import {
+  AppText,
+  Button,
+  CardSkeleton,
+  Checkbox,
+  DateCalendar,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+} from '../../components/ui';
+import { useCity } from '../../context/CityContext';
+import { formatCityTime } from '../../helpers/cityTime';
+import { formatMoney } from '../../helpers/numbers';
+import { usePaymentTerms, useStartPayment } from '../../hooks/usePayments';
+import type { RiderScreenProps } from '../../navigation/parameters';
+import { parseApiError } from '../../services/apiError';
+import { getErrorMessage } from '../../services/errorMessages';
+import { t } from '../../strings';
+
+const HTTP_CONFLICT = 409;
+
+export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
+  const { requestId } = route.params;
+  const query = usePaymentTerms(requestId);
+  if (query.error && parseApiError(query.error).status === HTTP_CONFLICT) {
+    return (
+      <Screen title={t('payments.title')}>
+        <EmptyState
+          illustration="payment"
+          title={t('payments.unavailableTitle')}
+          message={getErrorMessage(query.error)}
+          actionLabel={t('requests.viewRequest')}
+          onAction={() => navigation.popTo('RequestDetail', { requestId })}
+        />
+      </Screen>
+    );
+  }
+  if (!query.data) {
+    return (
+      <Screen title={t('payments.title')}>
+        <QueryState query={query} skeleton={<CardSkeleton height={440} />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <PaymentForm
+      terms={query.data}
+      onSessionOpen={paymentId => navigation.replace('Checkout', { paymentId })}
+    />
+  );
+}
+
+interface PaymentFormProps {
+  terms: PaymentTerms;
+  onSessionOpen: (paymentId: number) => void;
+}
+
+function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
+  const { subscriptionId, isRenewal, earliestStartDate, latestStartDate, openPayment } = terms;
+  const { timeZone } = useCity();
+  const [pickedDate, setPickedDate] = useState(earliestStartDate);
+  // The notice of an open session was accepted when that session started.
+  const [acceptsNoRefund, setAcceptsNoRefund] = useState(openPayment !== null);
+  const startPayment = useStartPayment({ onSuccess: payment => onSessionOpen(payment.id) });
+  const isOffered = earliestStartDate <= pickedDate && pickedDate <= latestStartDate;
+  const startDate = isOffered ? pickedDate : earliestStartDate;
+  const amount = formatMoney(terms.amountIqd);
+
+  return (
+    <Screen
+      title={t(isRenewal ? 'payments.renewalTitle' : 'payments.title')}
+      footer={
+        <>
+          <Button
+            icon={Lock}
+            label={t(openPayment ? 'payments.resume' : 'payments.pay', { amount })}
+            isDisabled={!acceptsNoRefund}
+            isLoading={startPayment.isPending}
+            onPress={() =>
+              startPayment.mutate({ body: { subscriptionId, startDate, acceptsNoRefund } })
+            }
+          />
+          <AppText variant="micro" weight="regular" color="textSecondary" isCentered>
+            {t('payments.noSavedCard')}
+          </AppText>
+        </>
+      }
+    >
+      {isRenewal ? (
+        <Notice icon={RefreshCw} message={t('payments.renewalStart')} />
+      ) : (
+        <DateCalendar
+          title={t(openPayment ? 'payments.startDate' : 'payments.selectStartDate')}
+          value={startDate}
+          minDate={earliestStartDate}
+          maxDate={latestStartDate}
+          isLocked={openPayment !== null}
+          onChange={setPickedDate}
+        />
+      )}
+      {openPayment && !isRenewal && (
+        <Notice
+          icon={Lock}
+          message={t('payments.sessionOpen', {
+            time: formatCityTime(openPayment.expiresAt, timeZone),
+          })}
+        />
+      )}
+      <PaymentSummary terms={terms} startDate={startDate} />
+      <Checkbox
+        tone="warning"
+        label={t('payments.noRefundNotice')}
+        value={acceptsNoRefund}
+        onChange={setAcceptsNoRefund}
+      />
+    </Screen>
+  );
 }

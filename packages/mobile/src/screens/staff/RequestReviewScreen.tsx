@@ -1,6 +1,169 @@
-// STUB: the RequestReview screen.
-import type { StaffScreenProps } from '../../navigation/parameters';
+// Staff review one request: they assign a seat and a pickup, leave a note or reject it.
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useEffect, useState } from 'react';
 
-export function RequestReviewScreen(_props: StaffScreenProps<'RequestReview'>) {
-  return null;
+import type { StaffSeatRequest } from '../../api';
+import { RequestFacts } from '../../components/booking/RequestDetails';
+import { useDateTimeFormatter } from '../../components/booking/useDateTimeFormatter';
+import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
+import {
+  Avatar,
+  Button,
+  CardSkeleton,
+  IconButton,
+  ListRow,
+  Notice,
+  QueryState,
+  Row,
+  Screen,
+  showToast,
+} from '../../components/ui';
+import { formatRequestRoute, isRequestOpen } from '../../helpers/requestProgress';
+import { formatRideTimes } from '../../helpers/rideTimes';
+import { joinDetails } from '../../helpers/text';
+import { useAssignmentDraft } from '../../hooks/useAssignmentDraft';
+import { useAssignSeat, useStaffRequest, useStartReview } from '../../hooks/useRequestReview';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { StaffScreenProps } from '../../navigation/parameters';
+import { t } from '../../strings';
+import { AssignmentForm } from './requestReview/AssignmentForm';
+import { type ReviewSheetName, ReviewSheets } from './requestReview/ReviewSheets';
+
+export function RequestReviewScreen({ navigation, route }: StaffScreenProps<'RequestReview'>) {
+  const { requestId } = route.params;
+  const query = useStaffRequest(requestId);
+  const { mutate: startReview } = useStartReview();
+  const isSubmitted = query.data?.status === 'submitted';
+
+  useEffect(() => {
+    if (isSubmitted) {
+      startReview({ path: { requestId } });
+    }
+  }, [isSubmitted, requestId, startReview]);
+
+  if (query.data) {
+    return <Review request={query.data} navigation={navigation} />;
+  }
+  return (
+    <Screen title={t('requests.review.title')}>
+      <QueryState query={query} skeleton={<CardSkeleton height={440} />}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface ReviewProps {
+  request: StaffSeatRequest;
+  navigation: StaffScreenProps<'RequestReview'>['navigation'];
+}
+
+function Review({ request, navigation }: ReviewProps) {
+  const { rider } = request;
+  const isWaiting = isRequestOpen(request) && !request.assignment;
+  const draft = useAssignmentDraft(request);
+  const guard = useUnsavedChangesGuard(isWaiting && draft.hasTypedText);
+  const [openSheet, setOpenSheet] = useState<ReviewSheetName | null>(null);
+
+  function finishReview(message: string): void {
+    guard.allowLeaving();
+    showToast(message);
+    navigation.goBack();
+  }
+
+  const assign = useAssignSeat({
+    onSuccess: () => finishReview(t('requests.review.assigned')),
+  });
+  const { body } = draft;
+
+  return (
+    <Screen
+      title={t(isWaiting ? 'requests.review.title' : 'requests.detail.title')}
+      headerAction={
+        isWaiting && (
+          <IconButton
+            icon={MessageSquareText}
+            label={t('requests.review.leaveNote')}
+            onPress={() => setOpenSheet('note')}
+          />
+        )
+      }
+      footer={
+        isRequestOpen(request) && (
+          <Row>
+            {isWaiting && (
+              <Button
+                flex={2}
+                label={
+                  draft.seatNumber === null
+                    ? t('requests.review.selectSeat')
+                    : t('requests.review.assign', { number: draft.seatNumber })
+                }
+                isDisabled={!body}
+                isLoading={assign.isPending}
+                onPress={() => body && assign.mutate({ path: { requestId: request.id }, body })}
+              />
+            )}
+            <Button
+              flex={1}
+              variant="dangerTinted"
+              label={t('requests.review.reject')}
+              onPress={() => setOpenSheet('reject')}
+            />
+          </Row>
+        )
+      }
+    >
+      <ListRow
+        leading={<Avatar name={rider.fullName} />}
+        title={joinDetails(
+          rider.fullName,
+          rider.riderType && t(`account.riderTypes.${rider.riderType}`),
+        )}
+        subtitle={joinDetails(formatRequestRoute(request), formatRideTimes(request))}
+        onPress={() => navigation.navigate('RiderDetail', { riderId: rider.id })}
+      />
+      <StatusNotice request={request} />
+      {isWaiting ? (
+        <AssignmentForm
+          requestId={request.id}
+          draft={draft}
+          onLeaveNote={() => setOpenSheet('note')}
+        />
+      ) : (
+        <RequestFacts request={request} />
+      )}
+      <ReviewSheets
+        requestId={request.id}
+        openSheet={openSheet}
+        onClose={() => setOpenSheet(null)}
+        onFinish={finishReview}
+      />
+      <UnsavedChangesSheet guard={guard} />
+    </Screen>
+  );
+}
+
+function StatusNotice({ request }: { request: StaffSeatRequest }) {
+  const formatDateTime = useDateTimeFormatter();
+  const { status, assignment, holdExpiresAt, staffNote } = request;
+  if (status === 'active' || status === 'rejected' || status === 'cancelled') {
+    const tone = status === 'active' ? 'success' : 'neutral';
+    return <Notice tone={tone} title={t(`requests.review.closed.${status}`)} />;
+  }
+  if (assignment && holdExpiresAt) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('requests.statuses.awaiting_payment')}
+        message={t('requests.queue.heldSeat', {
+          number: assignment.seatNumber,
+          deadline: formatDateTime(holdExpiresAt),
+        })}
+      />
+    );
+  }
+  return staffNote ? (
+    <Notice icon={MessageSquareText} title={t('requests.detail.staffNote')} message={staffNote} />
+  ) : null;
 }

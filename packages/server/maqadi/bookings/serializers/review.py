@@ -6,13 +6,12 @@ from rest_framework import serializers
 from maqadi.accounts.models import RiderType, User
 from maqadi.bookings.models.requests import (
     MAX_PICKUP_NOTE_LENGTH,
-    MAX_PLACE_NAME_LENGTH,
     MAX_STAFF_NOTE_LENGTH,
 )
 from maqadi.bookings.ranking import LineCandidate
 from maqadi.bookings.serializers.requests import SeatRequestSerializer
 from maqadi.common.fields import BoundedTextField, PointField, TimeOfDayField, WholeNumberField
-from maqadi.lines.models import MAX_SEAT_COUNT
+from maqadi.lines.models import MAX_LINE_NAME_LENGTH, MAX_SEAT_COUNT
 from maqadi.lines.serializers import LineSummarySerializer, SeatSerializer
 
 
@@ -43,7 +42,7 @@ class StaffSeatRequestSerializer(SeatRequestSerializer):
 
 
 class LineSearchSerializer(serializers.Serializer[None]):
-    search = BoundedTextField(MAX_PLACE_NAME_LENGTH, allow_blank=True, default="")
+    search = BoundedTextField(MAX_LINE_NAME_LENGTH, allow_blank=True, default="")
 
 
 class LineCandidateSerializer(serializers.Serializer[LineCandidate]):

@@ -90,11 +90,12 @@ def start_payment(subscription: Subscription, start_date: date, accepts_no_refun
 
 def _create_pending_subscription(request: SeatRequest) -> Subscription:
     start_date, _ = _get_start_date_range(request)
+    assert request.seat is not None, "A payable request has a seat."
     return Subscription.objects.create(
         request=request,
         rider_id=request.rider_id,
-        line_id=request.line_id,
-        seat_id=request.seat_id,
+        line=request.seat.line,
+        seat=request.seat,
         is_renewal=request.status == RequestStatus.ACTIVE,
         start_date=start_date,
         end_date=compute_end_date(start_date),

@@ -1,0 +1,32 @@
+// What a month costs and covers, before it is paid.
+import type { PaymentTerms } from '../../api';
+import { addOneMonth, formatDate } from '../../helpers/dates';
+import { formatMoney } from '../../helpers/numbers';
+import { getLastRidingDate } from '../../helpers/periods';
+import { joinDetails } from '../../helpers/text';
+import { formatWeekdays } from '../../helpers/weekdays';
+import { t } from '../../strings';
+import { Card, Divider, ValueRow } from '../ui';
+
+export function PaymentSummary({ terms, startDate }: { terms: PaymentTerms; startDate: string }) {
+  const { line, seatNumber, amountIqd } = terms;
+  const endDate = addOneMonth(startDate);
+  const formatDay = (date: string) => formatDate(date, { withWeekday: true });
+  return (
+    <Card gap="sm">
+      <ValueRow
+        label={t('payments.line')}
+        value={joinDetails(line.name, t('common.seats.label', { number: seatNumber }))}
+      />
+      <ValueRow label={t('payments.operatingDays')} value={formatWeekdays(line.operatingDays)} />
+      <ValueRow label={t('payments.starts')} value={formatDay(startDate)} />
+      <ValueRow label={t('payments.ends')} value={formatDay(endDate)} />
+      <ValueRow
+        label={t('payments.lastRidingDay')}
+        value={formatDay(getLastRidingDate(endDate, line.operatingDays))}
+      />
+      <Divider />
+      <ValueRow isEmphasized label={t('payments.total')} value={formatMoney(amountIqd)} />
+    </Card>
+  );
+}
