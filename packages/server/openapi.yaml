@@ -2324,7 +2324,7 @@ paths:
         schema:
           type: string
           default: ''
-          maxLength: 80
+          maxLength: 170
       tags:
       - lines
       security:
