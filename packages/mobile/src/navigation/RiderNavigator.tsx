@@ -18,6 +18,7 @@ import { PayScreen } from '../screens/rider/PayScreen';
 import { RateMonthScreen } from '../screens/rider/RateMonthScreen';
 import { ReceiptScreen } from '../screens/rider/ReceiptScreen';
 import { RequestDetailScreen } from '../screens/rider/RequestDetailScreen';
+import { ScheduleDayScreen } from '../screens/rider/ScheduleDayScreen';
 import { ScheduleScreen } from '../screens/rider/ScheduleScreen';
 import { ShiftScheduleScreen } from '../screens/rider/ShiftScheduleScreen';
 import { SubscriptionScreen } from '../screens/rider/SubscriptionScreen';
@@ -69,6 +70,7 @@ export function RiderNavigator() {
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        <Stack.Screen name="ScheduleDay" component={ScheduleDayScreen} />
         <Stack.Screen name="ShiftSchedule" component={ShiftScheduleScreen} />
         <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
         <Stack.Screen name="RateMonth" component={RateMonthScreen} />

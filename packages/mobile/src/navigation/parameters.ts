@@ -40,6 +40,7 @@ export type RiderStackParams = SharedStackParams &
     Checkout: { paymentId: number };
     Subscription: undefined;
     Receipt: { paymentId: number };
+    ScheduleDay: { weekday: number };
     ShiftSchedule: undefined;
     LiveTrip: { tripId: number };
     RateMonth: { subscriptionId: number };

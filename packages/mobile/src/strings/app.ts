@@ -24,7 +24,6 @@ export const appStrings = {
     message: 'حسابك وبلاغاتك محفوظة. أعد فتح التطبيق، وإن كنت في خطر فاتصل بالشرطة فوراً.',
     restart: 'أعد فتح التطبيق',
     callPolice: 'اتصل بالشرطة {{number}}',
-    dialerUnavailable: 'تعذّر فتح الهاتف. اتصل بالرقم {{number}}.',
   },
 } as const;
 

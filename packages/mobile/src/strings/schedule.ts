@@ -1,5 +1,73 @@
-// Arabic texts and error messages of the `schedule` subject.
+// Arabic texts of the weekly schedule, the shift form and skipping a date.
 
-export const scheduleStrings = {} as const;
+export const scheduleStrings = {
+  title: 'جدولي',
+  emptyTitle: 'يظهر جدولك بعد الاشتراك',
+  emptyMessage: 'عند تفعيل اشتراكك تختار هنا الأيام التي يمرّ بك فيها السائق.',
+  emptyAction: 'إلى الرئيسية',
+  weekTitle: 'أيام دوامك',
+  times: 'الوصول {{arrival}} · العودة {{return}}',
+  timesNextDay: 'الوصول {{arrival}} · العودة {{return}} في اليوم التالي',
+  lineTimes: 'موعد الخط: {{times}}',
+  dayOff: 'لا يمرّ بك السائق',
+  notOperating: 'الخط لا يعمل في هذا اليوم',
+  editDay: 'تعديل {{day}}: {{summary}}',
+  rideOnDay: 'أركب يوم {{day}}',
+  daySaved: 'تم حفظ يوم {{day}}',
+  endsNextDay: 'ينتهي في اليوم التالي',
+  endsNextDayDescription: 'للدوام الليلي، مثل 8 مساءً إلى 8 صباحاً',
+  lineTimesTitle: 'المركبة تسير بموعد الخط',
+  lineTimesMessage: '{{times}}. إن اختلف وقتك عنه اطّلع عليه الفريق.',
+  day: {
+    title: 'يوم {{day}}',
+    description: 'يتغيّر هذا اليوم وحده، في كل أسبوع',
+    arrivalTime: 'وقت الوصول',
+    returnTime: 'وقت العودة',
+  },
+  shift: {
+    title: 'نظام المناوبة',
+    prompt: 'دوامك بنظام المناوبات؟',
+    promptDescription: 'حدّد مناوبتك مرة واحدة لتملأ كل الأيام',
+    current: 'مناوبتك: {{times}}',
+    startTime: 'بداية المناوبة',
+    endTime: 'نهاية المناوبة',
+    weekdays: 'أيام العمل',
+    weekdaysRequired: 'اختر يوماً واحداً على الأقل.',
+    submit: 'طبّق على كل الأيام',
+    confirmTitle: 'استبدال جدولك كله؟',
+    confirmMessage: 'ستحلّ هذه المناوبة محلّ أوقات الأيام السبعة، ومنها ما عدّلته سابقاً.',
+    confirm: 'نعم، استبدل الجدول',
+    saved: 'تم تطبيق المناوبة',
+  },
+  upcoming: {
+    title: 'الأيام القادمة',
+    hint: 'لن تركب في يوم معيّن؟ اضغط عليه لتخبر السائق.',
+  },
+  rideDay: {
+    states: {
+      riding: 'تركب',
+      partly_skipped: 'تركب في اتجاه واحد',
+      skipped: 'لن تركب',
+      off: 'لا رحلات لك',
+      closed: 'الخط متوقف',
+      not_covered: 'خارج مدة اشتراكك',
+    },
+    messages: {
+      riding: 'التغيير يخصّ هذا التاريخ وحده، ويراه السائق فوراً.',
+      off: 'هذا اليوم ليس من أيام دوامك، فلا يمرّ بك السائق.',
+      closed: 'الخط متوقف في هذا اليوم، فلا رحلات.',
+      not_covered: 'هذا اليوم خارج مدة اشتراكك.',
+    },
+    directions: { to_dest: 'رحلة الذهاب', home: 'رحلة العودة' },
+    willStop: 'يمرّ بك السائق',
+    willNotStop: 'لن يمرّ بك السائق',
+    locked: 'انتهى وقت التغيير',
+    skip: 'لن أركب',
+    undo: 'سأركب',
+    skipAll: 'لن أركب طوال اليوم',
+    skipped: 'أخبرنا السائق أنك لن تركب',
+    restored: 'عدت إلى قائمة السائق',
+  },
+} as const;
 
 export const scheduleErrors = {} as const;

@@ -22,7 +22,7 @@ interface RideEtaProps {
   timeZone: string;
 }
 
-function buildHeadline({ ride, progress, signal, today, timeZone }: RideEtaProps): {
+export function buildRideHeadline({ ride, progress, signal, today, timeZone }: RideEtaProps): {
   title: string;
   detail: string;
 } {
@@ -72,7 +72,7 @@ function buildHeadline({ ride, progress, signal, today, timeZone }: RideEtaProps
   };
 }
 
-function RidePill({ ride, progress, signal }: RideEtaProps) {
+export function RidePill({ ride, progress, signal }: RideEtaProps) {
   if (signal !== 'live') {
     return <StatusPill label={t(`liveTrip.pills.${signal}`)} tone="warning" />;
   }
@@ -92,7 +92,7 @@ export function RideEta(props: RideEtaProps) {
   const { ride, progress, signal, timeZone } = props;
   return (
     <>
-      <RideHeadline {...buildHeadline(props)} pill={<RidePill {...props} />} />
+      <RideHeadline {...buildRideHeadline(props)} pill={<RidePill {...props} />} />
       <StopTrack ride={ride} progress={progress} isLive={signal === 'live'} timeZone={timeZone} />
     </>
   );

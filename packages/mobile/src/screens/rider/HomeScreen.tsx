@@ -1,6 +1,97 @@
-// STUB: the Home screen.
-import type { RiderScreenProps } from '../../navigation/parameters';
+// The rider's Home. The shortcuts, Emergency among them, are there even without any data.
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Headset from 'lucide-react-native/icons/headset';
+import Plus from 'lucide-react-native/icons/plus';
+import Siren from 'lucide-react-native/icons/siren';
+import { useState } from 'react';
 
-export function HomeScreen(_props: RiderScreenProps<'Home'>) {
-  return null;
+import { HowItWorks } from '../../components/home/NoSubscriptionCard';
+import { RideDayStrip } from '../../components/schedule/RideDayStrip';
+import {
+  ActionTile,
+  CardSkeleton,
+  QueryState,
+  Row,
+  Screen,
+  SectionTitle,
+} from '../../components/ui';
+import { useCity } from '../../context/CityContext';
+import { useSession } from '../../context/SessionContext';
+import { getCityTimeOfDay } from '../../helpers/cityTime';
+import { formatDate } from '../../helpers/dates';
+import { selectWeek } from '../../helpers/rideDays';
+import { useHome } from '../../hooks/useHome';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { RiderScreenProps } from '../../navigation/parameters';
+import { t } from '../../strings';
+import { CountedNotificationsButton } from '../shared/NotificationsButton';
+import { BookingCards, hasNoBooking } from './home/BookingCards';
+import { SkipRideSheet } from './SkipRideSheet';
+
+const SKELETON = (
+  <>
+    <CardSkeleton height={166} />
+    <CardSkeleton height={188} />
+  </>
+);
+
+export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
+  const { user } = useSession();
+  const { today, timeZone } = useCity();
+  const query = useHome();
+  const home = query.data;
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+
+  const greeting = getCityTimeOfDay(useServerTime(), timeZone) < '12:00' ? 'morning' : 'evening';
+  const selectedDay = home?.rideDays.find(day => day.date === selectedDate);
+  const runningTrip = home?.trips.find(trip => trip.status === 'running');
+  const week = home?.periods.length ? selectWeek(home.rideDays, today) : [];
+  const showsEmptyState = home !== undefined && hasNoBooking(home);
+
+  return (
+    <Screen
+      eyebrow={formatDate(today, { withWeekday: true })}
+      title={t(`home.greetings.${greeting}`, { name: user.firstName })}
+      headerAction={<CountedNotificationsButton unreadCount={home?.unreadNotificationCount ?? 0} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={SKELETON}>
+        {data => <BookingCards home={data} onSelectDate={setSelectedDate} />}
+      </QueryState>
+      <Row gap="sm">
+        {!showsEmptyState && (
+          <ActionTile
+            icon={Plus}
+            label={t('home.actions.newRequest')}
+            onPress={() => navigation.navigate('NewRequest')}
+          />
+        )}
+        <ActionTile
+          icon={ClipboardList}
+          label={t('home.actions.myRequests')}
+          onPress={() => navigation.navigate('MyRequests')}
+        />
+        <ActionTile
+          icon={Headset}
+          label={t('home.actions.support')}
+          badgeCount={home?.unreadReplyCount}
+          onPress={() => navigation.navigate('SupportThreads')}
+        />
+        <ActionTile
+          icon={Siren}
+          tone="danger"
+          label={t('home.actions.emergency')}
+          onPress={() => navigation.navigate('Emergency', { tripId: runningTrip?.id })}
+        />
+      </Row>
+      {week.length > 0 && (
+        <>
+          <SectionTitle title={t('home.week')} />
+          <RideDayStrip days={week} today={today} onSelect={setSelectedDate} />
+        </>
+      )}
+      {home?.periods.length === 0 && <HowItWorks />}
+      {selectedDay && <SkipRideSheet day={selectedDay} onClose={() => setSelectedDate(null)} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,122 @@
-// STUB: the ShiftSchedule screen.
-import type { RiderScreenProps } from '../../navigation/parameters';
+// Sets one shift, which overwrites all seven weekdays after a confirmation.
+import { zodResolver } from '@hookform/resolvers/zod';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
-export function ShiftScheduleScreen(_props: RiderScreenProps<'ShiftSchedule'>) {
-  return null;
+import type { ScheduleLine, Shift } from '../../api';
+import { LineTimesNotice } from '../../components/schedule/LineTimesNotice';
+import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
+import {
+  Button,
+  ConfirmationSheet,
+  FormSwitchRow,
+  FormTimeField,
+  FormWeekdayPicker,
+  ListCard,
+  ListRow,
+  Screen,
+} from '../../components/ui';
+import { formatShiftTimes } from '../../helpers/rideDays';
+import { shiftSchema } from '../../helpers/scheduleSchemas';
+import { formatWeekdays } from '../../helpers/weekdays';
+import { useRevalidation } from '../../hooks/useRevalidation';
+import { useSaveShift } from '../../hooks/useSchedule';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { RiderScreenProps } from '../../navigation/parameters';
+import { showFormError } from '../../services/errorMessages';
+import { showToast } from '../../services/toast';
+import { t } from '../../strings';
+import { ScheduleFormLoader } from './ScheduleFormLoader';
+
+interface ShiftFormProps {
+  shift: Shift | null;
+  line: ScheduleLine;
+  onSaved: () => void;
+}
+
+function ShiftForm({ shift, line, onSaved }: ShiftFormProps) {
+  const form = useForm({
+    resolver: zodResolver(shiftSchema),
+    defaultValues: shift ?? {
+      startTime: line.arrivalTime,
+      endTime: line.returnTime,
+      endsNextDay: line.endsNextDay,
+      weekdays: line.operatingDays,
+    },
+  });
+  useRevalidation(form);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const [shiftToConfirm, setShiftToConfirm] = useState<Shift | null>(null);
+  const save = useSaveShift({
+    onSuccess: () => {
+      showToast(t('schedule.shift.saved'));
+      guard.allowLeaving();
+      onSaved();
+    },
+    onError: error => {
+      setShiftToConfirm(null);
+      showFormError(form, error);
+    },
+  });
+
+  return (
+    <Screen
+      title={t('schedule.shift.title')}
+      footer={
+        <Button label={t('schedule.shift.submit')} onPress={form.handleSubmit(setShiftToConfirm)} />
+      }
+    >
+      <FormTimeField
+        control={form.control}
+        name="startTime"
+        label={t('schedule.shift.startTime')}
+      />
+      <FormTimeField control={form.control} name="endTime" label={t('schedule.shift.endTime')} />
+      <FormSwitchRow
+        control={form.control}
+        name="endsNextDay"
+        label={t('schedule.endsNextDay')}
+        description={t('schedule.endsNextDayDescription')}
+      />
+      <FormWeekdayPicker
+        control={form.control}
+        name="weekdays"
+        label={t('schedule.shift.weekdays')}
+        allowedWeekdays={line.operatingDays}
+      />
+      <LineTimesNotice line={line} />
+      {shiftToConfirm && (
+        <ConfirmationSheet
+          isOpen
+          onClose={() => setShiftToConfirm(null)}
+          onConfirm={() => save.mutate({ body: shiftToConfirm })}
+          isLoading={save.isPending}
+          title={t('schedule.shift.confirmTitle')}
+          message={t('schedule.shift.confirmMessage')}
+          confirmLabel={t('schedule.shift.confirm')}
+        >
+          <ListCard>
+            <ListRow
+              icon={Repeat}
+              tone="accent"
+              title={formatShiftTimes(shiftToConfirm)}
+              subtitle={formatWeekdays(shiftToConfirm.weekdays)}
+            />
+          </ListCard>
+        </ConfirmationSheet>
+      )}
+      <UnsavedChangesSheet guard={guard} />
+    </Screen>
+  );
+}
+
+export function ShiftScheduleScreen({ navigation }: RiderScreenProps<'ShiftSchedule'>) {
+  return (
+    <ScheduleFormLoader title={t('schedule.shift.title')}>
+      {(schedule, line) => (
+        <ShiftForm shift={schedule.shift} line={line} onSaved={navigation.goBack} />
+      )}
+    </ScheduleFormLoader>
+  );
 }

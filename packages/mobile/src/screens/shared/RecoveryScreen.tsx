@@ -6,21 +6,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, Column, createThemedStyles, EmptyState } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { useDevice } from '../../context/DeviceContext';
-import { showToast } from '../../services/toast';
+import { useDialer } from '../../hooks/useDialer';
 import { t } from '../../strings';
 import { spacing } from '../../theme';
 
 export function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
   const styles = useStyles();
-  const { links } = useDevice();
+  const dialNumber = useDialer();
   const { policeNumber: number } = useCity();
-
-  function callPolice(): void {
-    links
-      .openDialer(number)
-      .catch(() => showToast(t('app.recovery.dialerUnavailable', { number }), 'danger'));
-  }
 
   return (
     <SafeAreaView style={styles.page}>
@@ -36,7 +29,7 @@ export function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
             label={t('app.recovery.callPolice', { number })}
             icon={Phone}
             variant="dangerTinted"
-            onPress={callPolice}
+            onPress={() => dialNumber(number)}
           />
         </Column>
       </ScrollView>

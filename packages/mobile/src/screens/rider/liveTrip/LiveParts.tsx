@@ -2,30 +2,19 @@
 
 import { useMemo, useState } from 'react';
 
-import type { RiderProgress } from '../../../api';
 import { buildMapContent } from '../../../components/liveTrip/mapContent';
-import { RideEta, type Signal } from '../../../components/liveTrip/RideEta';
+import { RideEta } from '../../../components/liveTrip/RideEta';
 import type { MapPadding } from '../../../components/ui';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useCity } from '../../../context/CityContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { parseRouteShape } from '../../../helpers/geometry';
 import type { Ride } from '../../../helpers/ridePhase';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useIsStale } from '../../../hooks/useIsStale';
 import { useOwnLocation } from '../../../hooks/useOwnLocation';
 import { useRiderProgress } from '../../../hooks/useRiderTrip';
+import { useSignal } from '../../../hooks/useSignal';
 import type { MapCamera } from '../../../services/device';
 import { t } from '../../../strings';
-
-function useSignal(progress: RiderProgress | undefined): Signal {
-  const isOnline = useIsOnline();
-  const isStale = useIsStale(progress);
-  if (!isOnline) {
-    return 'offline';
-  }
-  return isStale ? 'stale' : 'live';
-}
 
 export function LiveEta({ ride }: { ride: Ride }) {
   const { today, timeZone } = useCity();

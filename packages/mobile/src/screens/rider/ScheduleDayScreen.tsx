@@ -1,0 +1,94 @@
+// Edits one weekday of the schedule and leaves the other six unchanged.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import type { ScheduleDay, ScheduleLine } from '../../api';
+import { LineTimesNotice } from '../../components/schedule/LineTimesNotice';
+import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
+import { Button, FormSwitchRow, FormTimeField, ListCard, Screen } from '../../components/ui';
+import { scheduleDaySchema } from '../../helpers/scheduleSchemas';
+import { formatWeekday } from '../../helpers/weekdays';
+import { useRevalidation } from '../../hooks/useRevalidation';
+import { useUpdateScheduleDay } from '../../hooks/useSchedule';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { RiderScreenProps } from '../../navigation/parameters';
+import { showFormError } from '../../services/errorMessages';
+import { showToast } from '../../services/toast';
+import { t } from '../../strings';
+import { ScheduleFormLoader } from './ScheduleFormLoader';
+
+interface ScheduleDayFormProps {
+  title: string;
+  day: ScheduleDay;
+  line: ScheduleLine;
+  onSaved: () => void;
+}
+
+function ScheduleDayForm({ title, day, line, onSaved }: ScheduleDayFormProps) {
+  const { weekday, isEnabled, arrivalTime, returnTime, endsNextDay } = day;
+  const dayName = formatWeekday(weekday);
+  const form = useForm({
+    resolver: zodResolver(scheduleDaySchema),
+    defaultValues: { isEnabled, arrivalTime, returnTime, endsNextDay },
+  });
+  useRevalidation(form);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const update = useUpdateScheduleDay({
+    onSuccess: () => {
+      showToast(t('schedule.daySaved', { day: dayName }));
+      guard.allowLeaving();
+      onSaved();
+    },
+    onError: error => showFormError(form, error),
+  });
+  const submit = form.handleSubmit(body => update.mutate({ path: { weekday }, body }));
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={t('common.save')} isLoading={update.isPending} onPress={submit} />}
+    >
+      <ListCard>
+        <FormSwitchRow
+          control={form.control}
+          name="isEnabled"
+          label={t('schedule.rideOnDay', { day: dayName })}
+          description={t('schedule.day.description')}
+        />
+      </ListCard>
+      <FormTimeField
+        control={form.control}
+        name="arrivalTime"
+        label={t('schedule.day.arrivalTime')}
+      />
+      <FormTimeField
+        control={form.control}
+        name="returnTime"
+        label={t('schedule.day.returnTime')}
+      />
+      <FormSwitchRow
+        control={form.control}
+        name="endsNextDay"
+        label={t('schedule.endsNextDay')}
+        description={t('schedule.endsNextDayDescription')}
+      />
+      <LineTimesNotice line={line} />
+      <UnsavedChangesSheet guard={guard} />
+    </Screen>
+  );
+}
+
+export function ScheduleDayScreen({ navigation, route }: RiderScreenProps<'ScheduleDay'>) {
+  const { weekday } = route.params;
+  const title = t('schedule.day.title', { day: formatWeekday(weekday) });
+  return (
+    <ScheduleFormLoader title={title}>
+      {(schedule, line) => {
+        const day = schedule.days.find(item => item.weekday === weekday);
+        return (
+          day && <ScheduleDayForm title={title} day={day} line={line} onSaved={navigation.goBack} />
+        );
+      }}
+    </ScheduleFormLoader>
+  );
+}

@@ -1,0 +1,85 @@
+// Skips one date's rides, in one direction or both, and undoes a skip.
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+
+import type { Direction, RideDay } from '../../api';
+import { Button, ListCard, ListRow, Sheet } from '../../components/ui';
+import { formatDate } from '../../helpers/dates';
+import { useSkipRides, useUndoSkippedRides } from '../../hooks/useSchedule';
+import { showToast } from '../../services/toast';
+import { t } from '../../strings';
+
+const DIRECTIONS: Direction[] = ['to_dest', 'home'];
+const DIRECTION_ICONS = { to_dest: MapPin, home: House };
+
+interface SkipRideSheetProps {
+  day: RideDay;
+  onClose: () => void;
+}
+
+export function SkipRideSheet({ day, onClose }: SkipRideSheetProps) {
+  const { date, state, skippedDirections, changeableDirections } = day;
+  const skip = useSkipRides({ onSuccess: () => closeWithToast(t('schedule.rideDay.skipped')) });
+  const undo = useUndoSkippedRides({
+    onSuccess: () => closeWithToast(t('schedule.rideDay.restored')),
+  });
+  const hasRides = state === 'riding' || state === 'skipped';
+  const canSkipBoth =
+    changeableDirections.length === DIRECTIONS.length && skippedDirections.length === 0;
+
+  function closeWithToast(message: string): void {
+    showToast(message);
+    onClose();
+  }
+
+  function renderDirection(direction: Direction) {
+    const isSkipped = skippedDirections.includes(direction);
+    const isChangeable = changeableDirections.includes(direction);
+    const mutation = isSkipped ? undo : skip;
+    const title = t(`schedule.rideDay.directions.${direction}`);
+    const action = t(isSkipped ? 'schedule.rideDay.undo' : 'schedule.rideDay.skip');
+    const status = t(isSkipped ? 'schedule.rideDay.willNotStop' : 'schedule.rideDay.willStop');
+    return (
+      <ListRow
+        key={direction}
+        icon={DIRECTION_ICONS[direction]}
+        tone={isSkipped ? 'warning' : 'neutral'}
+        title={title}
+        subtitle={isChangeable ? status : t('schedule.rideDay.locked')}
+        trailing={
+          isChangeable && (
+            <Button
+              label={action}
+              accessibleLabel={t('common.labelWithValue', { label: title, value: action })}
+              variant={isSkipped ? 'primary' : 'tinted'}
+              size="small"
+              isLoading={
+                mutation.isPending && mutation.variables.body.directions.includes(direction)
+              }
+              onPress={() => mutation.mutate({ body: { date, directions: [direction] } })}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={formatDate(date, { withWeekday: true })}
+      message={t(`schedule.rideDay.messages.${hasRides ? 'riding' : state}`)}
+    >
+      {hasRides && <ListCard>{DIRECTIONS.map(renderDirection)}</ListCard>}
+      {canSkipBoth && (
+        <Button
+          label={t('schedule.rideDay.skipAll')}
+          variant="secondary"
+          isDisabled={skip.isPending}
+          onPress={() => skip.mutate({ body: { date, directions: DIRECTIONS } })}
+        />
+      )}
+    </Sheet>
+  );
+}

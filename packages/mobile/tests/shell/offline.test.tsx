@@ -1,0 +1,115 @@
+// The cache, the offline banner, blocked writes and refetching, seen through one list and one form.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { REACHABILITY_PROBE_INTERVAL_MS } from '../../src/config/timeouts';
+import { EditProfileScreen } from '../../src/screens/shared/EditProfileScreen';
+import { NotificationsScreen } from '../../src/screens/shared/NotificationsScreen';
+import { FakeSocket } from '../support/fakeSocket';
+import { buildNotification } from '../support/notifications';
+import { advanceTime, buildUser, renderWithProviders } from '../support/renderApp';
+
+const BANNER = /أنت غير متصل/;
+const PERSIST_DELAY_MS = 2000;
+const navigation = { goBack: jest.fn() };
+
+function buildPage(text: string) {
+  return { results: [buildNotification({ payload: { text } })], nextOffset: null };
+}
+
+function renderList(options = {}) {
+  return renderWithProviders(<NotificationsScreen navigation={navigation} />, {
+    routes: { 'GET /notifications': buildPage('الأول') },
+    ...options,
+  });
+}
+
+async function renderCachedList() {
+  const app = await renderList();
+  await screen.findByText('الأول');
+  await advanceTime(PERSIST_DELAY_MS);
+  return app;
+}
+
+async function restartOffline(options) {
+  screen.unmount();
+  await advanceTime(60_000);
+  const app = await renderList({ isServerReachable: false, ...options });
+  await screen.findByText(BANNER);
+  await advanceTime(PERSIST_DELAY_MS);
+  return app;
+}
+
+test('cached data is shown under the banner after two restarts without a connection', async () => {
+  const { adapters } = await renderCachedList();
+
+  await restartOffline({ adapters });
+  await restartOffline({ adapters });
+
+  expect(screen.getByText('الأول')).toBeOnTheScreen();
+});
+
+test("another account never sees the first account's cache", async () => {
+  const { adapters } = await renderCachedList();
+
+  await restartOffline({ adapters, user: buildUser({ id: 'another-id' }) });
+
+  expect(screen.queryByText('الأول')).toBeNull();
+});
+
+test('a screen without cached data shows the offline state', async () => {
+  await renderList({ isServerReachable: false });
+
+  expect(await screen.findByText(/سنحدّث الصفحة فور عودته/)).toBeOnTheScreen();
+});
+
+test('the probe notices that the server is back, and the screen refreshes', async () => {
+  const { server } = await renderList({ isServerReachable: false });
+  await screen.findByText(BANNER);
+
+  server.isReachable = true;
+  await advanceTime(REACHABILITY_PROBE_INTERVAL_MS);
+
+  expect(await screen.findByText('الأول')).toBeOnTheScreen();
+  expect(screen.queryByText(BANNER)).toBeNull();
+});
+
+test('fresh data is refetched too when the network returns', async () => {
+  const { adapters, server } = await renderCachedList();
+  act(() => adapters.setConnected(false));
+  server.routes['GET /notifications'] = buildPage('الثاني');
+
+  act(() => adapters.setConnected(true));
+
+  expect(await screen.findByText('الثاني')).toBeOnTheScreen();
+});
+
+test.each([
+  ['notifications', 1],
+  ['fleet', 0],
+])('a burst of changes to the topic %s causes %d refetch', async (topic, refetchCount) => {
+  const { server } = await renderCachedList();
+  const socket = FakeSocket.getLatest('/ws/account');
+  act(() => socket.receive({ type: 'ready' }));
+  await advanceTime(1000);
+  server.requests.length = 0;
+
+  act(() => socket.receive({ type: 'changed', topics: [topic] }));
+  act(() => socket.receive({ type: 'changed', topics: [topic] }));
+  await advanceTime(1000);
+
+  expect(server.listRequests('GET /notifications')).toHaveLength(refetchCount);
+});
+
+test('a write without a network is blocked and the form keeps its input', async () => {
+  const { adapters, server } = await renderWithProviders(
+    <EditProfileScreen navigation={navigation} />,
+  );
+  fireEvent.changeText(await screen.findByDisplayValue('زهراء علي'), 'زهراء حسن');
+  act(() => adapters.setConnected(false));
+
+  fireEvent.press(screen.getByText('حفظ'));
+
+  expect(await screen.findByText('لا يوجد اتصال')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('زهراء حسن')).toBeOnTheScreen();
+  expect(server.listRequests('PUT /me')).toEqual([]);
+});
