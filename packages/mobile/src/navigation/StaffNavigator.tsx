@@ -35,6 +35,7 @@ import { StaffSupportThreadScreen } from '../screens/staff/StaffSupportThreadScr
 import { StaffTodayScreen } from '../screens/staff/StaffTodayScreen';
 import { StaffTripScreen } from '../screens/staff/StaffTripScreen';
 import { SupportInboxScreen } from '../screens/staff/SupportInboxScreen';
+import { StaffTripsScreen } from '../screens/staff/StaffTripsScreen';
 import { TripSubstitutionScreen } from '../screens/staff/TripSubstitutionScreen';
 import { TripsMapScreen } from '../screens/staff/TripsMapScreen';
 import { VehicleFormScreen } from '../screens/staff/VehicleFormScreen';
@@ -82,6 +83,7 @@ export function StaffNavigator() {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={StaffTabs} />
         <Stack.Screen name="RequestReview" component={RequestReviewScreen} />
+        <Stack.Screen name="StaffTrips" component={StaffTripsScreen} />
         <Stack.Screen name="StaffTrip" component={StaffTripScreen} />
         <Stack.Screen name="TripsMap" component={TripsMapScreen} />
         <Stack.Screen name="TripSubstitution" component={TripSubstitutionScreen} />

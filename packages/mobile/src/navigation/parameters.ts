@@ -10,6 +10,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { TripFilter } from '../api';
+
 export type AuthStackParams = {
   SignIn: undefined;
   VerifyCode: { phone: string; resendAfterSeconds: number };
@@ -72,6 +74,7 @@ export type StaffTabParams = {
 export type StaffStackParams = SharedStackParams & {
   Tabs: NavigatorScreenParams<StaffTabParams> | undefined;
   RequestReview: { requestId: number };
+  StaffTrips: { filter: TripFilter };
   StaffTrip: { tripId: number };
   TripsMap: undefined;
   TripSubstitution: { tripId: number };

@@ -1,7 +1,6 @@
 // Arabic texts of staff's Today and trip screens, and the error messages of schedules and trips.
 
 export const todayStrings = {
-  title: 'غرفة العمليات',
   tiles: { running: 'رحلات جارية', attention: 'تحتاج متابعة', requests: 'طلبات جديدة' },
   allTrips: 'رحلات اليوم',
   showAll: 'عرض الكل',

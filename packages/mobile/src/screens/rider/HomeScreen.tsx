@@ -16,12 +16,10 @@ import {
   SectionTitle,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { useSession } from '../../context/SessionContext';
-import { getCityTimeOfDay } from '../../helpers/cityTime';
 import { formatDate } from '../../helpers/dates';
 import { selectWeek } from '../../helpers/rideDays';
+import { useGreeting } from '../../hooks/useGreeting';
 import { useHome } from '../../hooks/useHome';
-import { useServerTime } from '../../hooks/useServerTime';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 import { CountedNotificationsButton } from '../shared/NotificationsButton';
@@ -36,13 +34,12 @@ const SKELETON = (
 );
 
 export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
-  const { user } = useSession();
-  const { today, timeZone } = useCity();
+  const { today } = useCity();
+  const greeting = useGreeting();
   const query = useHome();
   const home = query.data;
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 
-  const greeting = getCityTimeOfDay(useServerTime(), timeZone) < '12:00' ? 'morning' : 'evening';
   const selectedDay = home?.rideDays.find(day => day.date === selectedDate);
   const runningTrip = home?.trips.find(trip => trip.status === 'running');
   const week = home?.periods.length ? selectWeek(home.rideDays, today) : [];
@@ -51,7 +48,7 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
   return (
     <Screen
       eyebrow={formatDate(today, { withWeekday: true })}
-      title={t(`home.greetings.${greeting}`, { name: user.firstName })}
+      title={greeting}
       headerAction={<CountedNotificationsButton unreadCount={home?.unreadNotificationCount ?? 0} />}
       onRefresh={query.refetch}
     >

@@ -1,0 +1,17 @@
+// The rules of staff's trip forms.
+
+import { z } from 'zod';
+
+import { t } from '../strings';
+
+export const MAX_CANCEL_NOTE_LENGTH = 200;
+
+export const cancellationSchema = z.object({
+  note: z.string().trim().min(1, t('today.cancel.reasonRequired')),
+});
+
+export const substitutionSchema = z.object({
+  driverId: z.number(t('today.substitution.driverRequired')),
+  vehicleId: z.number(t('today.substitution.vehicleRequired')),
+  includesOtherTrip: z.boolean(),
+});
