@@ -1,0 +1,109 @@
+// A running trip: the current step, the other riders and End trip.
+import { useState } from 'react';
+
+import type { DriverTrip, TripPickup } from '../../api';
+import { PickupList } from '../../components/driver/PickupList';
+import { formatTripProgress } from '../../components/driver/TripCards';
+import { AppText, Button, Column, Divider, Notice, Row } from '../../components/ui';
+import { useTrackingState } from '../../context/TripTrackingContext';
+import { findNextStep, listOtherPickups, listStepPickups } from '../../helpers/driverTrips';
+import { usePickupMarker } from '../../hooks/useDriverTrips';
+import { useNavigationApp } from '../../hooks/useNavigationApp';
+import { t } from '../../strings';
+import { EndTripSheet } from './EndTripSheet';
+import { PickupSheet } from './PickupSheet';
+import { StepPanel } from './StepPanel';
+import { PermissionNotice, TrackingPills } from './TrackingStatus';
+import { TripLayout, VISIBLE_PICKUP_COUNT } from './TripLayout';
+
+interface RunningTripProps {
+  trip: DriverTrip;
+  onEmergency: () => void;
+  onEnded: () => void;
+}
+
+export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
+  const { passedRiderIds } = useTrackingState();
+  const openNavigation = useNavigationApp();
+  const [selectedRiderId, setSelectedRiderId] = useState<string | null>(null);
+  const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
+  const closePickupSheet = () => setSelectedRiderId(null);
+  const marker = usePickupMarker(trip.id, closePickupSheet);
+
+  const step = findNextStep(trip, passedRiderIds);
+  const stepPickups = listStepPickups(step);
+  const otherPickups = listOtherPickups(trip, step);
+  const approachedPickup = stepPickups.find(({ status }) => status !== 'arrived');
+  const { handoverPoint } = trip;
+  const selectPickup = (pickup: TripPickup) => setSelectedRiderId(pickup.riderId);
+  const openEndSheet = () => setIsEndSheetOpen(true);
+  const listProps = { trip, passedRiderIds, onSelect: selectPickup };
+
+  const summary = (
+    <>
+      <Row>
+        <TrackingPills riderId={approachedPickup?.riderId} />
+        <AppText variant="caption" color="textSecondary">
+          {formatTripProgress(trip)}
+        </AppText>
+      </Row>
+      <PermissionNotice />
+      {handoverPoint && (
+        <Notice
+          title={t('driver.trip.handoverTitle')}
+          message={t('driver.trip.handoverMessage')}
+          actionLabel={t('driver.trip.handoverAction')}
+          onAction={() => openNavigation(handoverPoint)}
+        />
+      )}
+      <StepPanel
+        trip={trip}
+        step={step}
+        marker={marker}
+        onSelect={selectPickup}
+        onEnd={openEndSheet}
+      />
+      {otherPickups.length > 0 && (
+        <Column gap="none">
+          <Divider />
+          <PickupList {...listProps} pickups={otherPickups.slice(0, VISIBLE_PICKUP_COUNT)} />
+        </Column>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <TripLayout
+        trip={trip}
+        step={step}
+        summary={summary}
+        onSelectRider={setSelectedRiderId}
+        onEmergency={onEmergency}
+      >
+        <PickupList {...listProps} pickups={otherPickups.slice(VISIBLE_PICKUP_COUNT)} />
+        {stepPickups.length > 0 && (
+          <Button
+            label={t('driver.trip.end')}
+            variant="dangerTinted"
+            size="driver"
+            onPress={openEndSheet}
+          />
+        )}
+      </TripLayout>
+      <EndTripSheet
+        trip={trip}
+        isOpen={isEndSheetOpen && selectedRiderId === null}
+        onClose={() => setIsEndSheetOpen(false)}
+        onSelect={selectPickup}
+        onEnded={onEnded}
+      />
+      <PickupSheet
+        trip={trip}
+        riderId={selectedRiderId}
+        marker={marker}
+        onClose={closePickupSheet}
+      />
+    </>
+  );
+}
