@@ -28,6 +28,7 @@ async def receive_close_code(communicator):
     while True:
         output = await communicator.receive_output(SOCKET_TIMEOUT_SECONDS)
         if output["type"] == "websocket.close":
+            assert type(output["code"]) is int, "daphne accepts only a plain int as close code"
             return output["code"]
 
 

@@ -91,7 +91,8 @@ class GroupConsumer(AsyncWebsocketConsumer):
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
         if not self.is_closed:
             self.is_closed = True
-            await super().close(code, reason)
+            # autobahn refuses subclasses of int, such as CloseCode.
+            await super().close(code and int(code), reason)
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
