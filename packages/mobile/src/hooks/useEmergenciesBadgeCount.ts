@@ -1,4 +1,7 @@
-// STUB: the count on the Emergencies tab; 0 hides the badge.
+// The count on the Emergencies tab: the reports that are not closed.
+import { useEmergencySummary } from './useEmergencies';
+
 export function useEmergenciesBadgeCount(): number {
-  return 0;
+  const summary = useEmergencySummary().data;
+  return summary ? summary.openCount + summary.acknowledgedCount : 0;
 }

@@ -1,4 +1,6 @@
-// STUB: the count on the SupportInbox tab; 0 hides the badge.
+// The count on the staff's Support tab: the threads that await a reply.
+import { useSupportCounts } from './useSupport';
+
 export function useSupportInboxBadgeCount(): number {
-  return 0;
+  return useSupportCounts().data?.openCount ?? 0;
 }

@@ -79,7 +79,7 @@ function StaffTabs() {
 
 export function StaffNavigator() {
   return (
-    <>
+    <EmergencyAlertBar>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={StaffTabs} />
         <Stack.Screen name="RequestReview" component={RequestReviewScreen} />
@@ -107,7 +107,6 @@ export function StaffNavigator() {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
       </Stack.Navigator>
-      <EmergencyAlertBar />
-    </>
+    </EmergencyAlertBar>
   );
 }

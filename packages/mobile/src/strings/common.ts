@@ -27,6 +27,7 @@ export const commonStrings = {
   labelWithValue: '{{label}}: {{value}}',
   listSeparator: '، ',
   noResults: 'لا نتائج مطابقة',
+  textTooLong: 'النص أطول من {{maxLength}} حرف.',
   noConnection: 'لا يوجد اتصال',
   states: {
     errorTitle: 'تعذّر التحميل',

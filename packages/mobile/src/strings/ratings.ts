@@ -9,7 +9,8 @@ export const ratingsStrings = {
     conduct: 'تعامل السائق',
     cleanliness: 'نظافة المركبة',
   },
-  grades: { 1: 'سيّئ', 2: 'مقبول', 3: 'جيد', 4: 'جيد جداً', 5: 'ممتاز' },
+  shortCriteria: { punctuality: 'الموعد', conduct: 'التعامل', cleanliness: 'النظافة' },
+  grades: { stars1: 'سيّئ', stars2: 'مقبول', stars3: 'جيد', stars4: 'جيد جداً', stars5: 'ممتاز' },
   stars: '{{value}} من 5',
   starsRequired: 'اختر عدد النجوم',
   comment: 'تعليق (اختياري)',
@@ -27,7 +28,7 @@ export const ratingsStrings = {
     loadFailed: 'تعذّر تحميل الصورة',
   },
   submit: 'إرسال التقييم',
-  skip: 'تخطَّ',
+  skip: 'تخطّي',
   thanksTitle: 'شكراً لتقييمك',
   thanksMessage: 'رأيك يساعدنا على تحسين الخط لكل ركابه.',
   staff: {

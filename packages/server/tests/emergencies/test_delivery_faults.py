@@ -34,7 +34,7 @@ def list_staff_reports(create_client, staff_member):
 
 @pytest.fixture
 def _unreachable_redis(settings, monkeypatch):
-    """Point the channel layer at a port that refuses connections, and fail any use of the broker."""
+    """Point the channel layer at a port that refuses connections; fail on any broker call."""
     with socket.socket() as unused_socket:
         unused_socket.bind(("127.0.0.1", 0))
         redis_url = f"redis://127.0.0.1:{unused_socket.getsockname()[1]}"

@@ -1,0 +1,79 @@
+// What staff need to act on a report: the reporter's phone, position, trip, driver and vehicle.
+import Bus from 'lucide-react-native/icons/bus';
+import IdCard from 'lucide-react-native/icons/id-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Route from 'lucide-react-native/icons/route';
+
+import type { Point, StaffEmergency } from '../../api';
+import { formatDistance } from '../../helpers/numbers';
+import { formatPhone, isolateLeftToRight, joinDetails } from '../../helpers/text';
+import { t } from '../../strings';
+import { DetailRow, IconButton, ListCard, Plate } from '../ui';
+
+interface EmergencyDetailsProps {
+  emergency: StaffEmergency;
+  onCall: (phone: string) => void;
+  onOpenPosition: (position: Point) => void;
+  onOpenTrip: (tripId: number) => void;
+}
+
+export function EmergencyDetails({
+  emergency: { reporter, position, accuracyMeters, trip, driver, vehicle },
+  onCall,
+  onOpenPosition,
+  onOpenTrip,
+}: EmergencyDetailsProps) {
+  return (
+    <ListCard>
+      {!!reporter.phone && (
+        <DetailRow
+          icon={Phone}
+          label={t('emergencies.staff.phone')}
+          value={formatPhone(reporter.phone)}
+          onPress={() => onCall(reporter.phone)}
+        />
+      )}
+      {position && (
+        <DetailRow
+          icon={MapPin}
+          label={joinDetails(
+            t('emergencies.staff.position'),
+            accuracyMeters !== null &&
+              t('emergencies.staff.accuracy', { distance: formatDistance(accuracyMeters) }),
+          )}
+          value={isolateLeftToRight(`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`)}
+          onPress={() => onOpenPosition(position)}
+        />
+      )}
+      <DetailRow
+        icon={Route}
+        label={t('emergencies.staff.trip')}
+        value={trip?.lineName ?? t('emergencies.staff.noTrip')}
+        onPress={trip ? () => onOpenTrip(trip.id) : undefined}
+      />
+      {driver && reporter.role === 'rider' && (
+        <DetailRow
+          icon={IdCard}
+          label={t('emergencies.staff.driverNotTold')}
+          value={driver.displayName}
+          trailing={
+            <IconButton
+              icon={Phone}
+              label={t('emergencies.staff.callDriver')}
+              onPress={() => onCall(driver.phone)}
+            />
+          }
+        />
+      )}
+      {vehicle && (
+        <DetailRow
+          icon={Bus}
+          label={t('emergencies.staff.vehicle')}
+          value={joinDetails(vehicle.model, vehicle.colour)}
+          trailing={<Plate plate={vehicle.plate} />}
+        />
+      )}
+    </ListCard>
+  );
+}
