@@ -1,0 +1,19 @@
+// Steps that the tests and screenshots of staff's trip screens share.
+import { expect, type Page } from '@playwright/test';
+
+/** At this time the demo has a late, a silent and an unstarted trip. */
+export const BUSY_MORNING = '2027-01-10T07:20:00+03:00';
+export const FIRST_LINE_NAME = 'المنصور ← جامعة بغداد';
+
+export async function openStaffTrip(page: Page, lineName = FIRST_LINE_NAME): Promise<void> {
+  await page.getByRole('button', { name: 'رحلات اليوم' }).click();
+  await expect(page.getByRole('heading', { name: 'رحلات اليوم' })).toBeVisible();
+  await page.getByRole('button', { name: lineName }).filter({ hasNotText: 'العودة' }).click();
+  await expect(page.getByRole('heading', { name: lineName })).toBeVisible();
+}
+
+export async function selectSubstitute(page: Page, label: string, option: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
