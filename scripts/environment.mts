@@ -2,6 +2,8 @@
 import { accessSync, constants, existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { CommonServerOptions } from 'vite';
+
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/mobile');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/server');
@@ -20,6 +22,19 @@ export const DEV_PORTS = {
   metro: 8081 + portOffset,
 };
 export const E2E_PORTS = { server: 8001 + portOffset, preview: 5174 + portOffset };
+
+/** Every path outside /preview/ goes to the server, so the app and its API share one origin. */
+export function createViteServerOptions(ports: {
+  server: number;
+  preview: number;
+}): CommonServerOptions {
+  return {
+    host: '127.0.0.1',
+    port: ports.preview,
+    strictPort: true,
+    proxy: { '^/(?!preview/|$|\\?)': { target: `http://127.0.0.1:${ports.server}`, ws: true } },
+  };
+}
 
 function isExecutable(filePath: string): boolean {
   try {

@@ -4,7 +4,9 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+import { PHONE_OPTIONS } from './browser';
+
+const PHONE_VIEWPORT = PHONE_OPTIONS.viewport;
 const TALL_HEIGHT = 1500;
 
 const VARIANTS = [

@@ -2,7 +2,8 @@
 import { test as base, type ConsoleMessage, expect, type Page } from '@playwright/test';
 
 import type { DeviceState } from '../../packages/mobile/dev/device/types';
-import { getPhoneNumber, type Login } from './personas';
+import { openAppPage } from './browser';
+import type { Login } from './personas';
 import { Server } from './server';
 
 const EXPECTED_MESSAGE_PREFIXES = [
@@ -15,7 +16,6 @@ const EXPECTED_MESSAGE_PREFIXES = [
 
 interface Fixtures {
   server: Server;
-  /** Opens the app in a new tab, which is a separate phone. Without `login` it is signed out. */
   openApp: (login?: Login, device?: Partial<DeviceState>) => Promise<Page>;
   checkConsole: void;
 }
@@ -54,17 +54,6 @@ export const test = base.extend<Fixtures>({
   ],
 
   openApp: async ({ context }, use) => {
-    await use(async (login, device = {}) => {
-      const page = await context.newPage();
-      await page.addInitScript(deviceJson => {
-        if (!sessionStorage.getItem('device')) {
-          sessionStorage.setItem('device', deviceJson);
-        }
-      }, JSON.stringify(device));
-      const query = login ? `?login=${encodeURIComponent(getPhoneNumber(login))}` : '';
-      await page.goto(`/preview/${query}`);
-      await page.locator('#root > *').waitFor();
-      return page;
-    });
+    await use((login, device) => openAppPage(context, login, device));
   },
 });

@@ -4,16 +4,7 @@ import { readFileSync } from 'node:fs';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
-import { DEV_PORTS, E2E_PORTS } from '../../../scripts/environment.mjs';
-
-function createServerOptions(ports: { server: number; preview: number }) {
-  return {
-    host: '127.0.0.1',
-    port: ports.preview,
-    strictPort: true,
-    proxy: { '^/(?!preview/|$|\\?)': { target: `http://127.0.0.1:${ports.server}`, ws: true } },
-  };
-}
+import { createViteServerOptions, DEV_PORTS, E2E_PORTS } from '../../../scripts/environment.mjs';
 
 /** Babel takes most of a build's time, so it runs only on the app's files that may hold worklets. */
 function getBabelOptions(moduleId: string) {
@@ -28,8 +19,8 @@ export default defineConfig({
   base: '/preview/',
   clearScreen: false,
   plugins: [rnw({ babel: getBabelOptions })],
-  server: createServerOptions(DEV_PORTS),
+  server: createViteServerOptions(DEV_PORTS),
   // The end-to-end tests load a build, which starts faster than unbundled modules.
-  preview: createServerOptions(E2E_PORTS),
+  preview: createViteServerOptions(E2E_PORTS),
   build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
 });

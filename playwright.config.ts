@@ -1,21 +1,13 @@
 // Runs the end-to-end tests and the screenshot scenarios on their own server, database and ports.
 import { defineConfig } from '@playwright/test';
 
+import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/browser';
 import {
   E2E_PORTS,
-  findExecutable,
   MOBILE_DIRECTORY,
   PYTHON_PATH,
   SERVER_DIRECTORY,
 } from './scripts/environment.mjs';
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
-if (!chromiumPath) {
-  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-}
-
-const previewUrl = `http://127.0.0.1:${E2E_PORTS.preview}`;
 
 export default defineConfig({
   // Each test resets the one database and the one clock.
@@ -25,26 +17,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: previewUrl,
+    ...PHONE_OPTIONS,
+    baseURL: `http://127.0.0.1:${E2E_PORTS.preview}`,
     actionTimeout: 15_000,
-    viewport: { width: 390, height: 844 },
-    isMobile: true,
-    locale: 'ar-IQ',
-    // Differs from the city's zone, so that a screen that uses the phone's zone fails.
-    timezoneId: 'America/New_York',
     contextOptions: { reducedMotion: 'reduce' },
-    permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: chromiumPath,
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-quic',
-        '--disable-sync',
-        '--no-first-run',
-      ],
-    },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
