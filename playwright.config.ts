@@ -1,7 +1,8 @@
 // Runs the end-to-end tests and the screenshot scenarios on their own server, database and ports.
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/browser';
+import { PHONE_OPTIONS } from './e2e/support/browser';
+import { getLaunchOptions } from './scripts/chromium.mjs';
 import {
   E2E_PORTS,
   MOBILE_DIRECTORY,

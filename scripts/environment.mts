@@ -1,5 +1,5 @@
 // Paths, ports and addresses shared by the root commands. The root .env file may override them.
-import { accessSync, constants, existsSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { CommonServerOptions } from 'vite';
@@ -34,21 +34,4 @@ export function createViteServerOptions(ports: {
     strictPort: true,
     proxy: { '^/(?!preview/|$|\\?)': { target: `http://127.0.0.1:${ports.server}`, ws: true } },
   };
-}
-
-function isExecutable(filePath: string): boolean {
-  try {
-    accessSync(filePath, constants.X_OK);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** Returns the first of `names` found on PATH, or undefined. */
-export function findExecutable(...names: string[]): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  return names
-    .flatMap(name => directories.map(directory => path.join(directory, name)))
-    .find(isExecutable);
 }

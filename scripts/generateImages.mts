@@ -6,7 +6,7 @@ import { type Browser, chromium } from '@playwright/test';
 
 import { BRAND_MARK_PATH } from '../packages/mobile/src/theme/brand';
 import { PALETTES } from '../packages/mobile/src/theme/colors';
-import playwrightConfig from '../playwright.config.mjs';
+import { getLaunchOptions } from './chromium.mjs';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../packages/mobile');
 const DRAWABLE_DIRECTORY = path.join(APP_DIRECTORY, 'android/app/src/main/res/drawable');
@@ -89,7 +89,7 @@ async function generateImages(): Promise<void> {
     buildSvg(96, drawBrandMark(96)),
   );
 
-  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
+  const browser = await chromium.launch(getLaunchOptions());
   const iconBackground = `<circle r="512" fill="${accentFill}"/>`;
   const icon = buildSvg(512, iconBackground + drawBrandMark(340));
   await writePng(browser, icon, 2, `${IOS_IMAGE_DIRECTORY}/AppIcon.appiconset/AppIcon.png`);

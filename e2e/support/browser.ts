@@ -1,8 +1,7 @@
-// Launch options of Chromium, the simulated phone's window, and opening the app in it.
-import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+// The simulated phone's window, and opening the app in it.
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
 import type { DeviceState } from '../../packages/mobile/dev/device/types';
-import { findExecutable } from '../../scripts/environment.mjs';
 import { getPhoneNumber, type Login } from './personas';
 
 export const PHONE_OPTIONS = {
@@ -13,22 +12,6 @@ export const PHONE_OPTIONS = {
   timezoneId: 'America/New_York',
   permissions: ['clipboard-read', 'clipboard-write'],
 } satisfies BrowserContextOptions;
-
-export function getLaunchOptions(): LaunchOptions {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  const args = [
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-quic',
-    '--disable-sync',
-    '--no-first-run',
-  ];
-  return { executablePath, args };
-}
 
 /** Opens the app in a new tab, which is a separate phone. Without `login` it is signed out. */
 export async function openAppPage(

@@ -1,0 +1,38 @@
+// Finds the installed Chromium, and keeps it from contacting any service of its own.
+import { accessSync, constants } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+function isExecutable(filePath: string): boolean {
+  try {
+    accessSync(filePath, constants.X_OK);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the first of `names` found on PATH, or undefined. */
+function findExecutable(...names: string[]): string | undefined {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  return names
+    .flatMap(name => directories.map(directory => path.join(directory, name)))
+    .find(isExecutable);
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  const args = [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-sync',
+    '--no-first-run',
+  ];
+  return { executablePath, args };
+}
