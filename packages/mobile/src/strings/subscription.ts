@@ -5,7 +5,7 @@ export const subscriptionStrings = {
   monthly: 'اشتراكك الشهري',
   yourSeat: 'مقعدك',
   lineTimes: 'الوصول {{arrival}} · العودة {{return}}',
-  progress: 'ما مضى من الاشتراك',
+  progress: 'المتبقي من الاشتراك',
   daysLeft_zero: 'انتهى',
   daysLeft_one: 'اليوم الأخير',
   daysLeft_two: 'بقي يومان',

@@ -46,7 +46,7 @@ export function SubscriptionCard({ subscription, today, onPress }: SubscriptionC
       <ProgressBar
         isOnHero
         label={t('subscription.progress')}
-        progress={1 - remainingDayCount / countDaysBetween(startDate, endDate)}
+        progress={remainingDayCount / countDaysBetween(startDate, endDate)}
       />
       <Row justify="space-between" gap="xs" isWrapping>
         <AppText variant="caption" weight="bold" color="onFill">
