@@ -138,7 +138,7 @@ test('acceptance 03: assigning seat 4 pushes the rider and shows awaiting paymen
 
   await expect(getButton(rider, FIRST_LINE)).toContainText('بانتظار الدفع');
   expect(await server.listPushes('submittedRider')).toMatchObject([
-    { type: 'seat_assigned', payload: { seatNumber: 4, lineName: SECOND_LINE } },
+    { type: 'seat_assigned', payload: { payload: { seatNumber: 4, lineName: SECOND_LINE } } },
   ]);
 });
 
