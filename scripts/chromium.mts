@@ -1,8 +1,17 @@
-// Finds the installed Chromium, and keeps it from contacting any service of its own.
+// Launch options of the installed Chromium, and the options of a phone's window.
 import { accessSync, constants } from 'node:fs';
 import path from 'node:path';
 
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+export const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  locale: 'ar-IQ',
+  // Differs from the city's zone, so that a screen that uses the phone's zone fails.
+  timezoneId: 'America/New_York',
+  permissions: ['clipboard-read', 'clipboard-write'],
+} satisfies BrowserContextOptions;
 
 function isExecutable(filePath: string): boolean {
   try {

@@ -1,17 +1,8 @@
-// The simulated phone's window, and opening the app in it.
-import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+// Opens the app in a browser tab.
+import type { BrowserContext, Page } from '@playwright/test';
 
 import type { DeviceState } from '../../packages/mobile/dev/device/types';
 import { getPhoneNumber, type Login } from './personas';
-
-export const PHONE_OPTIONS = {
-  viewport: { width: 390, height: 844 },
-  isMobile: true,
-  locale: 'ar-IQ',
-  // Differs from the city's zone, so that a screen that uses the phone's zone fails.
-  timezoneId: 'America/New_York',
-  permissions: ['clipboard-read', 'clipboard-write'],
-} satisfies BrowserContextOptions;
 
 /** Opens the app in a new tab, which is a separate phone. Without `login` it is signed out. */
 export async function openAppPage(

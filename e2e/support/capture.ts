@@ -4,9 +4,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
-import { PHONE_OPTIONS } from './browser';
-
-const PHONE_VIEWPORT = PHONE_OPTIONS.viewport;
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 const TALL_HEIGHT = 1500;
 
 const VARIANTS = [

@@ -1,8 +1,7 @@
 // Runs the end-to-end tests and the screenshot scenarios on their own server, database and ports.
 import { defineConfig } from '@playwright/test';
 
-import { PHONE_OPTIONS } from './e2e/support/browser';
-import { getLaunchOptions } from './scripts/chromium.mjs';
+import { getLaunchOptions, PHONE_OPTIONS } from './scripts/chromium.mjs';
 import {
   E2E_PORTS,
   MOBILE_DIRECTORY,
