@@ -3,6 +3,9 @@
 /** A request without a response after this time counts as "no connection". */
 export const REQUEST_TIMEOUT_MS = 10_000;
 
+/** A reachability probe without a response after this time marks the server unreachable. */
+export const REACHABILITY_PROBE_TIMEOUT_MS = 4_000;
+
 /** Interval between reachability probes while requests get no response. */
 export const REACHABILITY_PROBE_INTERVAL_MS = 3_000;
 

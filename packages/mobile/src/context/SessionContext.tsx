@@ -12,7 +12,8 @@ import {
 
 import type { User } from '../api';
 import { setRequestToken, subscribeToTokenRefusal } from '../services/httpClient';
-import { createPersistOptions, createQueryClient } from '../services/queryClient';
+import { createQueryClient } from '../services/queryClient';
+import { createPersistOptions } from '../services/queryPersistence';
 import {
   clearSession,
   loadSession,

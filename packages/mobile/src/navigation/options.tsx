@@ -29,6 +29,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelStyle: typography.micro,
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs / 2 },
     tabBarBadgeStyle: {
+      end: -spacing.sm,
       fontFamily: typography.micro.fontFamily,
       fontSize: 11,
       color: colors.onFill,

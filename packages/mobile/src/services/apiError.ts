@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 
 import type { ErrorBody, ErrorCode } from '../api';
 
-const GATEWAY_FAILURE_STATUSES = [502, 503, 504];
+const GATEWAY_FAILURE_STATUSES = [502, 504];
 
 export type ApiErrorCode = ErrorCode | 'no_connection' | 'unexpected';
 

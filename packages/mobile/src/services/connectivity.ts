@@ -2,11 +2,13 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { getCityConfig } from '../api';
-import { REACHABILITY_PROBE_INTERVAL_MS } from '../config/timeouts';
+import { REACHABILITY_PROBE_INTERVAL_MS, REACHABILITY_PROBE_TIMEOUT_MS } from '../config/timeouts';
+import { parseApiError } from './apiError';
 import type { NetworkAdapter } from './device';
 
 let hasNetwork = true;
 let isServerReachable = true;
+let isProbing = false;
 
 function publishOnlineState(): void {
   onlineManager.setOnline(hasNetwork && isServerReachable);
@@ -16,10 +18,27 @@ export function isNetworkConnected(): boolean {
   return hasNetwork;
 }
 
-/** Records whether the latest request got a response from the server. */
 export function setServerReachable(isReachable: boolean): void {
   isServerReachable = isReachable;
   publishOnlineState();
+}
+
+/**
+ * Decides reachability after a request got no response. That request alone must not: one failing
+ * endpoint would toggle the online state, and each toggle refetches every query.
+ */
+export async function probeServer(): Promise<void> {
+  if (isProbing) {
+    return;
+  }
+  isProbing = true;
+  try {
+    await getCityConfig({ timeout: REACHABILITY_PROBE_TIMEOUT_MS });
+  } catch (error) {
+    setServerReachable(parseApiError(error).code !== 'no_connection');
+  } finally {
+    isProbing = false;
+  }
 }
 
 /** Follows the network state and probes an unreachable server. Returns the stop function. */
@@ -32,8 +51,7 @@ export function startConnectivityMonitor(network: NetworkAdapter): () => void {
   });
   const probeTimer = setInterval(() => {
     if (hasNetwork && !isServerReachable) {
-      // The HTTP client's interceptor records the outcome.
-      void getCityConfig({ throwOnError: false });
+      void probeServer();
     }
   }, REACHABILITY_PROBE_INTERVAL_MS);
 

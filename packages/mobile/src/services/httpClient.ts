@@ -4,7 +4,7 @@ import { isAxiosError, isCancel } from 'axios';
 import { client } from '../api/client.gen';
 import { REQUEST_TIMEOUT_MS } from '../config/timeouts';
 import { parseApiError } from './apiError';
-import { setServerReachable } from './connectivity';
+import { probeServer, setServerReachable } from './connectivity';
 
 client.instance.interceptors.response.use(
   response => {
@@ -12,8 +12,8 @@ client.instance.interceptors.response.use(
     return response;
   },
   (error: unknown) => {
-    if (!isCancel(error)) {
-      setServerReachable(parseApiError(error).code !== 'no_connection');
+    if (!isCancel(error) && parseApiError(error).code === 'no_connection') {
+      void probeServer();
     }
     throw error;
   },

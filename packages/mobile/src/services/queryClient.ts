@@ -1,15 +1,9 @@
-// Creates an account's React Query client and its persister, and invalidates queries by topic.
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+// Creates an account's React Query client, and invalidates queries by topic.
 import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
-import {
-  removeOldestQuery,
-  type PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
 
 import { QUERY_CACHE_MAX_AGE_MS, QUERY_STALE_TIME_MS } from '../config/timeouts';
 import { ApiError, parseApiError } from './apiError';
 import { isNetworkConnected } from './connectivity';
-import type { StorageAdapter } from './device';
 import { showErrorToast } from './errorMessages';
 
 declare module '@tanstack/react-query' {
@@ -18,9 +12,6 @@ declare module '@tanstack/react-query' {
     mutationMeta: { topics?: readonly string[] };
   }
 }
-
-/** Increment when a response shape changes incompatibly: older persisted caches are discarded. */
-const CACHE_FORMAT_VERSION = '1';
 
 function hasAnyTopic(query: Query, topics: readonly string[]): boolean {
   const [key] = query.queryKey as [{ tags?: readonly string[] }];
@@ -61,24 +52,4 @@ export function createQueryClient(): QueryClient {
     },
   });
   return queryClient;
-}
-
-export function createPersistOptions(
-  storage: StorageAdapter,
-  userId: string,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
-  return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: `query-cache:${userId}`,
-      retry: removeOldestQuery,
-    }),
-    buster: CACHE_FORMAT_VERSION,
-    maxAge: QUERY_CACHE_MAX_AGE_MS,
-    dehydrateOptions: {
-      // The default drops a query whose latest refetch failed, which is every query when offline.
-      shouldDehydrateQuery: query => query.state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-    },
-  };
 }

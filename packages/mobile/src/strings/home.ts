@@ -6,7 +6,7 @@ export const homeStrings = {
   empty: {
     title: 'لا اشتراك بعد',
     returningTitle: 'لا اشتراك حالياً',
-    message: 'أخبرنا من أين وإلى أين، ونحجز لك مقعداً باسمك لشهر كامل.',
+    message: 'أخبرنا بوجهتك، ونحجز لك مقعداً باسمك.',
   },
   steps: {
     title: 'كيف يعمل مقعدي؟',

@@ -6,7 +6,7 @@ export const notificationsStrings = {
   markAllRead: 'تحديد الكل كمقروء',
   emptyTitle: 'لا إشعارات بعد',
   emptyMessage: 'سنخبرك هنا بكل جديد فور حدوثه.',
-  emptyAction: 'العودة إلى الرئيسية',
+  emptyAction: 'العودة',
   channels: { general: 'الاشتراك والدعم', trip: 'الرحلات', emergency: 'الطوارئ' },
   details: {
     plate: 'اللوحة {{plate}}',

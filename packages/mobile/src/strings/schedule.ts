@@ -3,7 +3,7 @@
 export const scheduleStrings = {
   title: 'جدولي',
   emptyTitle: 'يظهر جدولك بعد الاشتراك',
-  emptyMessage: 'عند تفعيل اشتراكك تختار هنا الأيام التي يمرّ بك فيها السائق.',
+  emptyMessage: 'تختار هنا الأيام التي يمرّ بك فيها السائق.',
   emptyAction: 'إلى الرئيسية',
   weekTitle: 'أيام دوامك',
   times: 'الوصول {{arrival}} · العودة {{return}}',
@@ -35,7 +35,8 @@ export const scheduleStrings = {
     weekdaysRequired: 'اختر يوماً واحداً على الأقل.',
     submit: 'طبّق على كل الأيام',
     confirmTitle: 'استبدال جدولك كله؟',
-    confirmMessage: 'ستحلّ هذه المناوبة محلّ أوقات الأيام السبعة، ومنها ما عدّلته سابقاً.',
+    confirmMessage:
+      'تحلّ هذه المناوبة محلّ أوقات الأيام السبعة كلها، ومنها الأيام التي عدّلتها سابقاً.',
     confirm: 'نعم، استبدل الجدول',
     saved: 'تم تطبيق المناوبة',
   },

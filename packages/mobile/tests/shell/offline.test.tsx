@@ -1,12 +1,14 @@
 // The cache, the offline banner, blocked writes and refetching, seen through one list and one form.
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { REACHABILITY_PROBE_INTERVAL_MS } from '../../src/config/timeouts';
 import { EditProfileScreen } from '../../src/screens/shared/EditProfileScreen';
 import { NotificationsScreen } from '../../src/screens/shared/NotificationsScreen';
+import { MAX_CACHE_LENGTH, serializeCache } from '../../src/services/queryPersistence';
 import { FakeSocket } from '../support/fakeSocket';
 import { buildNotification } from '../support/notifications';
-import { advanceTime, buildUser, renderWithProviders } from '../support/renderApp';
+import { advanceTime, buildUser, renderWithProviders, TOKEN } from '../support/renderApp';
 
 const BANNER = /أنت غير متصل/;
 const PERSIST_DELAY_MS = 2000;
@@ -48,6 +50,23 @@ test('cached data is shown under the banner after two restarts without a connect
   expect(screen.getByText('الأول')).toBeOnTheScreen();
 });
 
+test('a failed refetch does not write the token into storage', async () => {
+  const { adapters } = await renderCachedList();
+
+  await restartOffline({ adapters });
+
+  expect(JSON.stringify([...adapters.storedItems.values()])).not.toContain(TOKEN);
+});
+
+test('an oversized cache keeps its newest responses', () => {
+  const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);
+  const queries = [1, 3, 2].map(dataUpdatedAt => ({ state: { data, dataUpdatedAt } }));
+
+  const { clientState } = JSON.parse(serializeCache({ clientState: { queries } }));
+
+  expect(clientState.queries.map(query => query.state.dataUpdatedAt)).toEqual([3, 2]);
+});
+
 test("another account never sees the first account's cache", async () => {
   const { adapters } = await renderCachedList();
 
@@ -71,6 +90,17 @@ test('the probe notices that the server is back, and the screen refreshes', asyn
 
   expect(await screen.findByText('الأول')).toBeOnTheScreen();
   expect(screen.queryByText(BANNER)).toBeNull();
+});
+
+test('one failing endpoint causes neither the banner nor a refetch loop', async () => {
+  const failRequest = () => Promise.reject(new AxiosError('Network Error'));
+  const { server } = await renderList({ routes: { 'GET /notifications': failRequest } });
+
+  await screen.findByText('أعد المحاولة');
+  await advanceTime(REACHABILITY_PROBE_INTERVAL_MS * 3);
+
+  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(server.listRequests('GET /notifications')).toHaveLength(1);
 });
 
 test('fresh data is refetched too when the network returns', async () => {

@@ -16,6 +16,7 @@ import {
   TextField,
 } from '../../components/ui';
 import { useSessionStatus } from '../../context/SessionContext';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useRequestCode } from '../../hooks/useSignIn';
 import type { AuthScreenProps } from '../../navigation/parameters';
 import { parseApiError } from '../../services/apiError';
@@ -29,6 +30,8 @@ const MAX_ILLUSTRATION_WIDTH = 280;
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { endReason } = useSessionStatus();
   const { height } = useWindowDimensions();
+  // The illustration would push the field under the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [phone, setPhone] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -75,12 +78,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           message={t(`auth.sessionEnded.${endReason}`)}
         />
       )}
-      <Column align="center">
-        <Illustration
-          name="shuttle"
-          width={Math.min(MAX_ILLUSTRATION_WIDTH, height * ILLUSTRATION_HEIGHT_RATIO)}
-        />
-      </Column>
+      {!isKeyboardVisible && (
+        <Column align="center">
+          <Illustration
+            name="shuttle"
+            width={Math.min(MAX_ILLUSTRATION_WIDTH, height * ILLUSTRATION_HEIGHT_RATIO)}
+          />
+        </Column>
+      )}
       <Column gap="xs">
         <AppText variant="display" role="heading">
           {t('auth.headline')}
