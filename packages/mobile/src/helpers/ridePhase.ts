@@ -60,6 +60,13 @@ export function getPickupName(ride: Ride): string {
   return ride.direction === 'home' ? ride.destinationName : ride.pickupNote;
 }
 
+/** The delay at this rider's pickup while it is awaited; otherwise the delay of the trip. */
+export function getRiderDelayMinutes(ride: Ride, progress: RiderProgress): number {
+  return ride.phase === 'approaching' && progress.expectedAt
+    ? Math.round(countSecondsBetween(ride.pickupAt, progress.expectedAt) / 60)
+    : progress.delayMinutes;
+}
+
 function clampLegProgress(fraction: number): number {
   return Number.isFinite(fraction) ? Math.min(MAX_LEG_PROGRESS, Math.max(0, fraction)) : 0;
 }

@@ -4,7 +4,7 @@ import type { RiderProgress } from '../../api';
 import { formatCityTime, getCityDate } from '../../helpers/cityTime';
 import { formatRelativeDate } from '../../helpers/dates';
 import { formatMinutes } from '../../helpers/durations';
-import { getPickupName, type Ride } from '../../helpers/ridePhase';
+import { getPickupName, getRiderDelayMinutes, type Ride } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
 import { StatusPill } from '../ui';
@@ -77,8 +77,12 @@ export function RidePill({ ride, progress, signal }: RideEtaProps) {
     return <StatusPill label={t(`liveTrip.pills.${signal}`)} tone="warning" />;
   }
   if (progress.isLate) {
-    const duration = formatMinutes(progress.delayMinutes);
-    return <StatusPill label={t('liveTrip.pills.late', { duration })} tone="warning" />;
+    const delayMinutes = getRiderDelayMinutes(ride, progress);
+    const label =
+      delayMinutes > 0
+        ? t('liveTrip.pills.lateBy', { duration: formatMinutes(delayMinutes) })
+        : t('liveTrip.pills.late');
+    return <StatusPill label={label} tone="warning" />;
   }
   if (ride.phase === 'scheduled') {
     return <StatusPill label={t('liveTrip.pills.notStarted')} />;

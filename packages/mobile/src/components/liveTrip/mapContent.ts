@@ -33,7 +33,8 @@ export function buildMapContent({
   const vehiclePosition = isEnded ? null : progress?.position;
   const start = vehiclePosition ?? ride.pickupPoint;
   const end = vehiclePosition && !isOnBoard ? ride.pickupPoint : ride.dropoffPoint;
-  const route = cutRouteSection(lineRoute, start, end);
+  const isRouteShown = !isEnded || ride.phase === 'droppedOff';
+  const route = isRouteShown ? cutRouteSection(lineRoute, start, end) : [];
 
   const markers: MapMarker[] = [
     {

@@ -13,7 +13,7 @@ import { GoBackControl, ScreenBannerContext, useBottomInset } from './screenChro
 import { IsInSheetContext, SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle } from './sheetParts';
 
 /** The largest share of the map area that the collapsed sheet covers. */
-const MAX_COLLAPSED_FRACTION = 0.66;
+const MAX_COLLAPSED_FRACTION = 0.6;
 
 /** The heights that the floating buttons and the collapsed sheet cover. */
 export interface MapPadding {

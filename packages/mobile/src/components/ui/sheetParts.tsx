@@ -31,7 +31,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
-    boxShadow: `0 -4px 16px ${colors.shadow}`,
+    boxShadow: `0 -1px 0 ${colors.border}, 0 -4px 16px ${colors.shadow}`,
   },
   handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   indicator: {

@@ -48,8 +48,7 @@ function RideStatus({ ride }: { ride: Ride }) {
     <RideHeadline
       title={t('liveTrip.arrived')}
       detail={joinDetails(
-        t('liveTrip.waitingAtPickup'),
-        place,
+        place || t('liveTrip.waitingAtPickup'),
         t('liveTrip.yourSeat', { number: ride.seatNumber }),
       )}
       trailing={

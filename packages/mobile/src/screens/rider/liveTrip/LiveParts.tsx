@@ -1,6 +1,6 @@
 // The two parts of the live trip that subscribe to positions: the map and the ETA.
 
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { buildMapContent } from '../../../components/liveTrip/mapContent';
 import { RideEta } from '../../../components/liveTrip/RideEta';
@@ -10,10 +10,10 @@ import { useCity } from '../../../context/CityContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { parseRouteShape } from '../../../helpers/geometry';
 import type { Ride } from '../../../helpers/ridePhase';
+import { useFollowCamera } from '../../../hooks/useFollowCamera';
 import { useOwnLocation } from '../../../hooks/useOwnLocation';
 import { useRiderProgress } from '../../../hooks/useRiderTrip';
 import { useSignal } from '../../../hooks/useSignal';
-import type { MapCamera } from '../../../services/device';
 import { t } from '../../../strings';
 
 export function LiveEta({ ride }: { ride: Ride }) {
@@ -48,13 +48,7 @@ export function LiveMap({ ride, padding, recenterCount }: LiveMapProps) {
     isLive,
     ownPosition,
   });
-
-  // The camera follows the vehicle until the rider pans, and again after the next recenter.
-  const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
-  const camera: MapCamera =
-    frozenCamera?.revision === recenterCount
-      ? frozenCamera
-      : { kind: 'fit', points: focusPoints, revision: recenterCount };
+  const { camera, stopFollowing } = useFollowCamera(focusPoints, recenterCount);
 
   return (
     <Map
@@ -64,7 +58,7 @@ export function LiveMap({ ride, padding, recenterCount }: LiveMapProps) {
       markers={markers}
       route={route}
       padding={{ ...padding, left: 0, right: 0 }}
-      onCenterChange={() => setFrozenCamera(camera)}
+      onCenterChange={stopFollowing}
     />
   );
 }

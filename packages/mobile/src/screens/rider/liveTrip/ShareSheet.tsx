@@ -55,7 +55,7 @@ function ActiveLink({ url, onRevoke }: { url: string; onRevoke: () => void }) {
         <Row>
           <Column flex={1} gap="sm">
             <StatusPill label={t('share.active')} tone="success" icon={Link} />
-            <AppText variant="caption" selectable>
+            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
               {isolateLeftToRight(url.replace(/^https?:\/\//, ''))}
             </AppText>
           </Column>
