@@ -27,7 +27,7 @@ test('today and the trips before they start', async ({ openApp, server }) => {
     .getByRole('button', { name: /^رحلة العودة/ })
     .first()
     .click();
-  await expect(getHeading(driver, trip.lineName)).toBeInViewport();
+  await expect(getHeading(driver, `العودة من ${trip.destinationName}`)).toBeInViewport();
   await capture(driver, 'trip-scheduled');
 
   await getButton(driver, 'ابدأ الرحلة').click();

@@ -11,7 +11,7 @@ export const driverStrings = {
     emptyMessage: 'ستظهر رحلاتك هنا حين يكون على خطك ركاب.',
     refresh: 'تحديث',
     doneTitle: 'انتهى يومك',
-    doneMessage: 'لا رحلات أخرى بانتظارك اليوم. الله يعطيك العافية.',
+    doneMessage: 'لا رحلات أخرى بانتظارك اليوم. شكراً لجهدك.',
   },
   directions: { to_dest: 'رحلة الذهاب', home: 'رحلة العودة' },
   tripStatuses: { scheduled: 'لم تبدأ', running: 'جارية', finished: 'انتهت', cancelled: 'ملغاة' },
@@ -28,6 +28,7 @@ export const driverStrings = {
   },
   trip: {
     title: 'الرحلة',
+    homeTitle: 'العودة من {{destination}}',
     map: 'خريطة الرحلة',
     vehicle: 'مركبتك',
     arrivesAt: 'الوصول {{time}}',

@@ -143,3 +143,12 @@ test('a double tap on Arrived does not mark the rider as boarded', async () => {
   await pressButton(t('driver.actions.boarded'));
   expect(server.listRequests(markRoute)).toMatchObject([{ body: { kind: 'arrived' } }]);
 });
+
+test('the map stops following the vehicle after a pan', async () => {
+  const { adapters } = await renderDriverApp(buildTrip());
+  const getMapProps = () => (adapters.Map as jest.Mock).mock.lastCall[0];
+  const { camera } = getMapProps();
+  act(() => getMapProps().onCenterChange({ lat: 33, lng: 44 }));
+  await emitFix(adapters);
+  expect(getMapProps().camera).toEqual(camera);
+});

@@ -33,6 +33,13 @@ interface TripCardProps {
   onPress: () => void;
 }
 
+/** A line's name describes the way out, so the trip home is named after its start. */
+export function formatTripTitle({ direction, lineName, destinationName }: DriverTrip): string {
+  return direction === 'home'
+    ? t('driver.trip.homeTitle', { destination: destinationName })
+    : lineName;
+}
+
 export function formatRiderCount(trip: DriverTrip): string {
   return t('common.riderCount', { count: trip.pickups.length });
 }
@@ -63,7 +70,7 @@ export function NextTripCard({ trip, onPress }: TripCardProps) {
           {joinDetails(heading, direction)}
         </AppText>
         <AppText variant="title" color="onFill">
-          {trip.lineName}
+          {formatTripTitle(trip)}
         </AppText>
       </Column>
       <Row justify="space-between" align="flex-end" isWrapping>
@@ -99,7 +106,7 @@ export function TripCard({ trip, onPress }: TripCardProps) {
       <ListRow
         icon={trip.direction === 'home' ? House : MapPinned}
         title={joinDetails(t(`driver.directions.${trip.direction}`), time)}
-        subtitle={joinDetails(trip.lineName, formatRiderCount(trip))}
+        subtitle={joinDetails(formatTripTitle(trip), formatRiderCount(trip))}
         trailing={trip.status !== 'scheduled' && <TripStatusPill status={trip.status} />}
         hasChevron={trip.status === 'scheduled'}
       />

@@ -1,5 +1,5 @@
 // The driver's map: the route, the numbered stops and the vehicle.
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { DriverTrip } from '../../api';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -12,9 +12,13 @@ import {
   isUnresolved,
 } from '../../helpers/driverTrips';
 import { parseRouteShape } from '../../helpers/geometry';
-import type { MapMarker } from '../../services/device';
+import type { MapCamera, MapMarker } from '../../services/device';
 import { t } from '../../strings';
+import { touchTarget } from '../../theme';
 import type { MapPadding } from '../ui';
+
+// The driver's floating buttons are taller than those that `padding` allows for.
+const EXTRA_TOP_PADDING = touchTarget.driver - touchTarget.minimum;
 
 interface TripMapProps {
   trip: DriverTrip;
@@ -47,6 +51,7 @@ export function TripMap({ trip, step, padding, cameraRevision, onSelectRider }: 
   const { scheme } = useAppearance();
   const feed = useTrackingFeed();
   const route = useMemo(() => parseRouteShape(trip.routePolyline), [trip.routePolyline]);
+  const [heldCamera, setHeldCamera] = useState<{ key: string; camera: MapCamera }>();
   const markers = buildStopMarkers(trip, step);
   const cameraPoints = step ? [getStepPoint(trip, step)] : markers.map(({ position }) => position);
 
@@ -73,13 +78,21 @@ export function TripMap({ trip, step, padding, cameraRevision, onSelectRider }: 
     cameraPoints.push(trip.handoverPoint);
   }
 
+  // After a pan the camera stops following, until the next stop or the recenter button.
+  const followKey = JSON.stringify([cameraRevision, cameraPoints[0]]);
+  const camera: MapCamera =
+    heldCamera?.key === followKey
+      ? heldCamera.camera
+      : { kind: 'fit', points: cameraPoints, revision: cameraRevision };
+
   return (
     <Map
-      camera={{ kind: 'fit', points: cameraPoints, revision: cameraRevision }}
+      camera={camera}
+      onCenterChange={() => setHeldCamera({ key: followKey, camera })}
       isDark={scheme === 'dark'}
       markers={markers}
       route={route}
-      padding={{ ...padding, left: 0, right: 0 }}
+      padding={{ ...padding, top: padding.top + EXTRA_TOP_PADDING, left: 0, right: 0 }}
       onMarkerPress={onSelectRider}
       accessibilityLabel={t('driver.trip.map')}
     />

@@ -1,15 +1,15 @@
 // A trip that is not running: its plan and Start trip, or how it ended.
 import { useState } from 'react';
 
-import type { DriverTrip, TripPickup } from '../../api';
-import { PickupList } from '../../components/driver/PickupList';
+import type { DriverTrip } from '../../api';
 import { StopHeading } from '../../components/driver/StopHeading';
 import {
   formatRiderCount,
   formatTripProgress,
+  formatTripTitle,
   TripStatusPill,
 } from '../../components/driver/TripCards';
-import { AppText, Column, Divider, Notice, Row } from '../../components/ui';
+import { AppText, Notice, Row } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { formatCityDateTime, formatCityTime, getCityDate } from '../../helpers/cityTime';
 import { joinDetails } from '../../helpers/text';
@@ -17,7 +17,7 @@ import { getServerTime } from '../../services/citySettings';
 import { t } from '../../strings';
 import { PickupSheet } from './PickupSheet';
 import { StartTripButton } from './StartTripButton';
-import { TripLayout, VISIBLE_PICKUP_COUNT } from './TripLayout';
+import { TripLayout } from './TripLayout';
 
 function TripOutcome({ trip }: { trip: DriverTrip }) {
   const { timeZone } = useCity();
@@ -44,53 +44,34 @@ function TripOutcome({ trip }: { trip: DriverTrip }) {
 export function IdleTrip({ trip, onEmergency }: { trip: DriverTrip; onEmergency: () => void }) {
   const { today, timeZone } = useCity();
   const [selectedRiderId, setSelectedRiderId] = useState<string | null>(null);
-  const selectPickup = (pickup: TripPickup) => setSelectedRiderId(pickup.riderId);
   const canStart =
     trip.status === 'scheduled' && getCityDate(trip.plannedStartAt, timeZone) <= today;
   const startTime = formatCityDateTime(trip.plannedStartAt, getServerTime(), timeZone);
-
-  const summary = (
-    <>
-      <Row justify="space-between">
-        <TripStatusPill status={trip.status} />
-        <AppText variant="caption" color="textSecondary">
-          {trip.startedAt ? formatTripProgress(trip) : formatRiderCount(trip)}
-        </AppText>
-      </Row>
-      <StopHeading
-        eyebrow={joinDetails(t(`driver.directions.${trip.direction}`), startTime)}
-        title={trip.lineName}
-      />
-      <TripOutcome trip={trip} />
-      {canStart && (
-        <Row>
-          <StartTripButton trip={trip} />
-        </Row>
-      )}
-      <Column gap="none">
-        <Divider />
-        <PickupList
-          trip={trip}
-          pickups={trip.pickups.slice(0, VISIBLE_PICKUP_COUNT)}
-          onSelect={selectPickup}
-        />
-      </Column>
-    </>
-  );
 
   return (
     <>
       <TripLayout
         trip={trip}
-        summary={summary}
+        pickups={trip.pickups}
         onSelectRider={setSelectedRiderId}
         onEmergency={onEmergency}
       >
-        <PickupList
-          trip={trip}
-          pickups={trip.pickups.slice(VISIBLE_PICKUP_COUNT)}
-          onSelect={selectPickup}
+        <Row justify="space-between">
+          <TripStatusPill status={trip.status} />
+          <AppText variant="caption" color="textSecondary">
+            {trip.startedAt ? formatTripProgress(trip) : formatRiderCount(trip)}
+          </AppText>
+        </Row>
+        <StopHeading
+          eyebrow={joinDetails(t(`driver.directions.${trip.direction}`), startTime)}
+          title={formatTripTitle(trip)}
         />
+        <TripOutcome trip={trip} />
+        {canStart && (
+          <Row>
+            <StartTripButton trip={trip} />
+          </Row>
+        )}
       </TripLayout>
       <PickupSheet trip={trip} riderId={selectedRiderId} onClose={() => setSelectedRiderId(null)} />
     </>

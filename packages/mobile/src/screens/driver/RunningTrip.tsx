@@ -2,9 +2,8 @@
 import { useState } from 'react';
 
 import type { DriverTrip, TripPickup } from '../../api';
-import { PickupList } from '../../components/driver/PickupList';
 import { formatTripProgress } from '../../components/driver/TripCards';
-import { AppText, Button, Column, Divider, Notice, Row } from '../../components/ui';
+import { AppText, Button, Notice, Row } from '../../components/ui';
 import { useTrackingState } from '../../context/TripTrackingContext';
 import { findNextStep, listOtherPickups, listStepPickups } from '../../helpers/driverTrips';
 import { usePickupMarker } from '../../hooks/useDriverTrips';
@@ -14,7 +13,7 @@ import { EndTripSheet } from './EndTripSheet';
 import { PickupSheet } from './PickupSheet';
 import { StepPanel } from './StepPanel';
 import { PermissionNotice, TrackingPills } from './TrackingStatus';
-import { TripLayout, VISIBLE_PICKUP_COUNT } from './TripLayout';
+import { TripLayout } from './TripLayout';
 
 interface RunningTripProps {
   trip: DriverTrip;
@@ -32,44 +31,18 @@ export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
 
   const step = findNextStep(trip, passedRiderIds);
   const stepPickups = listStepPickups(step);
-  const otherPickups = listOtherPickups(trip, step);
   const approachedPickup = stepPickups.find(({ status }) => status !== 'arrived');
   const { handoverPoint } = trip;
   const selectPickup = (pickup: TripPickup) => setSelectedRiderId(pickup.riderId);
   const openEndSheet = () => setIsEndSheetOpen(true);
-  const listProps = { trip, passedRiderIds, onSelect: selectPickup };
 
-  const summary = (
-    <>
-      <Row>
-        <TrackingPills riderId={approachedPickup?.riderId} />
-        <AppText variant="caption" color="textSecondary">
-          {formatTripProgress(trip)}
-        </AppText>
-      </Row>
-      <PermissionNotice />
-      {handoverPoint && (
-        <Notice
-          title={t('driver.trip.handoverTitle')}
-          message={t('driver.trip.handoverMessage')}
-          actionLabel={t('driver.trip.handoverAction')}
-          onAction={() => openNavigation(handoverPoint)}
-        />
-      )}
-      <StepPanel
-        trip={trip}
-        step={step}
-        marker={marker}
-        onSelect={selectPickup}
-        onEnd={openEndSheet}
-      />
-      {otherPickups.length > 0 && (
-        <Column gap="none">
-          <Divider />
-          <PickupList {...listProps} pickups={otherPickups.slice(0, VISIBLE_PICKUP_COUNT)} />
-        </Column>
-      )}
-    </>
+  const endButton = stepPickups.length > 0 && (
+    <Button
+      label={t('driver.trip.end')}
+      variant="dangerTinted"
+      size="driver"
+      onPress={openEndSheet}
+    />
   );
 
   return (
@@ -77,19 +50,34 @@ export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
       <TripLayout
         trip={trip}
         step={step}
-        summary={summary}
+        pickups={listOtherPickups(trip, step)}
+        passedRiderIds={passedRiderIds}
+        listFooter={endButton}
         onSelectRider={setSelectedRiderId}
         onEmergency={onEmergency}
       >
-        <PickupList {...listProps} pickups={otherPickups.slice(VISIBLE_PICKUP_COUNT)} />
-        {stepPickups.length > 0 && (
-          <Button
-            label={t('driver.trip.end')}
-            variant="dangerTinted"
-            size="driver"
-            onPress={openEndSheet}
+        <Row>
+          <TrackingPills riderId={approachedPickup?.riderId} />
+          <AppText variant="caption" color="textSecondary">
+            {formatTripProgress(trip)}
+          </AppText>
+        </Row>
+        <PermissionNotice />
+        {handoverPoint && (
+          <Notice
+            title={t('driver.trip.handoverTitle')}
+            message={t('driver.trip.handoverMessage')}
+            actionLabel={t('driver.trip.handoverAction')}
+            onAction={() => openNavigation(handoverPoint)}
           />
         )}
+        <StepPanel
+          trip={trip}
+          step={step}
+          marker={marker}
+          onSelect={selectPickup}
+          onEnd={openEndSheet}
+        />
       </TripLayout>
       <EndTripSheet
         trip={trip}

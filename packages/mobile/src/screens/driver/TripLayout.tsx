@@ -1,32 +1,58 @@
-// The frame of the driver's trip screen: the map, its floating buttons and the sheet.
+// The frame of the driver's trip screen: the map, its floating buttons and the sheet of riders.
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { DriverTrip } from '../../api';
+import type { DriverTrip, TripPickup } from '../../api';
+import { PickupList } from '../../components/driver/PickupList';
 import { TripMap } from '../../components/driver/TripMap';
-import { IconButton, MapSheetLayout } from '../../components/ui';
+import { Divider, IconButton, MapSheetLayout } from '../../components/ui';
 import type { DriverStep } from '../../helpers/driverTrips';
 import { t } from '../../strings';
+import { spacing } from '../../theme';
 
 /** The rows that the collapsed sheet shows; dragging reveals the others. */
-export const VISIBLE_PICKUP_COUNT = 2;
+const VISIBLE_PICKUP_COUNT = 2;
 
 interface TripLayoutProps {
   trip: DriverTrip;
   step?: DriverStep;
-  summary: ReactNode;
+  /** The riders listed under `children`. */
+  pickups: TripPickup[];
+  passedRiderIds?: readonly string[];
   children: ReactNode;
+  listFooter?: ReactNode;
   onSelectRider: (riderId: string) => void;
   onEmergency: () => void;
 }
 
-export function TripLayout({ summary, children, onEmergency, ...mapProps }: TripLayoutProps) {
+export function TripLayout({
+  trip,
+  step,
+  pickups,
+  passedRiderIds,
+  children,
+  listFooter,
+  onSelectRider,
+  onEmergency,
+}: TripLayoutProps) {
   const [cameraRevision, setCameraRevision] = useState(0);
+  const listProps = {
+    trip,
+    passedRiderIds,
+    onSelect: (pickup: TripPickup) => onSelectRider(pickup.riderId),
+  };
   return (
     <MapSheetLayout
       renderMap={padding => (
-        <TripMap {...mapProps} padding={padding} cameraRevision={cameraRevision} />
+        <TripMap
+          trip={trip}
+          step={step}
+          padding={padding}
+          cameraRevision={cameraRevision}
+          onSelectRider={onSelectRider}
+        />
       )}
       actions={
         <>
@@ -47,9 +73,23 @@ export function TripLayout({ summary, children, onEmergency, ...mapProps }: Trip
           />
         </>
       }
-      summary={summary}
+      summary={
+        <>
+          {children}
+          {pickups.length > 0 && (
+            <View style={styles.visibleRows}>
+              <Divider />
+              <PickupList {...listProps} pickups={pickups.slice(0, VISIBLE_PICKUP_COUNT)} />
+            </View>
+          )}
+        </>
+      }
     >
-      {children}
+      <PickupList {...listProps} pickups={pickups.slice(VISIBLE_PICKUP_COUNT)} />
+      {listFooter}
     </MapSheetLayout>
   );
 }
+
+// Cancels the summary's bottom padding, so that both parts read as one list.
+const styles = StyleSheet.create({ visibleRows: { marginBottom: -spacing.lg } });
