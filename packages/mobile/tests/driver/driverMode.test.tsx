@@ -20,6 +20,8 @@ async function renderDriverApp(trip: DriverTrip, adapters = createFakeAdapters()
     adapters,
     routes: { [TRIPS_ROUTE]: { today: [trip], tomorrow: [] }, [POSITION_ROUTE]: {} },
   });
+  // First the trips load, then the running trip's socket opens.
+  await advanceTime(100);
   await advanceTime(100);
   return app;
 }
