@@ -5815,9 +5815,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/RiderType'
           nullable: true
-        createdAt:
-          type: string
-          format: date-time
         periods:
           type: array
           items:
@@ -5825,7 +5822,6 @@ components:
           readOnly: true
           description: The current period, then prepaid ones.
       required:
-      - createdAt
       - fullName
       - id
       - periods
@@ -6416,8 +6412,11 @@ components:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           example: 07:30
+        endsNextDay:
+          type: boolean
       required:
       - arrivalTime
+      - endsNextDay
       - id
       - name
       - returnTime

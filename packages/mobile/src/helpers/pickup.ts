@@ -1,5 +1,5 @@
 // The rule and the text of a rider's pickup.
-import type { AssignedPickup } from '../api';
+import type { AssignedPickup, PickupInputRequest } from '../api';
 import { ERROR_TEXTS } from '../strings';
 import { joinDetails } from './text';
 import { formatTimeOfDay, getMinutesSinceMidnight } from './timeOfDay';
@@ -8,10 +8,14 @@ export const MAX_PICKUP_NOTE_LENGTH = 120;
 const MAX_PICKUP_LEAD_MINUTES = 180;
 const MINUTES_PER_DAY = 24 * 60;
 
+export function computePickupLeadMinutes(pickupTime: string, arrivalTime: string): number {
+  const difference = getMinutesSinceMidnight(arrivalTime) - getMinutesSinceMidnight(pickupTime);
+  return (difference + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
 /** Returns the message for a pickup that is not shortly before the line's arrival, or null. */
 export function findPickupTimeError(pickupTime: string, arrivalTime: string): string | null {
-  const difference = getMinutesSinceMidnight(arrivalTime) - getMinutesSinceMidnight(pickupTime);
-  const leadMinutes = (difference + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const leadMinutes = computePickupLeadMinutes(pickupTime, arrivalTime);
   return leadMinutes > 0 && leadMinutes <= MAX_PICKUP_LEAD_MINUTES
     ? null
     : ERROR_TEXTS.pickup_time_invalid;
@@ -19,4 +23,8 @@ export function findPickupTimeError(pickupTime: string, arrivalTime: string): st
 
 export function formatPickup({ note, time }: AssignedPickup): string {
   return joinDetails(note, formatTimeOfDay(time));
+}
+
+export function buildPickupBody({ point, time, note }: AssignedPickup): PickupInputRequest {
+  return { pickup: point, pickupTime: time, pickupNote: note };
 }

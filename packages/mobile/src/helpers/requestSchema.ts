@@ -2,8 +2,8 @@
 import { z } from 'zod';
 
 import { ERROR_TEXTS, t } from '../strings';
-import { computeDistanceMeters } from './geometry';
-import { findRideTimesError } from './rideTimes';
+import { computeDistanceMeters, type GeoPoint } from './geometry';
+import { findRideTimesError, type RideTimes } from './rideTimes';
 
 export const MAX_PLACE_NAME_LENGTH = 80;
 export const MAX_STAFF_NOTE_LENGTH = 300;
@@ -12,7 +12,7 @@ const MIN_TRIP_DISTANCE_METERS = 500;
 export const DESTINATION_TYPES = ['university', 'school', 'work'] as const;
 export const SCHEDULE_MODES = ['weekly', 'shift'] as const;
 
-const pinSchema = z
+export const pinSchema = z
   .object({ lat: z.number(), lng: z.number() })
   .nullable()
   .pipe(z.object({ lat: z.number(), lng: z.number() }, t('requests.form.pinRequired')));
@@ -28,6 +28,21 @@ function createNameSchema(requiredMessage: string) {
     );
 }
 
+/** Adds the issues of a ride's two points and two times; lines follow the same rules. */
+export function refineRide(
+  values: RideTimes & { start: GeoPoint; destination: GeoPoint },
+  context: z.RefinementCtx,
+): void {
+  if (computeDistanceMeters(values.start, values.destination) < MIN_TRIP_DISTANCE_METERS) {
+    const message = ERROR_TEXTS.points_too_close;
+    context.addIssue({ code: 'custom', path: ['destination'], message });
+  }
+  const timesError = findRideTimesError(values);
+  if (timesError) {
+    context.addIssue({ code: 'custom', path: ['returnTime'], message: ERROR_TEXTS[timesError] });
+  }
+}
+
 export const requestSchema = z
   .object({
     start: pinSchema,
@@ -40,16 +55,7 @@ export const requestSchema = z
     endsNextDay: z.boolean(),
     scheduleMode: z.enum(SCHEDULE_MODES),
   })
-  .superRefine((values, context) => {
-    if (computeDistanceMeters(values.start, values.destination) < MIN_TRIP_DISTANCE_METERS) {
-      const message = ERROR_TEXTS.points_too_close;
-      context.addIssue({ code: 'custom', path: ['destination'], message });
-    }
-    const timesError = findRideTimesError(values);
-    if (timesError) {
-      context.addIssue({ code: 'custom', path: ['returnTime'], message: ERROR_TEXTS[timesError] });
-    }
-  });
+  .superRefine(refineRide);
 
 export type RequestFormValues = z.input<typeof requestSchema>;
 export type ValidRequestValues = z.output<typeof requestSchema>;

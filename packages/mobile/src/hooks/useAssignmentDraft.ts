@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import type { AssignedPickup, LineCandidate, SeatAssignmentRequest, SeatRequest } from '../api';
-import { findPickupTimeError } from '../helpers/pickup';
+import { buildPickupBody, findPickupTimeError } from '../helpers/pickup';
 import { useLineCandidates } from './useRequestReview';
 
 export type AssignmentDraft = ReturnType<typeof useAssignmentDraft>;
@@ -25,10 +25,16 @@ export function useAssignmentDraft(request: SeatRequest) {
     seat => seat.number === pickedSeatNumber && seat.status === 'free',
   );
   const seatNumber = isSeatFree ? pickedSeatNumber : null;
+  // A rider who is being moved starts from the present pickup.
+  const { assignment } = request;
+  const initialNote = assignment?.pickup.note ?? '';
   const pickup = candidate && {
-    point: request.start,
-    note: '',
-    time: candidate.suggestedPickupTime,
+    point: assignment?.pickup.point ?? request.start,
+    note: initialNote,
+    time:
+      assignment?.line.id === candidate.line.id
+        ? assignment.pickup.time
+        : candidate.suggestedPickupTime,
     ...pickupChanges,
   };
 
@@ -55,9 +61,7 @@ export function useAssignmentDraft(request: SeatRequest) {
     return {
       lineId: candidate.line.id,
       seatNumber,
-      pickup: pickup.point,
-      pickupTime: pickup.time,
-      pickupNote: pickup.note,
+      ...buildPickupBody(pickup),
       staffNote,
     };
   }
@@ -68,7 +72,7 @@ export function useAssignmentDraft(request: SeatRequest) {
     seatNumber,
     pickup,
     staffNote,
-    hasTypedText: !!pickup?.note || !!staffNote,
+    hasTypedText: (pickup?.note ?? initialNote) !== initialNote || !!staffNote,
     /** Null until the draft can be assigned. */
     body: buildBody(),
     selectLine,

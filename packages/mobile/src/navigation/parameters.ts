@@ -87,7 +87,7 @@ export type StaffStackParams = SharedStackParams & {
   LineRoute: { lineId: number; direction: 'to_dest' | 'home' };
   Closures: { lineId?: number } | undefined;
   Announcement: { lineId?: number } | undefined;
-  MoveRider: { riderId: string };
+  MoveRider: { requestId: number };
   Fleet: undefined;
   DriverForm: { driverId?: number } | undefined;
   VehicleForm: { vehicleId?: number } | undefined;

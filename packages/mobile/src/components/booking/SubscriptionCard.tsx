@@ -11,9 +11,16 @@ interface SubscriptionCardProps {
   subscription: Pick<Subscription, 'line' | 'seatNumber' | 'startDate' | 'endDate'>;
   today: string;
   onPress?: () => void;
+  /** Uses labels that do not address the rider. */
+  isForStaff?: boolean;
 }
 
-export function SubscriptionCard({ subscription, today, onPress }: SubscriptionCardProps) {
+export function SubscriptionCard({
+  subscription,
+  today,
+  onPress,
+  isForStaff,
+}: SubscriptionCardProps) {
   const styles = useStyles();
   const { line, seatNumber, startDate, endDate } = subscription;
   const remainingDayCount = countRemainingDays(subscription, today);
@@ -22,7 +29,7 @@ export function SubscriptionCard({ subscription, today, onPress }: SubscriptionC
       <Row align="flex-start">
         <Column flex={1} gap="none">
           <AppText variant="caption" color="onHeroSecondary">
-            {t('subscription.monthly')}
+            {t(isForStaff ? 'riders.detail.subscription' : 'subscription.monthly')}
           </AppText>
           <AppText variant="title" color="onFill">
             {line.name}
@@ -36,7 +43,7 @@ export function SubscriptionCard({ subscription, today, onPress }: SubscriptionC
         </Column>
         <Column gap="none" align="center" style={styles.seat}>
           <AppText variant="micro" color="onFill">
-            {t('subscription.yourSeat')}
+            {t(isForStaff ? 'riders.detail.seat' : 'subscription.yourSeat')}
           </AppText>
           <AppText variant="display" color="onFill">
             {seatNumber}

@@ -1,6 +1,141 @@
-// STUB: the Lines screen.
-import type { StaffScreenProps } from '../../navigation/parameters';
+// All lines, filtered by count tiles and search. Without any line it guides through the set-up.
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 
-export function LinesScreen(_props: StaffScreenProps<'Lines'>) {
-  return null;
+import type { LineCounts } from '../../api';
+import { LineCard } from '../../components/lines/LineCard';
+import { NoSearchResults } from '../../components/management/NoSearchResults';
+import {
+  Button,
+  Card,
+  CountTile,
+  EmptyState,
+  PaginatedList,
+  Row,
+  Screen,
+  SearchField,
+  Stepper,
+} from '../../components/ui';
+import { type LineFilter, useLineCounts, useLines } from '../../hooks/useLines';
+import type { StaffScreenProps } from '../../navigation/parameters';
+import { t } from '../../strings';
+
+const SUBSET_COUNT_KEYS = [
+  ['active', 'activeCount'],
+  ['has_free_seats', 'hasFreeSeatsCount'],
+  ['needs_assignment', 'needsAssignmentCount'],
+  ['inactive', 'inactiveCount'],
+] as const;
+
+export function LinesScreen({ navigation }: StaffScreenProps<'Lines'>) {
+  const [subset, setSubset] = useState<LineFilter>('active');
+  const [searchText, setSearchText] = useState('');
+  const { data: counts } = useLineCounts();
+  const lines = useLines(searchText, subset);
+
+  if (counts && counts.activeCount + counts.inactiveCount === 0) {
+    return <SetupGuide counts={counts} onOpenForm={routeName => navigation.navigate(routeName)} />;
+  }
+  return (
+    <Screen
+      title={t('lines.title')}
+      isScrollable={false}
+      footer={
+        <Button
+          label={t('lines.add')}
+          icon={Plus}
+          onPress={() => navigation.navigate('LineForm')}
+        />
+      }
+    >
+      <PaginatedList
+        query={lines}
+        getKey={line => line.id}
+        renderItem={line => (
+          <LineCard
+            line={line}
+            onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
+          />
+        )}
+        header={
+          <>
+            <Row gap="sm" role="radiogroup" aria-label={t('lines.title')}>
+              {SUBSET_COUNT_KEYS.map(([value, countKey]) => (
+                <CountTile
+                  key={value}
+                  count={counts?.[countKey] ?? '–'}
+                  label={t(`lines.subsets.${value}`)}
+                  tone={value === 'needs_assignment' ? 'warning' : 'accent'}
+                  isSelected={value === subset}
+                  onPress={() => setSubset(value)}
+                />
+              ))}
+            </Row>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('lines.search')}
+            />
+          </>
+        }
+        empty={
+          searchText ? (
+            <NoSearchResults />
+          ) : (
+            <EmptyState illustration="route" title={t(`lines.emptyTitles.${subset}`)} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+interface SetupGuideProps {
+  counts: LineCounts;
+  onOpenForm: (routeName: 'VehicleForm' | 'DriverForm' | 'LineForm' | 'Fleet') => void;
+}
+
+function SetupGuide({ counts, onOpenForm }: SetupGuideProps) {
+  const lineStep = { name: 'line', routeName: 'LineForm', isDone: false } as const;
+  const steps = [
+    { name: 'vehicle', routeName: 'VehicleForm', isDone: counts.assignableVehicleCount > 0 },
+    { name: 'driver', routeName: 'DriverForm', isDone: counts.assignableDriverCount > 0 },
+    lineStep,
+  ] as const;
+  const currentStep = steps.find(step => !step.isDone) ?? lineStep;
+  return (
+    <Screen
+      title={t('lines.title')}
+      footer={
+        <>
+          <Button
+            label={t(`lines.setup.${currentStep.name}.title`)}
+            icon={Plus}
+            onPress={() => onOpenForm(currentStep.routeName)}
+          />
+          <Button
+            label={t('fleet.title')}
+            variant="plain"
+            size="small"
+            onPress={() => onOpenForm('Fleet')}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        illustration="route"
+        title={t('lines.setup.title')}
+        message={t('lines.setup.message')}
+      />
+      <Card>
+        <Stepper
+          steps={steps.map(step => ({
+            title: t(`lines.setup.${step.name}.title`),
+            detail: t(`lines.setup.${step.name}.detail`),
+            state: step === currentStep ? 'current' : step.isDone ? 'done' : 'upcoming',
+          }))}
+        />
+      </Card>
+    </Screen>
+  );
 }

@@ -10,6 +10,7 @@ import {
   Avatar,
   Button,
   CardSkeleton,
+  EmptyState,
   IconButton,
   ListRow,
   Notice,
@@ -17,8 +18,10 @@ import {
   Row,
   Screen,
   showToast,
+  TextField,
 } from '../../components/ui';
 import { formatRequestRoute, isRequestOpen } from '../../helpers/requestProgress';
+import { MAX_STAFF_NOTE_LENGTH } from '../../helpers/requestSchema';
 import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { useAssignmentDraft } from '../../hooks/useAssignmentDraft';
@@ -128,8 +131,24 @@ function Review({ request, navigation }: ReviewProps) {
         <AssignmentForm
           requestId={request.id}
           draft={draft}
-          onLeaveNote={() => setOpenSheet('note')}
-        />
+          empty={
+            <EmptyState
+              illustration="route"
+              title={t('requests.review.noLinesTitle')}
+              message={t('requests.review.noLinesMessage')}
+              actionLabel={t('requests.review.leaveNote')}
+              onAction={() => setOpenSheet('note')}
+            />
+          }
+        >
+          <TextField
+            multiline
+            label={t('requests.review.staffNote')}
+            maxLength={MAX_STAFF_NOTE_LENGTH}
+            value={draft.staffNote}
+            onChangeText={draft.changeStaffNote}
+          />
+        </AssignmentForm>
       ) : (
         <RequestFacts request={request} />
       )}

@@ -37,6 +37,7 @@ class ServedLineSerializer(serializers.Serializer[Line]):
     name = serializers.CharField()
     arrival_time = TimeOfDayField()
     return_time = TimeOfDayField()
+    ends_next_day = serializers.BooleanField()
 
 
 class LineDriverSerializer(DriverSerializer):

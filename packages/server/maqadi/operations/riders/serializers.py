@@ -21,7 +21,6 @@ class RiderSummarySerializer(RequestRiderSerializer):
 
 
 class RiderDetailSerializer(RequestRiderSerializer):
-    created_at = serializers.DateTimeField()
     periods = serializers.SerializerMethodField(help_text="The current period, then prepaid ones.")
 
     @extend_schema_field(PaidPeriodSerializer(many=True))

@@ -1,5 +1,5 @@
 // The ranked lines, the chosen line's seat plan and the pickup of a request under review.
-import { useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import type { LineCandidate } from '../../../api';
 import { LineCandidateCard } from '../../../components/booking/LineCandidateCard';
@@ -9,16 +9,14 @@ import {
   Card,
   CardSkeleton,
   Column,
-  EmptyState,
   QueryState,
   SearchField,
   SeatPlan,
   SectionTitle,
   Sheet,
-  TextField,
 } from '../../../components/ui';
 import { isGoodFit } from '../../../helpers/lineFit';
-import { MAX_PLACE_NAME_LENGTH, MAX_STAFF_NOTE_LENGTH } from '../../../helpers/requestSchema';
+import { MAX_PLACE_NAME_LENGTH } from '../../../helpers/requestSchema';
 import type { AssignmentDraft } from '../../../hooks/useAssignmentDraft';
 import { useLineCandidates } from '../../../hooks/useRequestReview';
 import { t } from '../../../strings';
@@ -28,24 +26,19 @@ const SHORTLIST_LENGTH = 2;
 interface AssignmentFormProps {
   requestId: number;
   draft: AssignmentDraft;
-  onLeaveNote: () => void;
+  /** Shown when no line has a free seat. */
+  empty: ReactNode;
+  /** Further fields, below the pickup. */
+  children?: ReactNode;
 }
 
-export function AssignmentForm({ requestId, draft, onLeaveNote }: AssignmentFormProps) {
+export function AssignmentForm({ requestId, draft, empty, children }: AssignmentFormProps) {
   const [isSearching, setIsSearching] = useState(false);
   const { candidate: selected, pickup } = draft;
 
   function renderForm(candidates: LineCandidate[]) {
     if (!selected || !pickup) {
-      return (
-        <EmptyState
-          illustration="route"
-          title={t('requests.review.noLinesTitle')}
-          message={t('requests.review.noLinesMessage')}
-          actionLabel={t('requests.review.leaveNote')}
-          onAction={onLeaveNote}
-        />
-      );
+      return empty;
     }
     const shortlist = candidates.slice(0, SHORTLIST_LENGTH);
     const isShortlisted = shortlist.some(({ line }) => line.id === selected.line.id);
@@ -77,13 +70,7 @@ export function AssignmentForm({ requestId, draft, onLeaveNote }: AssignmentForm
           />
         </Card>
         <PickupFields line={selected.line} value={pickup} onChange={draft.changePickup} />
-        <TextField
-          multiline
-          label={t('requests.review.staffNote')}
-          maxLength={MAX_STAFF_NOTE_LENGTH}
-          value={draft.staffNote}
-          onChangeText={draft.changeStaffNote}
-        />
+        {children}
       </>
     );
   }
