@@ -25,11 +25,12 @@ export const emergenciesStrings = {
     closed: { title: 'أُغلق البلاغ', message: 'أنهى الفريق متابعة بلاغك. نتمنى لك السلامة.' },
   },
   steps: {
-    saved: 'حُفظ في هاتفك',
-    sent: 'وصل إلى غرفة العمليات',
+    saved: 'الحفظ في هاتفك',
+    sent: 'الوصول إلى غرفة العمليات',
     waitingForNetwork: 'بانتظار عودة الاتصال',
     sending: 'جارٍ الإرسال',
-    acknowledged: 'استلمه الفريق',
+    acknowledged: 'استلام الفريق',
+    waitingForStaff: 'نكرر التنبيه حتى يُستلم',
   },
   position: {
     attached: 'موقعك مرفق بالبلاغ',

@@ -3,7 +3,7 @@
 Nothing here locks a user or a line, so a report never waits behind a booking.
 """
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -22,6 +22,9 @@ from maqadi.notifications.services import notify_users
 from maqadi.realtime.services import publish_change, publish_staff_change
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors.access import filter_user_trips, find_running_trip
+
+# A report time that is older, or in the future, comes from a wrong clock and is replaced.
+MAX_REPORT_AGE = timedelta(days=365)
 
 
 @transaction.atomic
@@ -44,7 +47,7 @@ def report_emergency(
             "trip": trip,
             "driver_id": trip.driver_id if trip else None,
             "vehicle_id": trip.vehicle_id if trip else None,
-            "reported_at": min(reported_at, now),
+            "reported_at": reported_at if now - MAX_REPORT_AGE <= reported_at <= now else now,
             "next_alert_at": now + ALERT_INTERVAL,
         },
     )

@@ -69,9 +69,10 @@ def test_foreign_trip_id_is_ignored(create_client, pickup):
     assert Emergency.objects.get().trip is None
 
 
-def test_report_time_from_a_fast_phone_clock_is_capped(create_client, set_time):
+@pytest.mark.parametrize("reported_at", ["2031-01-01T00:00:00Z", "0585-01-01T00:00:00Z"])
+def test_report_time_from_a_wrong_clock_is_replaced(create_client, set_time, reported_at):
     set_time("2027-01-10T07:00")
-    body = build_report_body(reportedAt="2031-01-01T00:00:00Z")
+    body = build_report_body(reportedAt=reported_at)
 
     report = create_client(RiderFactory()).post("/emergencies", body).json()
 

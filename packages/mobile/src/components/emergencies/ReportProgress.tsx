@@ -31,7 +31,10 @@ function buildSteps({ report, isOnline, timeZone }: ReportProgressProps): Step[]
       };
   const acknowledgedStep: Omit<Step, 'title'> = acknowledgedAt
     ? { state: 'done', detail: formatCityTime(acknowledgedAt, timeZone) }
-    : { state: createdAt ? 'current' : 'upcoming' };
+    : {
+        state: createdAt ? 'current' : 'upcoming',
+        detail: createdAt && t('emergencies.steps.waitingForStaff'),
+      };
   return [
     {
       title: t('emergencies.steps.saved'),
