@@ -21,7 +21,7 @@ test('the network switch takes the app offline', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Offline' }).click();
 
-  await expect(page.frameLocator('iframe').getByText('لا يوجد اتصال').first()).toBeVisible();
+  await expect(page.frameLocator('iframe').getByText('أنت غير متصل').first()).toBeVisible();
 });
 
 test('the panel shows the code of the latest SMS', async ({ page, server }) => {

@@ -8,16 +8,16 @@ const POLL_INTERVAL_MS = 2000;
 
 interface Outbox {
   sms: { phone: string; code: string | null; text: string }[];
-  pushes: { phone: string; type: string }[];
+  pushes: { fullName: string; type: string }[];
 }
 
 function OutboxRows({ rows, emptyText }: { rows: [string, string][]; emptyText: string }) {
   if (rows.length === 0) {
     return <p className="hint">{emptyText}</p>;
   }
-  return rows.map(([phone, content], index) => (
+  return rows.map(([recipient, content], index) => (
     <div key={index} className="message">
-      <span className="hint">{phone}</span>
+      <bdi className="hint">{recipient}</bdi>
       <code dir="auto">{content}</code>
     </div>
   ));
@@ -37,7 +37,10 @@ export function OutboxCard() {
         emptyText="Request a code on the sign-in screen."
       />
       <h2>Pushes</h2>
-      <OutboxRows rows={pushes.map(({ phone, type }) => [phone, type])} emptyText="None yet." />
+      <OutboxRows
+        rows={pushes.map(({ fullName, type }) => [fullName, type])}
+        emptyText="None yet."
+      />
     </Card>
   );
 }

@@ -118,6 +118,10 @@ progress {
   overflow-y: auto;
   scrollbar-width: thin;
 }
+.card h2:not(:first-child) {
+  margin-top: 8px;
+}
+
 .field,
 .message {
   justify-content: space-between;

@@ -265,6 +265,7 @@ h1 {
   max-width: 360px;
   margin: auto;
   text-align: center;
+  text-wrap: balance;
 }
 
 @media (min-width: 720px) {
