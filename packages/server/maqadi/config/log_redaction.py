@@ -6,8 +6,6 @@ import re
 REDACTIONS = [
     (re.compile(r"(?<![\w.-])(?:\+?964|0)7\d{6}(\d{3})\b"), r"[phone]\1"),
     (re.compile(r"\b[0-9a-f]{40}\b"), "[token]"),
-    # The path of the family page.
-    (re.compile(r"/t/[\w-]+"), "/t/[token]"),
 ]
 
 

@@ -33,10 +33,11 @@ def path_values(users):
     subscription = rider.subscriptions.latest("id")
     line = subscription.line
     notify_users([rider.id], NotificationType.ANNOUNCEMENT, {"text": "مرحباً"})
+    ended_subscription = SubscriptionFactory(
+        rider=rider, status="expired", start_date=date(2026, 1, 1)
+    )
     rating = Rating.objects.create(
-        subscription=SubscriptionFactory(
-            rider=rider, status="expired", start_date=date(2026, 1, 1)
-        ),
+        subscription=ended_subscription,
         line=line,
         driver=line.driver,
         punctuality=5,
@@ -49,6 +50,7 @@ def path_values(users):
         "closure_id": ClosureFactory(line=line, date="2027-02-01").id,
         "driver_id": line.driver_id,
         "emergency_id": Emergency.objects.first().id,
+        "ended_subscription_id": ended_subscription.id,
         "line_id": line.id,
         "notification_id": rider.notifications.latest("id").id,
         "payment_id": Payment.objects.get(subscription=subscription).id,

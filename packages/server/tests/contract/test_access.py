@@ -47,6 +47,12 @@ def list_endpoints(patterns, prefix="/"):
 ENDPOINTS = list(list_endpoints(get_resolver("maqadi.config.urls").url_patterns))
 
 
+def build_url(path, path_values):
+    if "/rating" in path:
+        path = path.replace("subscription_id", "ended_subscription_id")
+    return path.format(**path_values)
+
+
 @pytest.fixture
 def get_statuses(create_client, path_values):
     """Call each endpoint as `user`, undoing its writes; return the status codes by endpoint."""
@@ -58,7 +64,7 @@ def get_statuses(create_client, path_values):
                 body = None if method == "get" else BODY
                 body_format = "multipart" if path.endswith("/rating") else "json"
                 options = {} if method == "get" else {"format": body_format}
-                response = getattr(client, method)(path.format(**path_values), body, **options)
+                response = getattr(client, method)(build_url(path, path_values), body, **options)
                 statuses[method, path] = response.status_code
                 transaction.set_rollback(True)
         assert statuses
@@ -99,7 +105,8 @@ def test_a_role_reaches_its_routes(role, users, get_statuses):
 
 @pytest.mark.parametrize("role", ["rider", "driver"])
 def test_an_owner_finds_the_objects(role, users, get_statuses):
-    statuses = get_statuses(users[role], list_owned_object_endpoints(role))
+    endpoints = list_owned_object_endpoints(role)
+    statuses = get_statuses(users[role], endpoints)
 
     assert [endpoint for endpoint, status in statuses.items() if status == 404] == []
 

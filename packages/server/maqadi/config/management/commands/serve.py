@@ -1,6 +1,7 @@
 """Serves HTTP and WebSockets with daphne, with the limits that the server needs."""
 
 import gc
+import os
 from argparse import ArgumentParser
 from typing import Any
 
@@ -50,6 +51,10 @@ class Command(BaseCommand):
         gc.freeze()
         gc.set_threshold(*GC_THRESHOLDS)
         self.stdout.write(f"Serving on http://{host}:{port}")
+        self.stdout.flush()
         server.run()
         if server.abort_start:
             raise CommandError(f"Cannot listen on {host}:{port}")
+        # A normal exit joins request threads that wait on the stopped event loop, and hangs.
+        # PostgreSQL rolls back their transactions.
+        os._exit(0)
