@@ -55,7 +55,7 @@ test('a cancellation reaches the riders with its reason', async ({ openApp, serv
   const page = await openApp('staff');
   await openStaffTrip(page);
 
-  await page.getByRole('button', { name: 'إلغاء', exact: true }).click();
+  await page.getByRole('button', { name: 'إلغاء الرحلة' }).click();
   await page.getByRole('textbox', { name: 'السبب' }).fill('عطل في المركبة');
   await page.getByRole('button', { name: 'ألغِ الرحلة' }).click();
 
@@ -69,13 +69,13 @@ test('a finished trip can be reopened', async ({ openApp, server }) => {
   await (await DemoTrip.load(server)).start();
   const page = await openApp('staff');
   await openStaffTrip(page);
-  await page.getByRole('button', { name: 'إنهاء', exact: true }).click();
+  await page.getByRole('button', { name: 'إنهاء الرحلة' }).click();
   await page.getByRole('button', { name: 'أنهِ الرحلة' }).click();
 
   await page.getByRole('button', { name: 'إعادة فتح الرحلة' }).click();
   await page.getByRole('button', { name: 'أعد فتحها' }).click();
 
-  await expect(page.getByRole('button', { name: 'إنهاء', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'إنهاء الرحلة' })).toBeVisible();
 });
 
 test('a rider who is watching sees the substitute', async ({ openApp, server }) => {

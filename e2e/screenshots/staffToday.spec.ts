@@ -50,7 +50,7 @@ test('today loading', async ({ openApp, context }) => {
 });
 
 test('today error', async ({ openApp, context }) => {
-  await context.route('**/staff/trips/counts', route => route.fulfill({ status: 503 }));
+  await context.route('**/staff/trips/counts', route => route.fulfill({ status: 429 }));
   await captureWithText(await openApp('staff'), 'today-error', 'تعذّر التحميل');
 });
 
@@ -74,7 +74,7 @@ test('a running trip', async ({ openApp, server }) => {
   await expandSheet(page, 'الركاب بترتيب الصعود');
   await captureWithText(page, 'trip-timeline', 'زهراء علي');
 
-  await page.getByRole('button', { name: 'إنهاء', exact: true }).click();
+  await page.getByRole('button', { name: 'إنهاء الرحلة' }).click();
   await captureWithText(page, 'trip-finish', 'إنهاء هذه الرحلة؟');
   await page.getByRole('button', { name: 'أنهِ الرحلة' }).click();
   await page.getByRole('button', { name: 'إعادة فتح الرحلة' }).click();
@@ -87,7 +87,7 @@ test('a silent trip and its cancellation', async ({ openApp, server }) => {
   await openStaffTrip(page, 'زيونة ← جامعة النهرين');
   await captureWithText(page, 'trip-stale', 'لا يرسل هاتف السائق موقعه');
 
-  await page.getByRole('button', { name: 'إلغاء', exact: true }).click();
+  await page.getByRole('button', { name: 'إلغاء الرحلة' }).click();
   await page.getByRole('button', { name: 'ألغِ الرحلة' }).click();
   await captureWithText(page, 'trip-cancel', 'اكتب السبب ليعرفه الركاب.');
   await page.getByRole('textbox', { name: 'السبب' }).fill('عطل في المركبة ولا بديل');

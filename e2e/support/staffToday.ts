@@ -14,6 +14,6 @@ export async function openStaffTrip(page: Page, lineName = FIRST_LINE_NAME): Pro
 
 export async function selectSubstitute(page: Page, label: string, option: string): Promise<void> {
   await page.getByRole('button', { name: `${label}:` }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+  await page.getByRole('dialog').getByRole('button', { name: option }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

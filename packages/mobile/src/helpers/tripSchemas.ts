@@ -12,6 +12,8 @@ export const cancellationSchema = z.object({
 
 export const substitutionSchema = z.object({
   driverId: z.number(t('today.substitution.driverRequired')),
+  driverName: z.string().optional(),
   vehicleId: z.number(t('today.substitution.vehicleRequired')),
+  vehiclePlate: z.string().optional(),
   includesOtherTrip: z.boolean(),
 });

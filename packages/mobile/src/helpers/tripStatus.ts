@@ -40,6 +40,10 @@ export function describeTripStatus(row: StaffTripRow): { label: string; tone: To
   };
 }
 
+export function formatBoardedCount({ boardedCount, riderCount }: StaffTripRow): string {
+  return t('today.details.boarded', { boardedCount, riderCount });
+}
+
 /** The one fact that staff need next to the trip's status. */
 export function formatTripProgress(row: StaffTripRow, timeZone: string): string {
   const formatAt = (instant: string) => ({ time: formatCityTime(instant, timeZone) });
@@ -52,8 +56,7 @@ export function formatTripProgress(row: StaffTripRow, timeZone: string): string 
     return t('today.details.startedAt', formatAt(row.startedAt));
   }
   if (row.status === 'running') {
-    const { boardedCount, riderCount } = row;
-    return t('today.details.boarded', { boardedCount, riderCount });
+    return formatBoardedCount(row);
   }
   return row.status === 'finished' && row.finishedAt
     ? t('today.details.finishedAt', formatAt(row.finishedAt))

@@ -2,13 +2,14 @@
 
 import { useQuery } from '@tanstack/react-query';
 
-import { getLineCountsOptions, listRefundsOptions } from '../api/@tanstack/react-query.gen';
+import { listRefundsOptions } from '../api/@tanstack/react-query.gen';
+import { useLineCounts } from './useLines';
 
 /** One more than a badge can show. */
 const MAX_REFUND_COUNT = 100;
 
 export function useManagementCounts() {
-  const lineCounts = useQuery(getLineCountsOptions()).data;
+  const lineCounts = useLineCounts().data;
   const refunds = useQuery(
     listRefundsOptions({ query: { isSettled: false, limit: MAX_REFUND_COUNT } }),
   ).data;

@@ -111,7 +111,7 @@ export const todayStrings = {
     left: 'ترك الخط',
   },
   cancel: {
-    action: 'إلغاء',
+    action: 'إلغاء الرحلة',
     title: 'إلغاء هذه الرحلة؟',
     message: 'يصل السبب إلى الركاب والسائق فوراً، ويتوقف التتبّع وروابط المشاركة.',
     reason: 'السبب',
@@ -121,7 +121,7 @@ export const todayStrings = {
     done: 'أُلغيت الرحلة وأُبلغ الركاب',
   },
   finish: {
-    action: 'إنهاء',
+    action: 'إنهاء الرحلة',
     title: 'إنهاء هذه الرحلة؟',
     message: 'يتوقف التتبّع وروابط المشاركة. يمكنك إعادة فتحها اليوم.',
     unresolved: 'لم يُسجَّل صعود: {{names}}',
@@ -138,8 +138,6 @@ export const todayStrings = {
   substitution: {
     action: 'تعيين بديل',
     title: 'تعيين بديل',
-    driver: 'السائق',
-    vehicle: 'المركبة',
     driverRequired: 'اختر سائقاً.',
     vehicleRequired: 'اختر مركبة.',
     includesOtherTrip: { to_dest: 'ورحلة العودة أيضاً', home: 'ورحلة الذهاب أيضاً' },

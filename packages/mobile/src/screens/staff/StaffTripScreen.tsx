@@ -12,6 +12,7 @@ import {
   CardSkeleton,
   IconButton,
   MapSheetLayout,
+  ProgressBar,
   QueryState,
   RowSkeleton,
   Screen,
@@ -21,7 +22,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useCity } from '../../context/CityContext';
 import { useDevice } from '../../context/DeviceContext';
 import { parseRouteShape } from '../../helpers/geometry';
-import { isTripOpen, summarizeTrip } from '../../helpers/tripStatus';
+import { formatBoardedCount, isTripOpen, summarizeTrip } from '../../helpers/tripStatus';
 import { useDialer } from '../../hooks/useDialer';
 import { useIsStale } from '../../hooks/useIsStale';
 import { useLiveStaffTrip } from '../../hooks/useStaffTrips';
@@ -71,6 +72,10 @@ function TripView({ trip, onOpenLine }: { trip: StaffTrip; onOpenLine: () => voi
             title={t(trip.direction === 'home' ? 'today.trip.dropoffs' : 'today.trip.pickups')}
             actionLabel={t('today.trip.openLine')}
             onAction={onOpenLine}
+          />
+          <ProgressBar
+            progress={row.boardedCount / Math.max(row.riderCount, 1)}
+            label={formatBoardedCount(row)}
           />
         </>
       }
