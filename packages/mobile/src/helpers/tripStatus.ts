@@ -1,11 +1,20 @@
 // How staff's screens label a trip: its status pill, its detail line and its marker.
 
-import type { StaffTrip, StaffTripRow, TripException, TripPickup, TripStatus } from '../api';
+import type {
+  StaffTrip,
+  StaffTripRow,
+  TripCounts,
+  TripException,
+  TripPickup,
+  TripStatus,
+} from '../api';
 import { t } from '../strings';
 import type { Tone } from '../theme';
 import { formatCityTime } from './cityTime';
 import { formatMinutes } from './durations';
 import { joinDetails } from './text';
+
+export type TripFilter = keyof TripCounts;
 
 export const EXCEPTION_TONES: Record<TripException, Tone> = {
   not_started: 'danger',

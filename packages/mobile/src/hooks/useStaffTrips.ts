@@ -3,7 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { StaffTrip, TripFilter, TripProgress } from '../api';
+import type { StaffTrip, TripProgress } from '../api';
 import {
   cancelTripMutation,
   finishTripMutation,
@@ -15,7 +15,7 @@ import {
   substituteTripMutation,
 } from '../api/@tanstack/react-query.gen';
 import { useSocket } from '../context/useSocket';
-import { isTripOpen } from '../helpers/tripStatus';
+import { isTripOpen, type TripFilter } from '../helpers/tripStatus';
 import type { MutationCallbacks } from './mutationCallbacks';
 import { usePagedList } from './usePagedList';
 

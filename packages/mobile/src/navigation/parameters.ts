@@ -10,7 +10,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { TripFilter } from '../api';
+import type { TripFilter } from '../helpers/tripStatus';
 
 export type AuthStackParams = {
   SignIn: undefined;

@@ -31,7 +31,10 @@ test('a late trip names its delay', () => {
 test.each<[Partial<StaffTripRow>, string]>([
   [{}, 'حيدر كريم · صعد 1 من 2'],
   [{ status: 'scheduled', direction: 'home' }, 'العودة · حيدر كريم · موعدها 7:02 ص'],
-  [{ exception: 'stale', positionUpdatedAt: '2027-01-10T04:09:00Z' }, 'حيدر كريم · آخر موقع 7:09 ص'],
+  [
+    { exception: 'stale', positionUpdatedAt: '2027-01-10T04:09:00Z' },
+    'حيدر كريم · آخر موقع 7:09 ص',
+  ],
   [{ exception: 'stale', driverName: null }, 'لم يصل أي موقع'],
 ])('the detail of %j', (changes, expected) => {
   expect(formatTripDetail(buildRow(changes), TIME_ZONE).replace(/\s/g, ' ')).toBe(expected);
@@ -48,7 +51,9 @@ test('a fresh position clears the stale exception before the next refetch', () =
 });
 
 test('a forgotten trip stays not ended although it is silent', () => {
-  expect(summarizeTrip(buildTrip([], { exception: 'not_ended' }), true).exception).toBe('not_ended');
+  expect(summarizeTrip(buildTrip([], { exception: 'not_ended' }), true).exception).toBe(
+    'not_ended',
+  );
 });
 
 test.each<[StaffTrip['direction'], string[]]>([

@@ -6,9 +6,10 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { StaffTrip } from '../../api';
 import { DriverField, VehicleField } from '../../components/fleet/AssignmentFields';
+import { QueryScreen } from '../../components/management/QueryScreen';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import { TripRow } from '../../components/today/TripRow';
-import { Button, Card, FormSwitchRow, Notice, QueryState, Screen } from '../../components/ui';
+import { Button, Card, FormSwitchRow, Notice, Screen } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { substitutionSchema } from '../../helpers/tripSchemas';
 import { summarizeTrip } from '../../helpers/tripStatus';
@@ -108,11 +109,9 @@ function SubstitutionForm({ trip }: { trip: StaffTrip }) {
 
 export function TripSubstitutionScreen({ route }: StaffScreenProps<'TripSubstitution'>) {
   const query = useStaffTrip(route.params.tripId);
-  return query.data ? (
-    <SubstitutionForm trip={query.data} />
-  ) : (
-    <Screen title={t('today.substitution.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+  return (
+    <QueryScreen title={t('today.substitution.title')} query={query}>
+      {trip => <SubstitutionForm trip={trip} />}
+    </QueryScreen>
   );
 }

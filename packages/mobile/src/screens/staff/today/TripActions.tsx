@@ -9,7 +9,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { StaffTrip } from '../../../api';
-import { Button, ConfirmationSheet, FormTextField, IconButton, Notice, Row } from '../../../components/ui';
+import {
+  Button,
+  ConfirmationSheet,
+  FormTextField,
+  IconButton,
+  Notice,
+  Row,
+} from '../../../components/ui';
 import { cancellationSchema, MAX_CANCEL_NOTE_LENGTH } from '../../../helpers/tripSchemas';
 import { isPickupUnresolved, isTripOpen } from '../../../helpers/tripStatus';
 import { useCancelTrip, useFinishTrip, useReopenTrip } from '../../../hooks/useStaffTrips';
