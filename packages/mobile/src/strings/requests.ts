@@ -148,6 +148,7 @@ export const requestsStrings = {
     noLinesTitle: 'لا خط فيه مقعد شاغر',
     noLinesMessage: 'اترك للراكب ملاحظة ويبقى طلبه قيد المراجعة، أو أنشئ خطاً جديداً.',
     assign: 'خصّص المقعد {{number}}',
+    pickupSummary: 'الصعود: {{pickup}}',
     selectSeat: 'اختر مقعداً',
     assigned: 'خُصّص المقعد وأبلغنا الراكب',
     staffNote: 'ملاحظة للراكب (اختياري)',

@@ -45,8 +45,9 @@ test('the last riding day is the latest operating day before the end date', () =
     fc.property(fc.nat(800), weekdaySets, (dayOffset, operatingDays) => {
       const endDate = addDays('2027-01-01', dayOffset);
       const lastDate = getLastRidingDate(endDate, operatingDays);
-      const datesUntilEnd = Array.from({ length: countDaysBetween(lastDate, endDate) }, (_, index) =>
-        addDays(lastDate, index),
+      const datesUntilEnd = Array.from(
+        { length: countDaysBetween(lastDate, endDate) },
+        (_, index) => addDays(lastDate, index),
       );
       expect(datesUntilEnd.filter(date => operatingDays.includes(getWeekday(date)))).toEqual([
         lastDate,

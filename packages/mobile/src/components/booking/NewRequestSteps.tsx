@@ -5,6 +5,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import School from 'lucide-react-native/icons/school';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useEffect } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { DESTINATIONS, NEIGHBOURHOODS } from '../../config/places';
@@ -117,7 +118,12 @@ export function TimesStep({
   onEditStep,
 }: StepProps & { onEditStep: (index: number) => void }) {
   const { values, changeValues } = useStepFields(form);
-  const { scheduleMode } = values;
+  const { scheduleMode, arrivalTime, endsNextDay } = values;
+  const { clearErrors } = form;
+
+  // The error under the return time can also be fixed through these fields.
+  useEffect(() => clearErrors('returnTime'), [arrivalTime, endsNextDay, scheduleMode, clearErrors]);
+
   return (
     <>
       <ListCard>

@@ -1,68 +1,62 @@
 // The content of the Checkout screen after the gateway's page: waiting, success or failure.
-import type { ReactNode } from 'react';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 
 import type { Payment } from '../../api';
 import { t } from '../../strings';
-import { AppText, Column, EmptyState, Illustration, Spinner, SuccessMark } from '../ui';
+import { AppText, Column, IconTile, Spinner, SuccessMark } from '../ui';
 import { ReceiptCard, RefundNotice } from './Receipts';
 
-interface ResultHeadingProps {
-  mark: ReactNode;
-  title: string;
-  message: string;
-}
+const MARK_SIZE = 104;
 
-function ResultHeading({ mark, title, message }: ResultHeadingProps) {
-  return (
-    <Column align="center" aria-live="polite">
-      {mark}
-      <Column gap="xs">
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </Column>
-    </Column>
-  );
+const UNSUCCESSFUL_MARKS = {
+  confirming: { icon: Hourglass, tone: 'accent' },
+  delayed: { icon: Hourglass, tone: 'warning' },
+  failed: { icon: X, tone: 'danger' },
+  expired: { icon: TimerOff, tone: 'neutral' },
+  flagged: { icon: Undo2, tone: 'warning' },
+} as const;
+
+function getOutcome({ status, refundReason, isRenewal }: Payment, isPolling: boolean) {
+  if (status === 'created') {
+    return isPolling ? 'confirming' : 'delayed';
+  }
+  if (status !== 'succeeded') {
+    return status;
+  }
+  if (refundReason) {
+    return 'flagged';
+  }
+  return isRenewal ? 'renewed' : 'activated';
 }
 
 export function PaymentResult({ payment, isPolling }: { payment: Payment; isPolling: boolean }) {
-  if (payment.status === 'failed' || payment.status === 'expired') {
-    return (
-      <EmptyState
-        illustration="error"
-        title={t(`payments.checkout.${payment.status}Title`)}
-        message={t(`payments.checkout.${payment.status}Message`)}
-      />
-    );
-  }
-  if (payment.status === 'created') {
-    const phase = isPolling ? 'confirming' : 'delayed';
-    return (
-      <Column flex={1} gap="xl" justify="center">
-        <ResultHeading
-          mark={<Illustration name="payment" />}
-          title={t(`payments.checkout.${phase}Title`)}
-          message={t(`payments.checkout.${phase}Message`)}
-        />
-        {isPolling && <Spinner size="large" />}
-      </Column>
-    );
-  }
+  const outcome = getOutcome(payment, isPolling);
   return (
-    <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
-      {payment.refundReason ? (
-        <RefundNotice payment={payment} />
-      ) : (
-        <ResultHeading
-          mark={<SuccessMark />}
-          title={t(`payments.checkout.${payment.isRenewal ? 'renewedTitle' : 'successTitle'}`)}
-          message={t('payments.checkout.successMessage')}
-        />
-      )}
-      <ReceiptCard payment={payment} />
+    <Column gap="lg" justify="center" style={styles.result}>
+      <Column gap="lg" align="center" aria-live="polite">
+        {outcome === 'activated' || outcome === 'renewed' ? (
+          <SuccessMark />
+        ) : (
+          <IconTile {...UNSUCCESSFUL_MARKS[outcome]} size={MARK_SIZE} isRound />
+        )}
+        <Column gap="xs">
+          <AppText role="heading" variant="title" isCentered>
+            {t(`payments.outcomes.${outcome}.title`)}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {t(`payments.outcomes.${outcome}.message`)}
+          </AppText>
+        </Column>
+        {outcome === 'confirming' && <Spinner size="large" />}
+      </Column>
+      <RefundNotice payment={payment} />
+      {payment.status === 'succeeded' && <ReceiptCard payment={payment} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ result: { flexGrow: 1 } });

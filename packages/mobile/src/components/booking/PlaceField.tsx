@@ -17,7 +17,10 @@ interface PlaceFieldProps {
 }
 
 export function PlaceField({ places, onChangeText, onPick, ...fieldProps }: PlaceFieldProps) {
-  const suggestions = searchPlaces(places, fieldProps.value);
+  // A complete name offers the whole list again, so that a wrong pick takes one tap to change.
+  const suggestions = findPlace(places, fieldProps.value)
+    ? places
+    : searchPlaces(places, fieldProps.value);
 
   function handleTextChange(text: string): void {
     onChangeText(text);

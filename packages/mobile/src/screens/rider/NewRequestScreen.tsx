@@ -99,7 +99,7 @@ function BlockedState({ navigation, eligibility }: BlockedStateProps) {
   }
   return (
     <EmptyState
-      illustration="payment"
+      illustration="calendar"
       title={t('requests.blocked.renewal_in_progress.title')}
       message={t('requests.blocked.renewal_in_progress.message')}
       actionLabel={t('requests.blocked.renewal_in_progress.action')}

@@ -34,7 +34,7 @@ export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
     return (
       <Screen title={t('payments.title')}>
         <EmptyState
-          illustration="payment"
+          illustration="calendar"
           title={t('payments.unavailableTitle')}
           message={getErrorMessage(query.error)}
           actionLabel={t('requests.viewRequest')}
@@ -91,7 +91,7 @@ function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
             }
           />
           <AppText variant="micro" weight="regular" color="textSecondary" isCentered>
-            {t('payments.noSavedCard')}
+            {t(acceptsNoRefund ? 'payments.noSavedCard' : 'payments.acceptNoticeFirst')}
           </AppText>
         </>
       }

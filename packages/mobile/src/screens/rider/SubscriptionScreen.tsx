@@ -104,7 +104,7 @@ function PaidLines({ overview, navigation }: PaidLinesProps) {
   if (periods.length === 0) {
     return (
       <EmptyState
-        illustration="seat"
+        illustration="shuttle"
         title={t('subscription.emptyTitle')}
         message={t('subscription.emptyMessage')}
         actionLabel={t('requests.newRequest')}

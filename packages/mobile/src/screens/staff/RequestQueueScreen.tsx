@@ -42,7 +42,7 @@ export function RequestQueueScreen({ navigation }: StaffScreenProps<'RequestQueu
         )}
         empty={
           <EmptyState
-            illustration="requests"
+            illustration="seat"
             title={t(`requests.queue.emptyTitles.${queue}`)}
             message={t(`requests.queue.emptyMessages.${queue}`)}
           />

@@ -7,6 +7,7 @@ import { RequestFacts } from '../../components/booking/RequestDetails';
 import { useDateTimeFormatter } from '../../components/booking/useDateTimeFormatter';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import {
+  AppText,
   Avatar,
   Button,
   CardSkeleton,
@@ -20,11 +21,12 @@ import {
   showToast,
   TextField,
 } from '../../components/ui';
+import { findPickupTimeError, formatPickup } from '../../helpers/pickup';
 import { formatRequestRoute, isRequestOpen } from '../../helpers/requestProgress';
 import { MAX_STAFF_NOTE_LENGTH } from '../../helpers/requestSchema';
 import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
-import { useAssignmentDraft } from '../../hooks/useAssignmentDraft';
+import { type AssignmentDraft, useAssignmentDraft } from '../../hooks/useAssignmentDraft';
 import { useAssignSeat, useStaffRequest, useStartReview } from '../../hooks/useRequestReview';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { StaffScreenProps } from '../../navigation/parameters';
@@ -93,27 +95,30 @@ function Review({ request, navigation }: ReviewProps) {
       }
       footer={
         isRequestOpen(request) && (
-          <Row>
-            {isWaiting && (
+          <>
+            {isWaiting && <PickupSummary draft={draft} />}
+            <Row>
+              {isWaiting && (
+                <Button
+                  flex={2}
+                  label={
+                    draft.seatNumber === null
+                      ? t('requests.review.selectSeat')
+                      : t('requests.review.assign', { number: draft.seatNumber })
+                  }
+                  isDisabled={!body}
+                  isLoading={assign.isPending}
+                  onPress={() => body && assign.mutate({ path: { requestId: request.id }, body })}
+                />
+              )}
               <Button
-                flex={2}
-                label={
-                  draft.seatNumber === null
-                    ? t('requests.review.selectSeat')
-                    : t('requests.review.assign', { number: draft.seatNumber })
-                }
-                isDisabled={!body}
-                isLoading={assign.isPending}
-                onPress={() => body && assign.mutate({ path: { requestId: request.id }, body })}
+                flex={1}
+                variant="dangerTinted"
+                label={t('requests.review.reject')}
+                onPress={() => setOpenSheet('reject')}
               />
-            )}
-            <Button
-              flex={1}
-              variant="dangerTinted"
-              label={t('requests.review.reject')}
-              onPress={() => setOpenSheet('reject')}
-            />
-          </Row>
+            </Row>
+          </>
         )
       }
     >
@@ -160,6 +165,19 @@ function Review({ request, navigation }: ReviewProps) {
       />
       <UnsavedChangesSheet guard={guard} />
     </Screen>
+  );
+}
+
+/** The pickup fields are below the seat plan, so the footer repeats what would be assigned. */
+function PickupSummary({ draft: { candidate, pickup, seatNumber } }: { draft: AssignmentDraft }) {
+  if (!candidate || !pickup || seatNumber === null) {
+    return null;
+  }
+  const error = findPickupTimeError(pickup.time, candidate.line.arrivalTime);
+  return (
+    <AppText variant="caption" color={error ? 'danger' : 'textSecondary'} numberOfLines={2}>
+      {error ?? t('requests.review.pickupSummary', { pickup: formatPickup(pickup) })}
+    </AppText>
   );
 }
 
