@@ -15,6 +15,7 @@ class DemoLogin(NamedTuple):
     rider_type: RiderType | None = RiderType.STUDENT
 
 
+GENERATED_RIDER_PHONE_PREFIX = "+96478000"
 EMPLOYEE = RiderType.EMPLOYEE
 DEMO_LOGINS = [
     DemoLogin("staff", "+9647700000001", "سارة عبد الكريم", "Operations", Role.STAFF, None),
@@ -61,4 +62,9 @@ def build_rider(index: int, rider_type: RiderType = RiderType.STUDENT) -> User:
     """Return the unsaved generated rider number `index`, whose phone is no login's."""
     first_name = FIRST_NAMES[index % len(FIRST_NAMES)]
     father_name = FATHER_NAMES[index % len(FATHER_NAMES)]
-    return build_user(f"+964780{index:07}", f"{first_name} {father_name}", Role.RIDER, rider_type)
+    return build_user(
+        f"{GENERATED_RIDER_PHONE_PREFIX}{index:05}",
+        f"{first_name} {father_name}",
+        Role.RIDER,
+        rider_type,
+    )

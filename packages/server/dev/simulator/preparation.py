@@ -5,6 +5,7 @@ from datetime import date, datetime, time, timedelta
 from django.db import transaction
 
 from dev.demo.lines import get_demo_line
+from dev.demo.renewals import renew_demo_subscriptions
 from maqadi.common.clock import (
     combine_city_time,
     convert_to_city_time,
@@ -92,6 +93,7 @@ def reset_trip(line: Line, service_date: date, direction: str) -> Trip:
 
 
 def prepare_demo_trip(direction: str) -> Trip:
+    renew_demo_subscriptions()
     line = get_demo_line(1)
     for running_trip in line.driver.trips.filter(status=TripStatus.RUNNING):
         finish_trip(running_trip.id)

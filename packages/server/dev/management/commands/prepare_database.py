@@ -11,6 +11,7 @@ from psycopg import sql
 from redis import RedisError
 
 from dev.demo import seed_demo_data
+from dev.demo.renewals import renew_demo_subscriptions
 from maqadi.accounts.models import User
 from maqadi.common.redis import get_redis_client
 
@@ -33,6 +34,7 @@ class Command(BaseCommand):
         if not User.objects.exists():
             seed_demo_data()
             self.stdout.write("Seeded the demo data")
+        renew_demo_subscriptions()
 
 
 def create_missing_database() -> None:
