@@ -17,7 +17,7 @@ async function rejectSubmittedRequest(server: Server): Promise<void> {
   const { request } = await rider.get<{ request: { id: number } }>('/home');
   await (
     await server.signIn('staff')
-  ).post(`/staff/requests/${request.id}/reject`, { reason: REASON });
+  ).post(`/staff/requests/${request.id}/reject`, { text: REASON });
 }
 
 /** Resolves once the account socket is authenticated, so that no notification is missed. */

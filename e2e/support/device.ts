@@ -38,7 +38,7 @@ export async function tapNotification(page: Page, { isColdStart = false } = {}):
   }
   const appUrl = page.url();
   // Any document of the same origin shares the tab's sessionStorage, without running the app.
-  await page.goto('/health');
+  await page.goto('/config');
   await page.evaluate(pendingTap => {
     const state = JSON.parse(sessionStorage.getItem('device')!);
     sessionStorage.setItem('device', JSON.stringify({ ...state, pendingTap }));

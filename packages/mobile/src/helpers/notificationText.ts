@@ -45,7 +45,8 @@ export function buildNotificationText(
         t('notifications.details.closureLength', {
           duration: t('common.days', { count: dayCount }),
         }),
-      deadline && formatDeadline(deadline, timeZone),
+      // The deadline of an arrival is the countdown's, which the trip's screen shows.
+      deadline && type !== 'driver_arrived' && formatDeadline(deadline, timeZone),
     ),
   };
 }

@@ -56,6 +56,12 @@ test('a deadline is written in city time', () => {
   expect(details).toBe('محجوز حتى الأربعاء 13 كانون الثاني 1:05 ص');
 });
 
+test("an arrival's deadline is not described as a seat hold", () => {
+  const payload = { deadline: '2027-01-10T04:21:00Z' };
+
+  expect(buildNotificationText({ type: 'driver_arrived', payload }, TIME_ZONE).details).toBe('');
+});
+
 test('socket and remote messages are displayed alike, under one id', async () => {
   const { adapters } = await renderConnectedApp();
   const notification = buildNotification({ type: 'emergency_acknowledged', payload: {} });
