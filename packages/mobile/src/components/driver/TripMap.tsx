@@ -14,11 +14,7 @@ import {
 import { parseRouteShape } from '../../helpers/geometry';
 import type { MapCamera, MapMarker } from '../../services/device';
 import { t } from '../../strings';
-import { touchTarget } from '../../theme';
 import type { MapPadding } from '../ui';
-
-// The driver's floating buttons are taller than those that `padding` allows for.
-const EXTRA_TOP_PADDING = touchTarget.driver - touchTarget.minimum;
 
 interface TripMapProps {
   trip: DriverTrip;
@@ -92,7 +88,7 @@ export function TripMap({ trip, step, padding, cameraRevision, onSelectRider }: 
       isDark={scheme === 'dark'}
       markers={markers}
       route={route}
-      padding={{ ...padding, top: padding.top + EXTRA_TOP_PADDING, left: 0, right: 0 }}
+      padding={{ ...padding, left: 0, right: 0 }}
       onMarkerPress={onSelectRider}
       accessibilityLabel={t('driver.trip.map')}
     />

@@ -50,10 +50,11 @@ export function MapSheetLayout({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [areaHeight, measureArea] = useMeasuredHeight();
+  const [buttonRowHeight, measureButtonRow] = useMeasuredHeight();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
 
-  const controlsHeight = top + touchTarget.minimum + 2 * spacing.sm;
+  const controlsHeight = top + Math.max(buttonRowHeight, touchTarget.minimum + 2 * spacing.sm);
   const collapsedHeight = Math.round(
     Math.min(SHEET_HANDLE_HEIGHT + summaryHeight, areaHeight * MAX_COLLAPSED_FRACTION),
   );
@@ -73,7 +74,7 @@ export function MapSheetLayout({
       <View style={styles.area} onLayout={measureArea}>
         <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
         <View style={[styles.overlay, { paddingTop: top }]}>
-          <Row align="flex-start" style={styles.controls}>
+          <Row align="flex-start" style={styles.controls} onLayout={measureButtonRow}>
             <GoBackControl variant="floating" />
             <Row gap="sm" flex={1} justify="flex-end" style={styles.overlay}>
               {actions}

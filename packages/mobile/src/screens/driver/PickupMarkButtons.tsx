@@ -49,7 +49,7 @@ export function MarkButton({
       }
       size="driver"
       variant={variant}
-      flex={variant === 'primary' ? 1.6 : 1}
+      flex={variant === 'primary' ? 1.3 : 1}
       isLoading={isLoading}
       isDisabled={isDisabled || (isBusy && !isLoading)}
       onPress={() => markPickup(pickup, kind)}
