@@ -6,13 +6,21 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import { StyleSheet, View } from 'react-native';
 
+import type { TripDriver, Vehicle } from '../../api';
 import { formatCityTime } from '../../helpers/cityTime';
 import { getPickupName, type Ride } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
 import { AppText, Avatar, Card, Column, DetailRow, Icon, Plate, Row } from '../ui';
 
-export function RideDriver({ ride: { driver, vehicle } }: { ride: Ride }) {
+interface RideDriverProps {
+  ride: {
+    driver: Pick<TripDriver, 'displayName' | 'isVerified'> | null;
+    vehicle: Pick<Vehicle, 'plate' | 'model' | 'colour'> | null;
+  };
+}
+
+export function RideDriver({ ride: { driver, vehicle } }: RideDriverProps) {
   return (
     <Row isWrapping gap="sm">
       <Row style={styles.identity}>

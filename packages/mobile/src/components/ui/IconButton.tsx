@@ -42,12 +42,21 @@ export function IconButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={runAction}
-      style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        styles[size],
+        styles[variant],
+        isDisabled && variant === 'filled' && styles.disabled,
+      ]}
     >
       {isBusy ? (
         <Spinner color={color} />
       ) : (
-        <Icon icon={icon} color={color} size={size === 'driver' ? 26 : 21} />
+        <Icon
+          icon={icon}
+          color={isDisabled && variant !== 'filled' ? 'textDisabled' : color}
+          size={size === 'driver' ? 26 : 21}
+        />
       )}
       <View style={styles.badge}>
         <CountBadge count={badgeCount} />

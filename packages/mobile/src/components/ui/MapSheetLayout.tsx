@@ -5,7 +5,7 @@ import { type ReactNode, useContext, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, touchTarget } from '../../theme';
+import { spacing } from '../../theme';
 import { createThemedStyles } from './createThemedStyles';
 import { Row } from './Layout';
 import { ScreenFooter } from './Screen';
@@ -13,9 +13,11 @@ import { GoBackControl, ScreenBannerContext, useBottomInset } from './screenChro
 import { IsInSheetContext, SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle } from './sheetParts';
 
 /** The largest share of the map area that the collapsed sheet covers. */
-const MAX_COLLAPSED_FRACTION = 0.6;
+const MAX_COLLAPSED_FRACTION = 0.66;
+/** The banner is left out of the padding when less than this height of map would remain. */
+const MIN_VISIBLE_MAP_HEIGHT = 140;
 
-/** The heights that the floating buttons and the collapsed sheet cover. */
+/** The heights covered by the floating buttons with the banner, and by the collapsed sheet. */
 export interface MapPadding {
   top: number;
   bottom: number;
@@ -50,6 +52,11 @@ export function MapSheetLayout({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [areaHeight, measureArea] = useMeasuredHeight();
+<<<<<<< Updated upstream
+  const [buttonRowHeight, measureButtonRow] = useMeasuredHeight();
+=======
+  const [overlayHeight, measureOverlay] = useMeasuredHeight();
+>>>>>>> Stashed changes
   const [buttonRowHeight, measureButtonRow] = useMeasuredHeight();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
@@ -64,17 +71,24 @@ export function MapSheetLayout({
     // Always two snap points, so that the current index stays valid when the content shrinks.
     return [collapsed, Math.max(collapsed + 1, expandedHeight)];
   }, [collapsedHeight, expandedHeight]);
+  const hasRoomForBanner = areaHeight - collapsedHeight - overlayHeight >= MIN_VISIBLE_MAP_HEIGHT;
+  const topPadding = hasRoomForBanner ? overlayHeight : controlsHeight;
   const padding = useMemo(
-    () => ({ top: controlsHeight, bottom: collapsedHeight }),
-    [controlsHeight, collapsedHeight],
+    () => ({ top: topPadding, bottom: collapsedHeight }),
+    [topPadding, collapsedHeight],
   );
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
       <View style={styles.area} onLayout={measureArea}>
         <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
+<<<<<<< Updated upstream
         <View style={[styles.overlay, { paddingTop: top }]}>
-          <Row align="flex-start" style={styles.controls} onLayout={measureButtonRow}>
+          <Row align="flex-start" style={styles.controls} onLayout={measureButtonRow} onLayout={measureButtonRow}>
+=======
+        <View style={[styles.overlay, { paddingTop: top }]} onLayout={measureOverlay}>
+          <Row align="flex-start" style={styles.controls}>
+>>>>>>> Stashed changes
             <GoBackControl variant="floating" />
             <Row gap="sm" flex={1} justify="flex-end" style={styles.overlay}>
               {actions}

@@ -8,7 +8,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -48,6 +48,8 @@ function OpenSheet({
   children,
 }: OpenSheetProps) {
   const insets = useSafeAreaInsets();
+  // The library reads a shared value during render when `topInset` changes, so it stays fixed.
+  const [topInset] = useState(insets.top + spacing.lg);
   const navigation = useContext(NavigationContext);
   const modal = useRef<BottomSheetModal>(null);
   const onCloseRequest = useEffectEvent(onClose);
@@ -77,7 +79,7 @@ function OpenSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.lg}
+      topInset={topInset}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enableContentPanningGesture={isContentDraggable}
