@@ -5,7 +5,7 @@ import { type ReactNode, useContext, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../theme';
+import { spacing, touchTarget } from '../../theme';
 import { createThemedStyles } from './createThemedStyles';
 import { Row } from './Layout';
 import { ScreenFooter } from './Screen';
@@ -52,12 +52,8 @@ export function MapSheetLayout({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [areaHeight, measureArea] = useMeasuredHeight();
-<<<<<<< Updated upstream
   const [buttonRowHeight, measureButtonRow] = useMeasuredHeight();
-=======
   const [overlayHeight, measureOverlay] = useMeasuredHeight();
->>>>>>> Stashed changes
-  const [buttonRowHeight, measureButtonRow] = useMeasuredHeight();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
 
@@ -82,13 +78,8 @@ export function MapSheetLayout({
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
       <View style={styles.area} onLayout={measureArea}>
         <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
-<<<<<<< Updated upstream
-        <View style={[styles.overlay, { paddingTop: top }]}>
-          <Row align="flex-start" style={styles.controls} onLayout={measureButtonRow} onLayout={measureButtonRow}>
-=======
         <View style={[styles.overlay, { paddingTop: top }]} onLayout={measureOverlay}>
-          <Row align="flex-start" style={styles.controls}>
->>>>>>> Stashed changes
+          <Row align="flex-start" style={styles.controls} onLayout={measureButtonRow}>
             <GoBackControl variant="floating" />
             <Row gap="sm" flex={1} justify="flex-end" style={styles.overlay}>
               {actions}
