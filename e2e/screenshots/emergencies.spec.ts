@@ -50,7 +50,7 @@ test('staff emergencies without an open report', async ({ openApp }) => {
   await capture(staff, 'staff-closed-list');
 
   await staff.getByRole('button', { name: 'ضغطت الزر بالخطأ' }).click();
-  await expect(staff.getByText('ملاحظة الإغلاق')).toBeVisible();
+  await expect(staff.getByText('استُلم البلاغ')).toBeVisible();
   await capture(staff, 'staff-detail-closed', { isTall: true });
 });
 
@@ -77,15 +77,17 @@ test('staff emergencies with open reports', async ({ openApp, server }) => {
   await staff.getByRole('button', { name: 'تراجع' }).click();
   await expect(staff.getByRole('dialog')).toBeHidden();
 
+  await capture(staff, 'staff-detail-acknowledged', { isTall: true });
+
   await staff.getByRole('button', { name: 'بلاغ طوارئ لم يُستلم' }).click();
   await expect(staff.getByText('وصل البلاغ بلا موقع')).toBeVisible();
   await capture(staff, 'staff-detail-without-position');
 });
 
-test('staff emergencies that fail to load', async ({ openApp, context }) => {
+test('staff emergencies without a server', async ({ openApp, context }) => {
   await context.route('**/staff/emergencies?*', route => route.fulfill({ status: 503 }));
   const staff = await openApp('staff');
   await staff.getByRole('tab', { name: 'الطوارئ' }).click();
   await expect(staff.getByRole('button', { name: 'أعد المحاولة' })).toBeVisible();
-  await capture(staff, 'staff-error');
+  await capture(staff, 'staff-offline');
 });

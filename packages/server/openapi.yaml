@@ -2741,7 +2741,8 @@ paths:
         name: search
         schema:
           type: string
-          maxLength: 100
+          default: ''
+          maxLength: 80
       - in: query
         name: status
         schema:
@@ -6588,9 +6589,6 @@ components:
         acknowledgedByName:
           type: string
           nullable: true
-        closedByName:
-          type: string
-          nullable: true
         closingNote:
           type: string
       required:
@@ -6598,7 +6596,6 @@ components:
       - acknowledgedAt
       - acknowledgedByName
       - closedAt
-      - closedByName
       - closingNote
       - createdAt
       - driver

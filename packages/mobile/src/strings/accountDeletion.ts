@@ -11,7 +11,6 @@ export const accountDeletionStrings = {
   payments: 'نحتفظ بسجل الدفعات',
   paymentsDetail: 'ونجوم تقييماتك، بلا اسمك أو رقمك',
   lostPeriodsTitle: 'ستخسر مقعدك، ولا يُسترد المبلغ',
-  lostPeriod: '{{line}}: من {{start}} إلى {{end}}',
   openRequest: 'سنلغي طلبك المفتوح.',
   refundTitle: 'لك {{amount}} لم نردّها بعد',
   refundMessage: 'بعد الحذف لن نستطيع الاتصال بك. ننصحك بالانتظار حتى تستلم المبلغ.',

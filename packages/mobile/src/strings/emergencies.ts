@@ -70,7 +70,7 @@ export const emergenciesStrings = {
     accuracy: 'بدقة {{distance}}',
     trip: 'الرحلة',
     vehicle: 'المركبة',
-    steps: { received: 'وصل البلاغ', acknowledged: 'الاستلام', closed: 'الإغلاق' },
+    handledBy: 'لدى {{name}}',
     acknowledge: 'استلام البلاغ',
     close: 'إغلاق البلاغ',
     confirmClose: 'حفظ وإغلاق',

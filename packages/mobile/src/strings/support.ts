@@ -33,7 +33,7 @@ export const supportStrings = {
   },
   inbox: {
     title: 'صندوق الدعم',
-    search: 'ابحث باسم الراكب',
+    search: 'ابحث باسم الراكب أو رقمه',
     status: 'حالة المحادثة',
     emptyOpenTitle: 'لا رسائل تنتظر الرد',
     emptyOpenMessage: 'ستظهر رسائل الركاب هنا فور وصولها.',

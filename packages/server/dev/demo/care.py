@@ -4,6 +4,8 @@ from datetime import time, timedelta
 from itertools import cycle
 from uuid import uuid4
 
+import pghistory
+
 from dev.demo.people import get_demo_user
 from maqadi.accounts.models import User
 from maqadi.bookings.models import Subscription, SubscriptionStatus
@@ -13,6 +15,8 @@ from maqadi.ratings.models import CRITERIA, Rating
 from maqadi.support.models import SupportCategory, SupportMessage, SupportStatus, SupportThread
 
 MESSAGE_INTERVAL = timedelta(minutes=9)
+ACKNOWLEDGEMENT_DELAY = timedelta(seconds=25)
+CLOSING_DELAY = timedelta(minutes=12)
 
 # Login key, category, status, age of the last message, subject, and messages that alternate
 # between the rider and staff.
@@ -64,6 +68,7 @@ DEMO_RATINGS = [
     ((4, 4, 2), "المقاعد الخلفية تحتاج إلى تنظيف."),
     ((5, 4, 4), ""),
     ((2, 3, 4), "رحلة العودة تتأخر كثيراً يوم الخميس."),
+    ((4, 5, 4), "سياقة هادئة والمركبة دافئة."),
 ]
 
 # Login key, age and closing note.
@@ -132,19 +137,24 @@ def _seed_emergencies(staff_member: User) -> None:
     for login_key, age, closing_note in DEMO_EMERGENCIES:
         reporter, created_at = get_demo_user(login_key), get_current_time() - age
         position = reporter.seat_requests.latest("id").start_point
-        Emergency.objects.create(
+        emergency = Emergency.objects.create(
             id=uuid4(),
             reporter=reporter,
             position_lat=position.lat,
             position_lng=position.lng,
             accuracy_meters=15,
-            status=EmergencyStatus.CLOSED,
             reported_at=created_at,
             created_at=created_at,
             next_alert_at=created_at,
-            acknowledged_at=created_at + timedelta(seconds=25),
+            acknowledged_at=created_at + ACKNOWLEDGEMENT_DELAY,
             acknowledged_by=staff_member,
-            closed_at=created_at + timedelta(minutes=12),
+            closed_at=created_at + CLOSING_DELAY,
             closed_by=staff_member,
             closing_note=closing_note,
         )
+        for status, delay in (
+            (EmergencyStatus.ACKNOWLEDGED, ACKNOWLEDGEMENT_DELAY),
+            (EmergencyStatus.CLOSED, CLOSING_DELAY),
+        ):
+            with pghistory.context(user=str(staff_member.id), at=(created_at + delay).isoformat()):
+                Emergency.objects.filter(id=emergency.id).update(status=status)

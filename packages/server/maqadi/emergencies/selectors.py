@@ -19,7 +19,7 @@ class EmergencySummary:
 def filter_emergencies() -> QuerySet[Emergency]:
     """Return reports, newest first, with what StaffEmergencySerializer reads."""
     return Emergency.objects.select_related(
-        "reporter", "trip__line", "driver__user", "vehicle", "acknowledged_by", "closed_by"
+        "reporter", "trip__line", "driver__user", "vehicle", "acknowledged_by"
     )
 
 

@@ -72,7 +72,6 @@ class StaffEmergencySerializer(EmergencySerializer):
     acknowledged_by_name = serializers.CharField(
         source="acknowledged_by.full_name", allow_null=True
     )
-    closed_by_name = serializers.CharField(source="closed_by.full_name", allow_null=True)
     closing_note = serializers.CharField()
 
 

@@ -42,6 +42,8 @@ def _decode_image(content: bytes) -> Image.Image:
             # `open` reads only the header, so this check precedes any pixel allocation.
             if source.width * source.height > MAX_PHOTO_PIXEL_COUNT:
                 raise Image.DecompressionBombError
+            # A large JPEG decodes at a fraction of its size, which saves most of the memory.
+            source.draft("RGB", (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS))
             image = ImageOps.exif_transpose(source).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise PhotoTooManyPixelsError(

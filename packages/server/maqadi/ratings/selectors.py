@@ -61,13 +61,13 @@ def compute_averages(ratings: QuerySet[Rating]) -> dict[str, Any]:
     return ratings.aggregate(**_build_aggregates())
 
 
-def filter_group_averages(group: str) -> QuerySet[Rating, dict[str, Any]]:
+def filter_group_averages(group: str) -> QuerySet[Rating, Any]:
     """Return one row of averages for each rated line or driver, lowest average first."""
     name_field = "line__name" if group == RatingGrouping.LINE else "driver__display_name"
     return (
         Rating.objects.values(group_id=F(f"{group}_id"), name=F(name_field))
         .annotate(**_build_aggregates())
-        .order_by("overall_average", "group_id")
+        .order_by(F("overall_average").asc(), "group_id")
     )
 
 

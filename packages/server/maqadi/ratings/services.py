@@ -1,5 +1,6 @@
 """Giving, skipping and erasing ratings."""
 
+from collections.abc import Sequence
 from functools import partial
 from typing import IO
 from uuid import uuid4
@@ -89,6 +90,6 @@ def _check_ratable(subscription: Subscription) -> None:
         raise RatingNotAllowedError(f"Subscription {subscription.id} has not started and ended.")
 
 
-def _delete_files(file_names: list[str | None]) -> None:
+def _delete_files(file_names: Sequence[str | None]) -> None:
     for file_name in filter(None, file_names):
         default_storage.delete(file_name)

@@ -1,7 +1,6 @@
 """Reporting an emergency, and how staff acknowledge and close it."""
 
 import pytest
-from tests.trips.factories import PickupFactory, TripFactory
 
 from maqadi.emergencies.models import Emergency
 from maqadi.emergencies.services import acknowledge_emergency
@@ -15,6 +14,7 @@ from tests.emergencies.factories import (
 )
 from tests.helpers import list_push_types
 from tests.lines.factories import VehicleFactory
+from tests.trips.factories import PickupFactory, TripFactory
 
 pytestmark = pytest.mark.django_db
 

@@ -2,7 +2,6 @@
 
 import pytest
 from django.apps import apps
-from tests.trips.factories import PickupFactory
 
 from maqadi.bookings.models import Payment
 from maqadi.common.geometry import Point
@@ -14,6 +13,7 @@ from tests.bookings.factories import AssignedRequestFactory, PaymentFactory, Sub
 from tests.emergencies.factories import create_closed_emergency, create_emergency
 from tests.ratings.factories import build_image_file, create_ended_subscription, create_rating
 from tests.support.factories import create_thread
+from tests.trips.factories import PickupFactory
 
 pytestmark = pytest.mark.django_db
 

@@ -1,5 +1,6 @@
 // A report in the staff lists, coloured by severity.
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Headset from 'lucide-react-native/icons/headset';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -45,7 +46,8 @@ interface EmergencyCardProps extends EmergencyHeadlineProps {
 
 export function EmergencyCard({ onPress, actions, ...headlineProps }: EmergencyCardProps) {
   const { colors } = useAppearance();
-  const { status, trip, position, isEscalated, closingNote } = headlineProps.emergency;
+  const { status, trip, position, isEscalated, acknowledgedByName, closingNote } =
+    headlineProps.emergency;
   return (
     <Card style={status === 'open' && { borderColor: colors.danger }}>
       <Touchable onPress={onPress}>
@@ -60,6 +62,12 @@ export function EmergencyCard({ onPress, actions, ...headlineProps }: EmergencyC
                 tone="warning"
                 icon={MapPinOff}
                 label={t('emergencies.position.missing')}
+              />
+            )}
+            {status === 'acknowledged' && !!acknowledgedByName && (
+              <StatusPill
+                icon={Headset}
+                label={t('emergencies.staff.handledBy', { name: acknowledgedByName })}
               />
             )}
             {status === 'open' && isEscalated && (

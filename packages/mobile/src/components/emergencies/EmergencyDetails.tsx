@@ -69,8 +69,8 @@ export function EmergencyDetails({
       {vehicle && (
         <DetailRow
           icon={Bus}
-          label={t('emergencies.staff.vehicle')}
-          value={joinDetails(vehicle.model, vehicle.colour)}
+          label={joinDetails(t('emergencies.staff.vehicle'), vehicle.colour)}
+          value={vehicle.model}
           trailing={<Plate plate={vehicle.plate} />}
         />
       )}

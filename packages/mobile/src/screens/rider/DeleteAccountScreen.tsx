@@ -1,6 +1,6 @@
 // Explains what deleting the account removes and costs, and deletes it after a confirmation.
 import MessageSquareX from 'lucide-react-native/icons/message-square-x';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
@@ -18,18 +18,14 @@ import {
   Screen,
 } from '../../components/ui';
 import { useQueuedEmergencyCount } from '../../context/EmergencyQueueContext';
-import { formatDate } from '../../helpers/dates';
 import { formatMoney } from '../../helpers/numbers';
+import { formatPeriod } from '../../helpers/periods';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useAccountDeletion';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { ERROR_TEXTS, t } from '../../strings';
 
-function formatLostPeriod({ line, startDate, endDate }: Subscription): string {
-  return t('accountDeletion.lostPeriod', {
-    line: line.name,
-    start: formatDate(startDate),
-    end: formatDate(endDate),
-  });
+function formatLostPeriod(period: Subscription): string {
+  return `${period.line.name}\n${formatPeriod(period)}`;
 }
 
 function Consequences({
@@ -71,7 +67,7 @@ function Consequences({
           subtitle={t('accountDeletion.contentDetail')}
         />
         <ListRow
-          icon={Receipt}
+          icon={ReceiptText}
           title={t('accountDeletion.payments')}
           subtitle={t('accountDeletion.paymentsDetail')}
         />

@@ -110,7 +110,8 @@ export function EmergencyScreen({ route }: EmergencyScreenProps) {
           {!unsentReport && (
             <Button
               label={t('emergencies.raiseAgain')}
-              variant="plain"
+              icon={Siren}
+              variant="secondary"
               size="small"
               onPress={() => setIsConfirming(true)}
             />

@@ -1,4 +1,5 @@
 // One emergency report for staff: where, who, which trip, and what was done.
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmergencyHeadline } from '../../components/emergencies/EmergencyCard';
 import { EmergencyDetails } from '../../components/emergencies/EmergencyDetails';
 import { EmergencyMap } from '../../components/emergencies/EmergencyMap';
-import { EmergencyTimeline } from '../../components/emergencies/EmergencyTimeline';
+import { ChangeHistory } from '../../components/history/ChangeHistory';
 import { Notice, QueryState, Screen } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { useDevice } from '../../context/DeviceContext';
@@ -43,6 +44,9 @@ export function EmergencyDetailScreen({ navigation, route }: StaffScreenProps<'E
         {emergency => (
           <>
             <EmergencyHeadline emergency={emergency} now={now} timeZone={timeZone} />
+            {emergency.status === 'open' && emergency.isEscalated && (
+              <Notice tone="danger" icon={BellRing} title={t('emergencies.staff.escalated')} />
+            )}
             {!!emergency.closingNote && (
               <Notice
                 tone="neutral"
@@ -73,7 +77,9 @@ export function EmergencyDetailScreen({ navigation, route }: StaffScreenProps<'E
               onOpenPosition={position => void links.openNavigation(position).catch(showErrorToast)}
               onOpenTrip={tripId => navigation.navigate('StaffTrip', { tripId })}
             />
-            <EmergencyTimeline emergency={emergency} now={now} timeZone={timeZone} />
+            {emergency.status !== 'open' && (
+              <ChangeHistory subject="emergency" recordId={emergency.id} />
+            )}
           </>
         )}
       </QueryState>

@@ -37,11 +37,13 @@ function RiderSummary({ rider, onPress }: { rider: SupportRider; onPress: () => 
             title={rider.fullName}
             subtitle={
               period
-                ? joinDetails(
+                ? [
                     period.lineName,
-                    t('common.seats.label', { number: period.seatNumber }),
-                    t('support.inbox.driver', { name: period.driverName }),
-                  )
+                    joinDetails(
+                      t('common.seats.label', { number: period.seatNumber }),
+                      t('support.inbox.driver', { name: period.driverName }),
+                    ),
+                  ].join('\n')
                 : t('support.inbox.noSubscription')
             }
             hasChevron={false}

@@ -1,5 +1,5 @@
 // The staff's support inbox, filtered by status, category and rider.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import type { SupportCategory, SupportStatus } from '../../api';
 import { ThreadCard } from '../../components/support/ThreadCard';
@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { SUPPORT_CATEGORIES } from '../../helpers/supportMessages';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSupportCounts, useSupportInbox } from '../../hooks/useSupport';
 import type { StaffScreenProps } from '../../navigation/parameters';
@@ -33,7 +34,7 @@ export function SupportInboxScreen({ navigation }: StaffScreenProps<'SupportInbo
   const [status, setStatus] = useState<SupportStatus>('open');
   const [category, setCategory] = useState<CategoryFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const search = useDeferredValue(searchText.trim());
+  const search = useSearchQuery(searchText);
   const counts = useSupportCounts().data;
   const query = useSupportInbox({
     status,

@@ -5,14 +5,29 @@ from django.db.models import Prefetch, QuerySet
 from maqadi.bookings.models import SubscriptionStatus
 from maqadi.bookings.selectors import filter_subscriptions
 from maqadi.common.clock import get_city_date
-from maqadi.support.models import SupportThread
+from maqadi.operations.search import build_user_filter
+from maqadi.support.models import SupportStatus, SupportThread
 
 
-def prefetch_paid_periods(threads: QuerySet[SupportThread]) -> QuerySet[SupportThread]:
-    """Set `rider.paid_periods` to the rider's current and prepaid subscriptions, in date order."""
+def filter_inbox_threads(
+    *, status: str | None = None, category: str | None = None, search: str = ""
+) -> QuerySet[SupportThread]:
+    """Return open threads longest-waiting first, and any other selection newest first.
+
+    `rider.paid_periods` holds the rider's current and prepaid subscriptions, in date order.
+    """
     periods = (
         filter_subscriptions()
         .filter(status=SubscriptionStatus.ACTIVE, end_date__gt=get_city_date())
         .order_by("start_date")
     )
-    return threads.prefetch_related(Prefetch("rider__subscriptions", periods, "paid_periods"))
+    threads: QuerySet[SupportThread] = (
+        SupportThread.objects.filter(build_user_filter(search, "rider__"))
+        .select_related("rider")
+        .prefetch_related(Prefetch("rider__subscriptions", periods, "paid_periods"))
+    )
+    if status:
+        threads = threads.filter(status=status)
+    if category:
+        threads = threads.filter(category=category)
+    return threads.reverse() if status == SupportStatus.OPEN else threads

@@ -6,17 +6,14 @@ from rest_framework import serializers
 
 from maqadi.accounts.models import User
 from maqadi.bookings.models import Subscription
-from maqadi.common.fields import BoundedTextField
+from maqadi.operations.search import SearchQuerySerializer
 from maqadi.support.models import SupportCategory, SupportStatus
 from maqadi.support.serializers import SupportThreadSerializer
 
-SEARCH_MAX_LENGTH = 100
 
-
-class InboxQuerySerializer(serializers.Serializer[Any]):
+class InboxQuerySerializer(SearchQuerySerializer):
     status = serializers.ChoiceField(SupportStatus.choices, required=False)
     category = serializers.ChoiceField(SupportCategory.choices, required=False)
-    search = BoundedTextField(SEARCH_MAX_LENGTH, required=False, allow_blank=True)
 
 
 class SupportRiderPeriodSerializer(serializers.Serializer[Subscription]):

@@ -10,14 +10,14 @@ from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
 from maqadi.common.topics import Topic
-from maqadi.operations.support_inbox.selectors import prefetch_paid_periods
+from maqadi.operations.support_inbox.selectors import filter_inbox_threads
 from maqadi.operations.support_inbox.serializers import (
     InboxQuerySerializer,
     StaffSupportThreadSerializer,
     SupportCountsSerializer,
 )
 from maqadi.support.models import SupportThread
-from maqadi.support.selectors import count_threads_by_status, filter_inbox_threads
+from maqadi.support.selectors import count_threads_by_status
 from maqadi.support.services import close_thread, reopen_thread
 
 THREAD_TAGS = [Topic.SUPPORT, Topic.SUBSCRIPTIONS]
@@ -34,7 +34,7 @@ class InboxView(RoleView):
     )
     def get(self, request: Request) -> Response:
         threads = filter_inbox_threads(**self.parse_query(InboxQuerySerializer))
-        return self.paginate(prefetch_paid_periods(threads), StaffSupportThreadSerializer)
+        return self.paginate(threads, StaffSupportThreadSerializer)
 
 
 class InboxCountsView(RoleView):
@@ -56,7 +56,7 @@ class InboxThreadView(RoleView):
         responses=StaffSupportThreadSerializer,
     )
     def get(self, request: Request, thread_id: int) -> Response:
-        thread = get_object_or_404(prefetch_paid_periods(filter_inbox_threads()), id=thread_id)
+        thread = get_object_or_404(filter_inbox_threads(), id=thread_id)
         return Response(StaffSupportThreadSerializer(thread).data)
 
 
