@@ -16,6 +16,7 @@ export const linesStrings = {
     needs_assignment: 'لكل خط سائقه ومركبته',
     inactive: 'لا خطوط موقوفة',
   },
+  emptyMessage: 'اختر تصنيفاً آخر من الأعلى، أو أنشئ خطاً جديداً.',
   occupancy: '{{occupied}} من {{capacity}}',
   occupancyLabel: 'المقاعد المشغولة',
   status: { inactive: 'موقوف', needsDriver: 'بلا سائق', needsVehicle: 'بلا مركبة' },
@@ -44,6 +45,7 @@ export const linesStrings = {
     destination: 'نقطة الوجهة',
     pinPlaceholder: 'حدّدها على الخريطة',
     pinSet: 'محدّدة على الخريطة',
+    pinRequired: 'حدّد النقطة على الخريطة.',
     confirmPin: 'ثبّت النقطة',
     name: 'اسم الخط (اختياري)',
     nameHint: 'إن تركته فارغاً سُمّي الخط بحيّه ووجهته.',
@@ -66,6 +68,7 @@ export const linesStrings = {
   },
   detail: {
     title: 'تفاصيل الخط',
+    occupancy: 'المشغول {{occupied}} من {{capacity}}',
     monthlyPrice: '{{price}} شهرياً',
     announce: 'إعلان',
     closures: 'التوقف',

@@ -14,8 +14,8 @@ from maqadi.common.clock import (
     get_weekday,
 )
 from maqadi.common.redis import get_redis_client
-from maqadi.lines.models import Line
-from maqadi.lines.selectors import filter_line_closures
+from maqadi.lines.models import Closure, Line
+from maqadi.operations.line_scope import build_scope_filter
 from maqadi.schedules.models import ScheduleDay, SkippedRide
 from maqadi.trips.live.store import build_trip_key
 from maqadi.trips.models import Trip, TripStatus
@@ -69,7 +69,7 @@ def open_service_date(line: Line, service_date: date) -> None:
     weekday = get_weekday(service_date)
     line.operating_days = sorted({*line.operating_days, weekday})
     line.save(update_fields=["operating_days"])
-    filter_line_closures(line.id, service_date, service_date).delete()
+    Closure.objects.filter(build_scope_filter(line.id), date=service_date).delete()
     ScheduleDay.objects.filter(rider__seats__line=line, weekday=weekday).update(is_enabled=True)
     SkippedRide.objects.filter(rider__seats__line=line, service_date=service_date).delete()
 

@@ -6,6 +6,7 @@ from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 
 from maqadi.common.clock import get_current_time
+from maqadi.common.text import extract_first_name
 
 MAX_FULL_NAME_LENGTH = 80
 MAX_PHONE_LENGTH = 16
@@ -53,9 +54,7 @@ class User(AbstractBaseUser):
 
     @property
     def first_name(self) -> str:
-        """The first word of `full_name`, or the first two for a compound name with "عبد"."""
-        words = self.full_name.split()
-        return " ".join(words[:2] if words[:1] == ["عبد"] else words[:1])
+        return extract_first_name(self.full_name)
 
     @property
     def is_profile_complete(self) -> bool:

@@ -8,6 +8,7 @@ DIGIT_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹", "0
 LETTER_TRANSLATION = str.maketrans("أإآٱةىیک", "ااااهييك")
 DIRECTION_MARK_PATTERN = re.compile("[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 DIACRITIC_AND_TATWEEL_PATTERN = re.compile("[\u0640\u064b-\u065f\u0670]")
+COMPOUND_NAME_PREFIXES = {"عبد", "أبو", "ابو", "أم", "ام"}
 
 
 def remove_direction_marks(text: str) -> str:
@@ -25,3 +26,9 @@ def normalize_search_text(text: str) -> str:
     composed_text = unicodedata.normalize("NFKC", normalize_digits(text))
     letters = DIACRITIC_AND_TATWEEL_PATTERN.sub("", composed_text).translate(LETTER_TRANSLATION)
     return " ".join(letters.casefold().split())
+
+
+def extract_first_name(full_name: str) -> str:
+    """Return the first word of `full_name`, or the first two for a compound name."""
+    words = full_name.split()
+    return " ".join(words[: 2 if words and words[0] in COMPOUND_NAME_PREFIXES else 1])

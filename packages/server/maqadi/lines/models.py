@@ -7,6 +7,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from maqadi.common.geometry import Point
+from maqadi.common.text import extract_first_name
 
 MAX_NAME_LENGTH = 80
 MAX_LINE_NAME_LENGTH = 170
@@ -51,10 +52,7 @@ class Driver(models.Model):
 
     @property
     def first_name(self) -> str:
-        """The first word of `display_name`, or the first two for a compound name."""
-        words = self.display_name.split()
-        word_count = 2 if words[0] in {"عبد", "أبو", "ابو", "أم", "ام"} else 1
-        return " ".join(words[:word_count])
+        return extract_first_name(self.display_name)
 
 
 class Line(models.Model):

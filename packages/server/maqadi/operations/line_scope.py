@@ -1,4 +1,4 @@
-"""Serializers of records that concern one line or, when the line is null, all lines."""
+"""Serializers and the filter of records that concern one line or, when the line is null, all lines."""
 
 from typing import Any
 

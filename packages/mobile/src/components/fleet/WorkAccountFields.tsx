@@ -3,7 +3,7 @@ import type { Control, FieldPath } from 'react-hook-form';
 
 import type { WorkAccountValues } from '../../helpers/fleetSchemas';
 import { t } from '../../strings';
-import { FormTextField } from '../ui';
+import { FormNumberField, FormTextField } from '../ui';
 
 interface WorkAccountFieldsProps<Values extends WorkAccountValues> {
   control: Control<Values>;
@@ -22,7 +22,7 @@ export function WorkAccountFields<Values extends WorkAccountValues>({
         label={t('fleet.account.fullName')}
         autoComplete="off"
       />
-      <FormTextField
+      <FormNumberField
         control={control}
         name={'phone' as FieldPath<Values>}
         label={t('fleet.account.phone')}

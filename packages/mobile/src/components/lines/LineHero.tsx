@@ -22,10 +22,7 @@ export function LineHero({ line }: { line: StaffLine }) {
       <ProgressBar isOnHero progress={occupied / capacity} label={t('lines.occupancyLabel')} />
       <Row justify="space-between" gap="xs" isWrapping>
         <AppText variant="caption" weight="bold" color="onFill">
-          {joinDetails(
-            t('lines.occupancy', { occupied, capacity }),
-            t('lines.freeSeats', { count: capacity - occupied }),
-          )}
+          {t('lines.detail.occupancy', { occupied, capacity })}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
           {t('lines.detail.monthlyPrice', { price: formatMoney(line.priceIqd) })}

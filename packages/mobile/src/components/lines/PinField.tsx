@@ -35,7 +35,7 @@ export function PinField({ label, value, onChange, error }: PinFieldProps) {
     <>
       <PickerField
         label={label}
-        error={error}
+        error={error && !value ? t('lines.form.pinRequired') : error}
         icon={value ? MapPinCheck : MapPin}
         placeholder={t('lines.form.pinPlaceholder')}
         valueText={value ? t('lines.form.pinSet') : undefined}

@@ -54,7 +54,7 @@ function AnnouncementComposer({ initialScope }: { initialScope: LineScope }) {
   const send = useSendAnnouncement({
     onSuccess: () => {
       setIsConfirming(false);
-      form.reset();
+      form.reset({ line: scope, text: '' });
       showToast(t('lines.announcements.sent'));
     },
   });

@@ -82,7 +82,11 @@ export function LinesScreen({ navigation }: StaffScreenProps<'Lines'>) {
           searchText ? (
             <NoSearchResults />
           ) : (
-            <EmptyState illustration="route" title={t(`lines.emptyTitles.${subset}`)} />
+            <EmptyState
+              illustration="route"
+              title={t(`lines.emptyTitles.${subset}`)}
+              message={t('lines.emptyMessage')}
+            />
           )
         }
       />

@@ -16,6 +16,7 @@ import {
   Button,
   Card,
   Column,
+  EmptyState,
   ListRow,
   Notice,
   PaginatedList,
@@ -122,7 +123,7 @@ function RequestList({ riderId, header }: RecordListProps) {
       query={useRiderRequests(riderId)}
       header={header}
       getKey={request => request.id}
-      empty={<Notice tone="neutral" message={t('riders.detail.noRequests')} />}
+      empty={<EmptyState illustration="requests" title={t('riders.detail.noRequests')} />}
       renderItem={request => (
         <RequestCard
           request={request}
@@ -142,7 +143,7 @@ function PaymentList({ riderId, header }: RecordListProps) {
         query={useRiderPayments(riderId)}
         header={header}
         getKey={payment => payment.id}
-        empty={<Notice tone="neutral" message={t('riders.detail.noPayments')} />}
+        empty={<EmptyState illustration="payment" title={t('riders.detail.noPayments')} />}
         renderItem={payment => (
           <Card onPress={() => setSelectedPayment(payment)}>
             <ListRow
