@@ -7625,8 +7625,6 @@ components:
           maxLength: 80
         firstName:
           type: string
-          description: The first word of `full_name`, or the first two for a compound
-            name with "عبد".
         role:
           $ref: '#/components/schemas/Role'
         riderType:
