@@ -2,8 +2,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { CommonServerOptions } from 'vite';
-
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/mobile');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/server');
@@ -22,16 +20,3 @@ export const DEV_PORTS = {
   metro: 8081 + portOffset,
 };
 export const E2E_PORTS = { server: 8001 + portOffset, preview: 5174 + portOffset };
-
-/** Every path outside /preview/ goes to the server, so the app and its API share one origin. */
-export function createViteServerOptions(ports: {
-  server: number;
-  preview: number;
-}): CommonServerOptions {
-  return {
-    host: '127.0.0.1',
-    port: ports.preview,
-    strictPort: true,
-    proxy: { '^/(?!preview/|$|\\?)': { target: `http://127.0.0.1:${ports.server}`, ws: true } },
-  };
-}
