@@ -1,4 +1,4 @@
-// Bidirectional isolation, phone number display, names and search normalization.
+// Bidirectional isolation, phone number display and search normalization.
 
 import { normalizeDigits } from './numbers';
 
@@ -13,11 +13,6 @@ export function isolateLeftToRight(text: string): string {
 /** Formats `+9647701234567` as an isolated `0770 123 4567`. */
 export function formatPhone(phone: string): string {
   return isolateLeftToRight(phone.replace(/^\+964(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3'));
-}
-
-export function getFirstName(fullName: string): string {
-  // A theophoric first name is written as two words, the first being "Abd".
-  return /^(\u0639\u0628\u062f\s+)?\S+/.exec(fullName.trim())?.[0] ?? '';
 }
 
 /** Joins the non-empty parts with a middle dot. */

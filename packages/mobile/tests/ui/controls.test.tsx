@@ -3,7 +3,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { Button, DateCalendar, Sheet, TimeWheel } from '../../src/components/ui';
+import { Button, DateCalendar, Sheet } from '../../src/components/ui';
+import { TimeWheel } from '../../src/components/ui/TimeWheel';
 import { advanceTime, renderWithProviders } from '../support/renderApp';
 
 test('a button ignores a second tap while its action runs', async () => {

@@ -103,7 +103,7 @@ export function ChoiceChips<Value>({
   );
 }
 
-export function RadioMark({ isSelected }: { isSelected: boolean }) {
+function RadioMark({ isSelected }: { isSelected: boolean }) {
   const styles = useStyles();
   return <View style={[styles.radio, isSelected && styles.selectedRadio]} />;
 }

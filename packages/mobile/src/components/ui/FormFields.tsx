@@ -3,7 +3,6 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { DateField, type DateFieldProps, TimeField, type TimeFieldProps } from './DateTimeFields';
-import { SelectField, type SelectFieldProps } from './SelectField';
 import { NumberField, TextField, type TextFieldProps } from './TextField';
 import { SwitchRow, type SwitchRowProps } from './Toggles';
 import { WeekdayPicker, type WeekdayPickerProps } from './WeekdayPicker';
@@ -62,14 +61,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<DateFieldProps, Values, Output>) {
   return <DateField {...props} {...useValueProps({ control, name })} />;
-}
-
-export function FormSelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<SelectFieldProps<unknown>, Values, Output>) {
-  return <SelectField {...props} {...useValueProps({ control, name })} />;
 }
 
 export function FormWeekdayPicker<Values extends FieldValues, Output>({
