@@ -156,6 +156,24 @@ test('a seat that a colleague takes is deselected', async ({ openApp, server }) 
   await expect(getButton(staff, 'اختر مقعداً')).toBeDisabled();
 });
 
+test('staff assign a seat on a line that they found by search', async ({ openApp, server }) => {
+  const staff = await openApp('staff');
+  await openReview(staff, 'فاطمة محمد');
+  await getButton(staff, 'خطوط أخرى').click();
+  await staff.getByRole('searchbox').fill('الكاظميه');
+  await expect(staff.getByRole('dialog').getByRole('radio')).toHaveCount(1);
+  await staff.getByRole('dialog').getByRole('radio').click();
+  await staff.getByRole('dialog').waitFor({ state: 'hidden' });
+  await staff.getByRole('textbox', { name: 'أقرب نقطة دالّة' }).fill('أمام المخبز');
+
+  await assignSeat(staff, 'الكاظمية', 4);
+
+  expect((await fetchLatestRequest(server, 'submittedRider')).assignment).toMatchObject({
+    line: { neighbourhood: 'الكاظمية' },
+    pickup: { note: 'أمام المخبز' },
+  });
+});
+
 test('the rider reads the reason of a rejection', async ({ openApp }) => {
   const staff = await openApp('staff');
   await openReview(staff, 'فاطمة محمد');

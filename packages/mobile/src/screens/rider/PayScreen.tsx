@@ -5,15 +5,14 @@ import { useState } from 'react';
 
 import type { PaymentTerms } from '../../api';
 import { PaymentSummary } from '../../components/booking/PaymentSummary';
+import { QueryScreen } from '../../components/management/QueryScreen';
 import {
   AppText,
   Button,
-  CardSkeleton,
   Checkbox,
   DateCalendar,
   EmptyState,
   Notice,
-  QueryState,
   Screen,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
@@ -43,20 +42,15 @@ export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
       </Screen>
     );
   }
-  if (!query.data) {
-    return (
-      <Screen title={t('payments.title')}>
-        <QueryState query={query} skeleton={<CardSkeleton height={440} />}>
-          {() => null}
-        </QueryState>
-      </Screen>
-    );
-  }
   return (
-    <PaymentForm
-      terms={query.data}
-      onSessionOpen={paymentId => navigation.replace('Checkout', { paymentId })}
-    />
+    <QueryScreen title={t('payments.title')} query={query}>
+      {terms => (
+        <PaymentForm
+          terms={terms}
+          onSessionOpen={paymentId => navigation.replace('Checkout', { paymentId })}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

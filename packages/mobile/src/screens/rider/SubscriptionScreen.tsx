@@ -9,16 +9,15 @@ import { LeaveLineSheet } from '../../components/booking/LeaveLineSheet';
 import { PaidLineDetails } from '../../components/booking/PaidLineDetails';
 import { ReceiptRow } from '../../components/booking/Receipts';
 import { SubscriptionCard } from '../../components/booking/SubscriptionCard';
+import { QueryScreen } from '../../components/management/QueryScreen';
 import {
   AppText,
   Button,
-  CardSkeleton,
   EmptyState,
   ListCard,
   ListRow,
   Notice,
   PaginatedList,
-  QueryState,
   Screen,
   SectionTitle,
   showToast,
@@ -29,21 +28,29 @@ import { useLeaveLine, useSubscriptionOverview } from '../../hooks/useSubscripti
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 
-type Navigation = RiderScreenProps<'Subscription'>['navigation'];
-
 export function SubscriptionScreen({ navigation }: RiderScreenProps<'Subscription'>) {
-  const overview = useSubscriptionOverview();
+  const query = useSubscriptionOverview();
+  return (
+    <QueryScreen title={t('subscription.title')} query={query}>
+      {overview => (
+        <SubscriptionPage overview={overview} navigation={navigation} onRefresh={query.refetch} />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface OverviewProps {
+  overview: SubscriptionOverview;
+  navigation: RiderScreenProps<'Subscription'>['navigation'];
+}
+
+function SubscriptionPage({
+  overview,
+  navigation,
+  onRefresh,
+}: OverviewProps & { onRefresh: () => Promise<unknown> }) {
   const receipts = useReceipts();
-  const renewal = overview.data?.renewal;
-  if (!overview.data) {
-    return (
-      <Screen title={t('subscription.title')}>
-        <QueryState query={overview} skeleton={<CardSkeleton height={166} />}>
-          {() => null}
-        </QueryState>
-      </Screen>
-    );
-  }
+  const { renewal } = overview;
   return (
     <Screen
       title={t('subscription.title')}
@@ -61,12 +68,12 @@ export function SubscriptionScreen({ navigation }: RiderScreenProps<'Subscriptio
       <PaginatedList
         query={{
           ...receipts,
-          refetch: () => Promise.all([overview.refetch(), receipts.refetch()]),
+          refetch: () => Promise.all([onRefresh(), receipts.refetch()]),
         }}
         getKey={payment => payment.id}
         header={
           <>
-            <PaidLines overview={overview.data} navigation={navigation} />
+            <PaidLines overview={overview} navigation={navigation} />
             <SectionTitle title={t('subscription.receipts')} />
           </>
         }
@@ -82,13 +89,8 @@ export function SubscriptionScreen({ navigation }: RiderScreenProps<'Subscriptio
   );
 }
 
-interface PaidLinesProps {
-  overview: SubscriptionOverview;
-  navigation: Navigation;
-}
-
 /** A rider has two lines when the next one is paid before the current one ends. */
-function PaidLines({ overview, navigation }: PaidLinesProps) {
+function PaidLines({ overview, navigation }: OverviewProps) {
   const { today, periods, renewal, renewalOpensDate } = overview;
   const [leavingRequestId, setLeavingRequestId] = useState<number | null>(null);
   const leave = useLeaveLine({

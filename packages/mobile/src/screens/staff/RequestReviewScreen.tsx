@@ -5,17 +5,16 @@ import { useEffect, useState } from 'react';
 import type { StaffSeatRequest } from '../../api';
 import { RequestFacts } from '../../components/booking/RequestDetails';
 import { useDateTimeFormatter } from '../../components/booking/useDateTimeFormatter';
+import { QueryScreen } from '../../components/management/QueryScreen';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import {
   AppText,
   Avatar,
   Button,
-  CardSkeleton,
   EmptyState,
   IconButton,
   ListRow,
   Notice,
-  QueryState,
   Row,
   Screen,
   showToast,
@@ -46,15 +45,10 @@ export function RequestReviewScreen({ navigation, route }: StaffScreenProps<'Req
     }
   }, [isSubmitted, requestId, startReview]);
 
-  if (query.data) {
-    return <Review request={query.data} navigation={navigation} />;
-  }
   return (
-    <Screen title={t('requests.review.title')}>
-      <QueryState query={query} skeleton={<CardSkeleton height={440} />}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <QueryScreen title={t('requests.review.title')} query={query}>
+      {request => <Review request={request} navigation={navigation} />}
+    </QueryScreen>
   );
 }
 

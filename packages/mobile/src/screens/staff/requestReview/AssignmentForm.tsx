@@ -1,5 +1,5 @@
 // The ranked lines, the chosen line's seat plan and the pickup of a request under review.
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { LineCandidate } from '../../../api';
 import { LineCandidateCard } from '../../../components/booking/LineCandidateCard';
@@ -19,6 +19,7 @@ import { isGoodFit } from '../../../helpers/lineFit';
 import { MAX_PLACE_NAME_LENGTH } from '../../../helpers/requestSchema';
 import type { AssignmentDraft } from '../../../hooks/useAssignmentDraft';
 import { useLineCandidates } from '../../../hooks/useRequestReview';
+import { useSearchQuery } from '../../../hooks/useSearchQuery';
 import { t } from '../../../strings';
 
 const SHORTLIST_LENGTH = 2;
@@ -101,8 +102,7 @@ interface LineSearchSheetProps {
 
 function LineSearchSheet({ requestId, selectedLineId, onSelect, onClose }: LineSearchSheetProps) {
   const [searchText, setSearchText] = useState('');
-  const search = useDeferredValue(searchText.trim().slice(0, MAX_PLACE_NAME_LENGTH));
-  const query = useLineCandidates(requestId, search);
+  const query = useLineCandidates(requestId, useSearchQuery(searchText));
   return (
     <Sheet isOpen title={t('requests.review.moreLines')} onClose={onClose}>
       <SearchField
