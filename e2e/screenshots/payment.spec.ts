@@ -7,6 +7,7 @@ import {
   getHeading,
   getVisibleText,
   openGateway,
+  openNewRequest,
   openPay,
   openSubscription,
   payAtGateway,
@@ -87,6 +88,27 @@ test('subscription and receipt', async ({ openApp }) => {
     .click();
   await expect(getVisibleText(page, /^رقم العملية$/)).toBeVisible();
   await capture(page, 'receipt');
+});
+
+test('new request during a renewal session', async ({ openApp }) => {
+  const page = await openApp('renewalDueRider');
+  await openSubscription(page);
+  await getButton(page, 'جدّد الاشتراك').click();
+  await openGateway(page);
+  await page.reload();
+  await openNewRequest(page);
+  await expect(getHeading(page, 'دفع التجديد لم يكتمل')).toBeVisible();
+  await capture(page, 'new-request-blocked');
+});
+
+test('gateway page that fails to load', async ({ openApp, context }) => {
+  await context.route('**/dev/gateway/*', route => route.abort());
+  const page = await openApp('awaitingPaymentRider');
+  await openPay(page);
+  await page.getByRole('checkbox').click();
+  await getButton(page, /^ادفع/).click();
+  await expect(getVisibleText(page, 'تعذّر فتح صفحة الدفع')).toBeVisible();
+  await capture(page, 'gateway-error');
 });
 
 test('renewal and leaving', async ({ openApp }) => {

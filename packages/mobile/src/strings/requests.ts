@@ -87,11 +87,11 @@ export const requestsStrings = {
     heldUntil: 'مقعدك محجوز حتى {{deadline}}',
   },
   shortSteps: {
-    submitted: 'الإرسال',
-    under_review: 'المراجعة',
-    seat_assigned: 'المقعد',
-    awaiting_payment: 'الدفع',
-    active: 'الاشتراك',
+    submitted: 'إرسال',
+    under_review: 'مراجعة',
+    seat_assigned: 'مقعد',
+    awaiting_payment: 'دفع',
+    active: 'تفعيل',
   },
   detail: {
     title: 'تفاصيل الطلب',

@@ -126,20 +126,6 @@ export function TimesStep({
 
   return (
     <>
-      <ListCard>
-        <DetailRow
-          icon={House}
-          label={t('requests.form.from')}
-          value={values.startLabel}
-          onPress={() => onEditStep(0)}
-        />
-        <DetailRow
-          icon={DESTINATION_ICONS[values.destinationType]}
-          label={t('requests.form.to')}
-          value={values.destinationName}
-          onPress={() => onEditStep(1)}
-        />
-      </ListCard>
       <Field
         label={t('requests.form.scheduleMode')}
         hint={t(`requests.form.scheduleModeHints.${scheduleMode}`)}
@@ -181,6 +167,20 @@ export function TimesStep({
           />
         </Card>
       )}
+      <ListCard>
+        <DetailRow
+          icon={House}
+          label={t('requests.form.from')}
+          value={values.startLabel}
+          onPress={() => onEditStep(0)}
+        />
+        <DetailRow
+          icon={DESTINATION_ICONS[values.destinationType]}
+          label={t('requests.form.to')}
+          value={values.destinationName}
+          onPress={() => onEditStep(1)}
+        />
+      </ListCard>
     </>
   );
 }

@@ -1,5 +1,4 @@
 // The paid periods of one seat, with its pickup, driver and vehicle.
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -10,10 +9,10 @@ import type { PaidPeriod } from '../../api';
 import { formatDate } from '../../helpers/dates';
 import { formatPeriod } from '../../helpers/periods';
 import { formatPickup } from '../../helpers/pickup';
-import { joinDetails } from '../../helpers/text';
 import { formatWeekdays } from '../../helpers/weekdays';
 import { t } from '../../strings';
-import { AppText, Avatar, Card, Column, DetailRow, Divider, Icon, Plate, Row } from '../ui';
+import { RideDriver } from '../liveTrip/RideDetails';
+import { Card, DetailRow, Divider } from '../ui';
 
 interface PaidLineDetailsProps {
   period: PaidPeriod;
@@ -22,7 +21,7 @@ interface PaidLineDetailsProps {
 }
 
 export function PaidLineDetails({ period, prepaidPeriod, renewalOpensDate }: PaidLineDetailsProps) {
-  const { line, pickup, driver, vehicle } = period;
+  const { line, pickup } = period;
   return (
     <Card>
       <DetailRow
@@ -54,19 +53,7 @@ export function PaidLineDetails({ period, prepaidPeriod, renewalOpensDate }: Pai
         />
       )}
       <Divider />
-      <Row>
-        <Avatar name={driver.displayName} />
-        <Column flex={1} gap="none">
-          <Row gap="xs">
-            <AppText variant="label">{driver.displayName}</AppText>
-            {driver.isVerified && <Icon icon={BadgeCheck} size={16} color="accent" />}
-          </Row>
-          <AppText variant="caption" color="textSecondary">
-            {joinDetails(vehicle.model, vehicle.colour)}
-          </AppText>
-        </Column>
-        <Plate plate={vehicle.plate} />
-      </Row>
+      <RideDriver ride={period} />
     </Card>
   );
 }

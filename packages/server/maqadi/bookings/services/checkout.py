@@ -145,7 +145,8 @@ def _get_start_date_range(request: SeatRequest) -> tuple[date, date]:
             raise RenewalUnavailableError(f"Request {request.id} cannot be renewed today.")
         return offer.start_date, offer.start_date
     if request.hold_expires_at is None:
-        error_class = HoldExpiredError if request.hold_released_at else SubscriptionNotPayableError
+        was_released = request.status == RequestStatus.UNDER_REVIEW and request.hold_released_at
+        error_class = HoldExpiredError if was_released else SubscriptionNotPayableError
         raise error_class(f"Request {request.id} holds no seat; its status is {request.status}.")
     if request.hold_expires_at <= get_current_time():
         raise HoldExpiredError(f"The hold expired at {request.hold_expires_at.isoformat()}.")
