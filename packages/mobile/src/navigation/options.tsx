@@ -9,7 +9,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { t } from '../strings';
 import { spacing, typography } from '../theme';
 
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT = 64;
 const TAB_ICON_SIZE = 23;
 const MAX_BADGE_COUNT = 99;
 

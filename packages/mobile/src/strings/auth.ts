@@ -18,7 +18,7 @@ export const authStrings = {
   code: {
     title: 'أدخل رمز الدخول',
     label: 'رمز الدخول',
-    sentTo: 'أرسلنا رمزاً من 6 أرقام إلى {{phone}}\nيبقى الرمز صالحاً 5 دقائق.',
+    sentTo: 'أرسلنا رمزاً صالحاً لخمس دقائق إلى',
     changePhone: 'تغيير الرقم',
     submit: 'دخول',
     resend: 'أرسل رمزاً جديداً',

@@ -49,7 +49,12 @@ function RideDayCell({ day, isToday, onPress }: RideDayCellProps) {
         },
       ]}
     >
-      <AppText variant="micro" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1}>
+      <AppText
+        variant="micro"
+        color={foreground}
+        maxFontSizeMultiplier={1.3}
+        style={styles.weekday}
+      >
         {formatShortWeekday(day.weekday)}
       </AppText>
       <AppText
@@ -94,6 +99,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
+  // With large text on a narrow phone, the longest name needs the gaps beside its cell.
+  weekday: { marginHorizontal: -spacing.xs },
   cancelled: { textDecorationLine: 'line-through' },
   dot: { width: 4, height: 4, borderRadius: radius.full },
 });

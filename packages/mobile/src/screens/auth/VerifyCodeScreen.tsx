@@ -77,9 +77,10 @@ export function VerifyCodeScreen({ navigation, route }: AuthScreenProps<'VerifyC
         />
       }
     >
-      <AppText color="textSecondary">
-        {t('auth.code.sentTo', { phone: formatPhone(phone) })}
-      </AppText>
+      <Column gap="none">
+        <AppText color="textSecondary">{t('auth.code.sentTo')}</AppText>
+        <AppText variant="title">{formatPhone(phone)}</AppText>
+      </Column>
       <CodeField
         value={code}
         onChange={handleCodeChange}

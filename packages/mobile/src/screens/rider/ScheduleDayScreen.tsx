@@ -8,12 +8,11 @@ import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet'
 import { Button, FormSwitchRow, FormTimeField, ListCard, Screen } from '../../components/ui';
 import { scheduleDaySchema } from '../../helpers/scheduleSchemas';
 import { formatWeekday } from '../../helpers/weekdays';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { useRevalidation } from '../../hooks/useRevalidation';
 import { useUpdateScheduleDay } from '../../hooks/useSchedule';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { showFormError } from '../../services/errorMessages';
-import { showToast } from '../../services/toast';
 import { t } from '../../strings';
 import { ScheduleFormLoader } from './ScheduleFormLoader';
 
@@ -21,10 +20,9 @@ interface ScheduleDayFormProps {
   title: string;
   day: ScheduleDay;
   line: ScheduleLine;
-  onSaved: () => void;
 }
 
-function ScheduleDayForm({ title, day, line, onSaved }: ScheduleDayFormProps) {
+function ScheduleDayForm({ title, day, line }: ScheduleDayFormProps) {
   const { weekday, isEnabled, arrivalTime, returnTime, endsNextDay } = day;
   const dayName = formatWeekday(weekday);
   const form = useForm({
@@ -32,13 +30,12 @@ function ScheduleDayForm({ title, day, line, onSaved }: ScheduleDayFormProps) {
     defaultValues: { isEnabled, arrivalTime, returnTime, endsNextDay },
   });
   useRevalidation(form);
-  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { guard, exitAfterSave } = useEditorExit(
+    form.formState.isDirty,
+    t('schedule.daySaved', { day: dayName }),
+  );
   const update = useUpdateScheduleDay({
-    onSuccess: () => {
-      showToast(t('schedule.daySaved', { day: dayName }));
-      guard.allowLeaving();
-      onSaved();
-    },
+    onSuccess: exitAfterSave,
     onError: error => showFormError(form, error),
   });
   const submit = form.handleSubmit(body => update.mutate({ path: { weekday }, body }));
@@ -78,16 +75,14 @@ function ScheduleDayForm({ title, day, line, onSaved }: ScheduleDayFormProps) {
   );
 }
 
-export function ScheduleDayScreen({ navigation, route }: RiderScreenProps<'ScheduleDay'>) {
+export function ScheduleDayScreen({ route }: RiderScreenProps<'ScheduleDay'>) {
   const { weekday } = route.params;
   const title = t('schedule.day.title', { day: formatWeekday(weekday) });
   return (
     <ScheduleFormLoader title={title}>
       {(schedule, line) => {
         const day = schedule.days.find(item => item.weekday === weekday);
-        return (
-          day && <ScheduleDayForm title={title} day={day} line={line} onSaved={navigation.goBack} />
-        );
+        return day && <ScheduleDayForm title={title} day={day} line={line} />;
       }}
     </ScheduleFormLoader>
   );

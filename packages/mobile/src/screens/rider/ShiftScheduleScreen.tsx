@@ -20,22 +20,19 @@ import {
 import { formatShiftTimes } from '../../helpers/rideDays';
 import { shiftSchema } from '../../helpers/scheduleSchemas';
 import { formatWeekdays } from '../../helpers/weekdays';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { useRevalidation } from '../../hooks/useRevalidation';
 import { useSaveShift } from '../../hooks/useSchedule';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { RiderScreenProps } from '../../navigation/parameters';
 import { showFormError } from '../../services/errorMessages';
-import { showToast } from '../../services/toast';
 import { t } from '../../strings';
 import { ScheduleFormLoader } from './ScheduleFormLoader';
 
 interface ShiftFormProps {
   shift: Shift | null;
   line: ScheduleLine;
-  onSaved: () => void;
 }
 
-function ShiftForm({ shift, line, onSaved }: ShiftFormProps) {
+function ShiftForm({ shift, line }: ShiftFormProps) {
   const form = useForm({
     resolver: zodResolver(shiftSchema),
     defaultValues: shift ?? {
@@ -46,14 +43,10 @@ function ShiftForm({ shift, line, onSaved }: ShiftFormProps) {
     },
   });
   useRevalidation(form);
-  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { guard, exitAfterSave } = useEditorExit(form.formState.isDirty, t('schedule.shift.saved'));
   const [shiftToConfirm, setShiftToConfirm] = useState<Shift | null>(null);
   const save = useSaveShift({
-    onSuccess: () => {
-      showToast(t('schedule.shift.saved'));
-      guard.allowLeaving();
-      onSaved();
-    },
+    onSuccess: exitAfterSave,
     onError: error => {
       setShiftToConfirm(null);
       showFormError(form, error);
@@ -111,12 +104,10 @@ function ShiftForm({ shift, line, onSaved }: ShiftFormProps) {
   );
 }
 
-export function ShiftScheduleScreen({ navigation }: RiderScreenProps<'ShiftSchedule'>) {
+export function ShiftScheduleScreen() {
   return (
     <ScheduleFormLoader title={t('schedule.shift.title')}>
-      {(schedule, line) => (
-        <ShiftForm shift={schedule.shift} line={line} onSaved={navigation.goBack} />
-      )}
+      {(schedule, line) => <ShiftForm shift={schedule.shift} line={line} />}
     </ScheduleFormLoader>
   );
 }

@@ -2,21 +2,13 @@
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import { Button, Screen } from '../../components/ui';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { useProfileForm } from '../../hooks/useProfile';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { SharedScreenProps } from '../../navigation/parameters';
-import { showToast } from '../../services/toast';
 import { t } from '../../strings';
 
-export function EditProfileScreen({ navigation }: SharedScreenProps<'EditProfile'>) {
-  const { form, isRider, submit, isSaving } = useProfileForm(handleSaved);
-  const guard = useUnsavedChangesGuard(form.formState.isDirty);
-
-  function handleSaved(): void {
-    showToast(t('common.saved'));
-    guard.allowLeaving();
-    navigation.goBack();
-  }
+export function EditProfileScreen() {
+  const { form, isRider, submit, isSaving } = useProfileForm(() => exitAfterSave());
+  const { guard, exitAfterSave } = useEditorExit(form.formState.isDirty);
 
   return (
     <Screen
