@@ -58,7 +58,7 @@ const serverCommands = [
 ];
 const mobileCommands = [
   { name: 'metro', command: `react-native start --no-interactive --port ${DEV_PORTS.metro}` },
-  { name: 'preview', command: 'vite dev dev' },
+  { name: 'preview', command: 'tsx ../../scripts/waitForServer.mts && vite dev dev' },
 ];
 
 const { result } = concurrently(
