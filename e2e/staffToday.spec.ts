@@ -61,7 +61,7 @@ test('a cancellation reaches the riders with its reason', async ({ openApp, serv
 
   await expect(page.getByText('ألغاها فريق العمليات')).toBeVisible();
   expect(await server.listPushes('activeRider')).toMatchObject([
-    { type: 'trip_cancelled', payload: { text: 'عطل في المركبة' } },
+    { type: 'trip_cancelled', payload: { payload: { text: 'عطل في المركبة' } } },
   ]);
 });
 

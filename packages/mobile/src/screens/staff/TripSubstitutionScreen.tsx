@@ -13,11 +13,10 @@ import { Button, Card, FormSwitchRow, Notice, Screen } from '../../components/ui
 import { useCity } from '../../context/CityContext';
 import { substitutionSchema } from '../../helpers/tripSchemas';
 import { summarizeTrip } from '../../helpers/tripStatus';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { useStaffTrip, useSubstituteTrip } from '../../hooks/useStaffTrips';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { showFormError } from '../../services/errorMessages';
-import { showToast } from '../../services/toast';
 import { t } from '../../strings';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -37,13 +36,9 @@ function SubstitutionForm({ trip }: { trip: StaffTrip }) {
   });
   const { control, formState, setValue } = form;
   const [driverName, vehiclePlate] = useWatch({ control, name: ['driverName', 'vehiclePlate'] });
-  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const { guard, exitAfterSave } = useEditorExit(formState.isDirty, t('today.substitution.done'));
   const substitute = useSubstituteTrip({
-    onSuccess: () => {
-      showToast(t('today.substitution.done'));
-      guard.allowLeaving();
-      navigation.goBack();
-    },
+    onSuccess: exitAfterSave,
     onError: error => showFormError(form, error),
   });
   const submit = form.handleSubmit(({ driverId, vehicleId, includesOtherTrip }) =>

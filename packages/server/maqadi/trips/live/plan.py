@@ -117,6 +117,6 @@ def build_trip_plan(trip: Trip, pickups: Sequence[Pickup]) -> TripPlan:
             )
             for pickup in pickups
         ],
-        saved_position=LastPosition.from_columns(trip.last_lat, trip.last_lng, trip.last_at),
+        saved_position=LastPosition.from_trip(trip),
         signature=zlib.crc32(json.dumps(signature_values).encode()),
     )

@@ -9,7 +9,13 @@ from maqadi.common.geometry import Point
 from maqadi.trips.eta import Position, TripEstimator
 from maqadi.trips.live.messages import PickupProgress, TripProgress
 from maqadi.trips.live.plan import TripPlan, build_trip_plan
-from maqadi.trips.live.store import LastPosition, LiveValues, read_live_values
+from maqadi.trips.live.store import (
+    LATE_AFTER_SECONDS,
+    STALE_AFTER_SECONDS,
+    LastPosition,
+    LiveValues,
+    read_live_values,
+)
 from maqadi.trips.models import (
     ACTIVE_PICKUP_STATUSES,
     AWAITING_PICKUP_STATUSES,
@@ -18,9 +24,6 @@ from maqadi.trips.models import (
     Trip,
     TripStatus,
 )
-
-STALE_AFTER_SECONDS = 90
-LATE_AFTER_SECONDS = 5 * 60
 
 # Seconds from the last position to each stop; None for a resolved or passed stop.
 StopEstimates = Sequence[float | None]

@@ -9,9 +9,12 @@ from typing import NamedTuple, Self, cast
 from redis import RedisError
 
 from maqadi.common.redis import build_redis_key, get_redis_client
+from maqadi.trips.models import Trip
 
 logger = logging.getLogger(__name__)
 
+STALE_AFTER_SECONDS = 90
+LATE_AFTER_SECONDS = 5 * 60
 # Bounds how long a plan can stay outdated after Redis missed its replacement.
 PLAN_TTL_SECONDS = 5 * 60
 TRACKING_TTL_SECONDS = 6 * 60 * 60
@@ -29,11 +32,15 @@ class LastPosition(NamedTuple):
     def updated_at(self) -> datetime:
         return datetime.fromtimestamp(self.timestamp, UTC)
 
+    @property
+    def is_late(self) -> bool:
+        return self.delay_seconds > LATE_AFTER_SECONDS
+
     @classmethod
-    def from_columns(cls, lat: float | None, lng: float | None, at: datetime | None) -> Self | None:
-        if lat is None or lng is None or at is None:
+    def from_trip(cls, trip: Trip) -> Self | None:
+        if trip.last_lat is None or trip.last_lng is None or trip.last_at is None:
             return None
-        return cls(lat, lng, at.timestamp())
+        return cls(trip.last_lat, trip.last_lng, trip.last_at.timestamp())
 
 
 class LiveValues(NamedTuple):
@@ -72,6 +79,18 @@ def read_last_positions(trip_ids: Sequence[int]) -> dict[int, LastPosition]:
     }
 
 
+def read_recently_late_trip_ids(timestamp: float) -> list[int]:
+    """Return the trips that had a late position in the STALE_AFTER_SECONDS before `timestamp`."""
+    try:
+        trip_ids = get_redis_client().zrangebyscore(
+            build_redis_key("late_trips"), timestamp - STALE_AFTER_SECONDS, "+inf"
+        )
+    except RedisError:
+        logger.warning("Reading the late trips from Redis failed.")
+        return []
+    return [int(trip_id) for trip_id in cast(list[str], trip_ids)]
+
+
 def write_plan(trip_id: int, plan_json: str) -> None:
     get_redis_client().set(build_trip_key(trip_id, "plan"), plan_json, ex=PLAN_TTL_SECONDS)
 
@@ -91,6 +110,10 @@ def write_position(
     pipeline.set(build_trip_key(trip_id, "position"), json.dumps(position), ex=TRACKING_TTL_SECONDS)
     pipeline.rpush(trace_key, json.dumps([position.lat, position.lng, recorded_timestamp]))
     pipeline.expire(trace_key, TRACKING_TTL_SECONDS)
+    if position.is_late:
+        late_key = build_redis_key("late_trips")
+        pipeline.zadd(late_key, {str(trip_id): position.timestamp})
+        pipeline.zremrangebyscore(late_key, 0, position.timestamp - STALE_AFTER_SECONDS)
     pipeline.execute()
 
 

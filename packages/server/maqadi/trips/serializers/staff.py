@@ -6,7 +6,8 @@ from rest_framework import serializers
 
 from maqadi.common.fields import BoundedTextField, PointField, WholeNumberField
 from maqadi.lines.models import MAX_REASON_LENGTH
-from maqadi.trips.selectors.staff import TripException, TripFilter
+from maqadi.trips.selectors.exceptions import TripException
+from maqadi.trips.selectors.staff import TripFilter
 from maqadi.trips.serializers.base import TripSummarySerializer
 from maqadi.trips.serializers.driver import DriverTripSerializer
 
@@ -19,13 +20,11 @@ class StaffTripRowSerializer(TripSummarySerializer):
     driver_name = serializers.CharField(source="trip.driver.display_name", allow_null=True)
     rider_count = serializers.IntegerField(source="trip.rider_count")
     boarded_count = serializers.IntegerField()
-    exception = serializers.ChoiceField(
-        TripException.choices, source="state.exception", allow_null=True
-    )
+    exception = serializers.ChoiceField(TripException.choices, allow_null=True)
     delay_minutes = serializers.IntegerField()
-    position = PointField(source="state.last_position", allow_null=True)
+    position = PointField(source="last_position", allow_null=True)
     position_updated_at = serializers.DateTimeField(
-        source="state.last_position.updated_at", allow_null=True
+        source="last_position.updated_at", allow_null=True
     )
 
 

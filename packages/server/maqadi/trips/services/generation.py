@@ -119,6 +119,8 @@ def update_unstarted_trips(trips: Sequence[Trip], closure_reasons: ClosureReason
         {trip.line_id for trip in trips}
     )
     previous_values = {trip.id: read_fields(trip, SYNCED_FIELDS) for trip in trips}
+    # A trip that was just created has no driver or rider count yet, and no sockets.
+    watched_trip_ids = {trip.id for trip in trips if trip.driver_id or trip.rider_count}
     pickups_by_trip = load_pickups(trips)
     changed_trips = []
     user_ids: set[UUID] = set()
@@ -132,8 +134,10 @@ def update_unstarted_trips(trips: Sequence[Trip], closure_reasons: ClosureReason
         changed_trips.append(trip)
         user_ids.update(previous_driver_ids, list_driver_user_ids(trip))
         user_ids.update(pickup.rider_id for pickup in pickups_by_trip[trip.id])
-        # A trip that had no driver is new, or has nobody watching it.
-        if previous_driver_ids and read_fields(trip, VISIBLE_STATE_FIELDS) != previous_state:
+        if (
+            trip.id in watched_trip_ids
+            and read_fields(trip, VISIBLE_STATE_FIELDS) != previous_state
+        ):
             publish_trip_progress(trip, pickups_by_trip[trip.id])
 
     if changed_trips:

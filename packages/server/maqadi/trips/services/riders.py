@@ -8,6 +8,8 @@ from django.db.models import QuerySet
 
 from maqadi.accounts.models import User
 from maqadi.bookings.selectors import filter_riding_subscriptions
+from maqadi.common.topics import Topic
+from maqadi.realtime.services import publish_change, publish_staff_change
 from maqadi.trips.models import (
     AWAITING_PICKUP_STATUSES,
     OPEN_TRIP_STATUSES,
@@ -18,7 +20,7 @@ from maqadi.trips.models import (
     TripStatus,
 )
 from maqadi.trips.selectors.pickups import compute_pickups, load_pickups
-from maqadi.trips.services.announcements import announce_trip_change
+from maqadi.trips.services.announcements import list_driver_user_ids, publish_trip_progress
 from maqadi.trips.services.locking import lock_trips
 from maqadi.trips.timetable import exclude_withdrawn_pickups
 
@@ -62,7 +64,10 @@ def refresh_rider_trips(rider: User, trips: list[Trip]) -> None:
     pickups_by_trip = load_pickups(trips)
     Trip.objects.bulk_update(trips, ["planned_start_at", "planned_end_at", "rider_count"])
     for trip in trips:
-        announce_trip_change(trip, pickups_by_trip[trip.id])
+        publish_trip_progress(trip, pickups_by_trip[trip.id])
+    driver_ids = {user_id for trip in trips for user_id in list_driver_user_ids(trip)}
+    publish_change([rider.id, *driver_ids], Topic.SCHEDULE, Topic.TRIPS)
+    publish_staff_change(Topic.TRIPS)
 
 
 @transaction.atomic

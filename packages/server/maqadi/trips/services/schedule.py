@@ -10,8 +10,7 @@ from maqadi.accounts.services import lock_user
 from maqadi.common.clock import get_city_date
 from maqadi.common.ride_times import validate_ride_times
 from maqadi.common.topics import Topic
-from maqadi.lines.models import Line
-from maqadi.realtime.services import publish_change, publish_staff_change
+from maqadi.realtime.services import publish_staff_change
 from maqadi.schedules import services as schedules
 from maqadi.trips.errors import DayNotOperatingError, RideNotChangeableError, ScheduleMissingError
 from maqadi.trips.models import Trip
@@ -33,12 +32,7 @@ def lock_schedule(rider: User, service_date: date | None = None) -> list[Trip]:
     return lock_trips(trips.filter(service_date=service_date) if service_date else trips)
 
 
-def apply_schedule_change(rider: User, trips: list[Trip]) -> None:
-    refresh_rider_trips(rider, trips)
-    publish_change([rider.id], Topic.SCHEDULE, Topic.TRIPS)
-
-
-def require_operating_days(rider: User, weekdays: Collection[int], field: str) -> Line:
+def require_operating_days(rider: User, weekdays: Collection[int], field: str) -> None:
     line = find_rider_line(rider)
     if line is None:
         raise ScheduleMissingError("The rider has no paid period, and therefore no schedule.")
@@ -46,7 +40,6 @@ def require_operating_days(rider: User, weekdays: Collection[int], field: str) -
         raise DayNotOperatingError(
             f"Line {line.id} does not operate on weekdays {sorted(closed_weekdays)}.", field=field
         )
-    return line
 
 
 @transaction.atomic
@@ -70,7 +63,7 @@ def update_schedule_day(
         return_time=return_time,
         ends_next_day=ends_next_day,
     )
-    apply_schedule_change(rider, trips)
+    refresh_rider_trips(rider, trips)
     publish_staff_change(Topic.LINES)
 
 
@@ -88,7 +81,7 @@ def update_shift(
         ends_next_day=ends_next_day,
         weekdays=weekdays,
     )
-    apply_schedule_change(rider, trips)
+    refresh_rider_trips(rider, trips)
     publish_staff_change(Topic.LINES)
 
 
@@ -106,7 +99,7 @@ def skip_rides(rider: User, service_date: date, directions: Collection[str]) -> 
     trips = lock_schedule(rider, service_date)
     require_changeable_rides(rider, service_date, directions)
     schedules.add_skipped_rides(rider, service_date, directions)
-    apply_schedule_change(rider, trips)
+    refresh_rider_trips(rider, trips)
 
 
 @transaction.atomic
@@ -114,4 +107,4 @@ def undo_skipped_rides(rider: User, service_date: date, directions: Collection[s
     trips = lock_schedule(rider, service_date)
     require_changeable_rides(rider, service_date, directions)
     schedules.remove_skipped_rides(rider, service_date, directions)
-    apply_schedule_change(rider, trips)
+    refresh_rider_trips(rider, trips)

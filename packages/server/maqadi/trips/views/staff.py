@@ -38,9 +38,9 @@ class TripListView(BaseStaffView):
         parameters=[TripFilterQuerySerializer],
     )
     def get(self, request: Request) -> Response:
-        states = staff.list_today_states(self.parse_query(TripFilterQuerySerializer)["filter"])
-        page_states, next_offset = slice_page(states, **self.parse_query(PageQuerySerializer))
-        results = StaffTripRowSerializer(staff.load_trip_rows(page_states), many=True).data
+        keys = staff.list_today_keys(self.parse_query(TripFilterQuerySerializer)["filter"])
+        page_keys, next_offset = slice_page(keys, **self.parse_query(PageQuerySerializer))
+        results = StaffTripRowSerializer(staff.load_trip_rows(page_keys), many=True).data
         return Response({"results": results, "next_offset": next_offset})
 
 
@@ -60,8 +60,7 @@ class TripMapView(BaseStaffView):
         responses=StaffTripRowSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        rows = staff.load_trip_rows(staff.list_map_states())
-        return Response(StaffTripRowSerializer(rows, many=True).data)
+        return Response(StaffTripRowSerializer(staff.list_map_rows(), many=True).data)
 
 
 class TripView(BaseStaffView):

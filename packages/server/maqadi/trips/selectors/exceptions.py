@@ -1,0 +1,68 @@
+"""Which trips need staff's attention. The database classifies them, so that it can also page."""
+
+from datetime import datetime, timedelta
+
+from django.db import models
+from django.db.models import Case, F, Q, QuerySet, Value, When
+
+from maqadi.common.clock import get_current_time
+from maqadi.trips.live.store import (
+    LATE_AFTER_SECONDS,
+    STALE_AFTER_SECONDS,
+    read_last_positions,
+    read_recently_late_trip_ids,
+)
+from maqadi.trips.models import Trip, TripStatus
+
+# A trip counts as not ended once it has run this much longer than planned.
+NOT_ENDED_MARGIN = timedelta(minutes=30)
+
+
+class TripException(models.TextChoices):
+    """In the order in which Today lists them."""
+
+    NOT_STARTED = "not_started"
+    UNASSIGNED = "unassigned"
+    STALE = "stale"
+    LATE = "late"
+    NOT_ENDED = "not_ended"
+
+
+def find_stale_trip_ids(now: datetime) -> list[int]:
+    """PostgreSQL's copy of a position lags, so Redis confirms each trip that looks silent."""
+    deadline = now - timedelta(seconds=STALE_AFTER_SECONDS)
+    silent_trips = Trip.objects.filter(
+        Q(last_at__lte=deadline) | Q(last_at=None, started_at__lte=deadline),
+        status=TripStatus.RUNNING,
+    )
+    trip_ids = list(silent_trips.values_list("id", flat=True))
+    positions = read_last_positions(trip_ids)
+    return [
+        trip_id
+        for trip_id in trip_ids
+        if trip_id not in positions or positions[trip_id].updated_at <= deadline
+    ]
+
+
+def find_late_trip_ids(now: datetime) -> list[int]:
+    positions = read_last_positions(read_recently_late_trip_ids(now.timestamp()))
+    return [trip_id for trip_id, position in positions.items() if position.is_late]
+
+
+def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Trip]:
+    """Add `exception`: the first TripException that applies, or null."""
+    now = get_current_time()
+    is_scheduled, is_running = Q(status=TripStatus.SCHEDULED), Q(status=TripStatus.RUNNING)
+    end_deadline = now - NOT_ENDED_MARGIN
+    planned_duration = F("planned_end_at") - F("planned_start_at")
+    conditions = {
+        TripException.UNASSIGNED: is_scheduled & (Q(driver=None) | Q(vehicle=None)),
+        TripException.NOT_STARTED: is_scheduled
+        & Q(planned_start_at__lt=now - timedelta(seconds=LATE_AFTER_SECONDS)),
+        TripException.NOT_ENDED: is_running
+        & Q(planned_end_at__lt=end_deadline, started_at__lt=end_deadline - planned_duration),
+        TripException.STALE: Q(id__in=find_stale_trip_ids(now)),
+        TripException.LATE: is_running & Q(id__in=find_late_trip_ids(now)),
+    }
+    cases = [When(condition, then=Value(name.value)) for name, condition in conditions.items()]
+    return trips.annotate(exception=Case(*cases))
