@@ -132,7 +132,7 @@ test("adding a rider's number makes that account staff", async ({ openApp }) => 
   await getField(page, 'رقم الهاتف').fill('0770 000 0010');
   await submitSheet(page, 'أضف العضو');
 
-  await expect(getHeading(await openApp('newRider'), 'غرفة العمليات')).toBeVisible();
+  await expect(getButton(await openApp('newRider'), 'فريق العمليات')).toBeVisible();
 });
 
 test('a settled refund moves to the settled list', async ({ openApp }) => {

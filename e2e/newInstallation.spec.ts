@@ -22,6 +22,7 @@ import {
   NEW_PLATE,
   openMenuItem,
 } from './support/management';
+import { enterCode, submitPhone, waitForCodeScreen } from './support/signIn';
 
 const RIDER = { name: 'زهراء علي', phone: '+9647805556677' } as const;
 
@@ -48,7 +49,10 @@ test("an empty database reaches a paid rider's finished trip", async ({ openApp,
   });
 
   await test.step('a rider requests a seat, gets one and pays', async () => {
-    const rider = await openApp(RIDER.phone);
+    const rider = await openApp();
+    await submitPhone(rider, RIDER.phone);
+    await waitForCodeScreen(rider);
+    await enterCode(rider, await server.getSmsCode(RIDER.phone));
     await rider.getByRole('textbox', { name: 'الاسم الكامل' }).fill(RIDER.name);
     await rider.getByRole('radio').first().click();
     await getButton(rider, 'ابدأ').click();

@@ -1,4 +1,4 @@
-"""Serializers and the filter of records that concern one line or, when the line is null, all lines."""
+"""Serializers and the filter of records that concern one line, or all lines for null."""
 
 from typing import Any
 
