@@ -30,6 +30,8 @@ export function TimeField({
 }: TimeFieldProps) {
   const [draftTime, setDraftTime] = useState<string | null>(null);
   const closeSheet = () => setDraftTime(null);
+  // A wheel can report one more scroll after the sheet has closed; that must not reopen it.
+  const changeDraftTime = (time: string) => setDraftTime(current => current && time);
   return (
     <>
       <PickerField
@@ -41,7 +43,7 @@ export function TimeField({
       />
       {draftTime !== null && (
         <Sheet isOpen onClose={closeSheet} title={fieldProps.label} isContentDraggable={false}>
-          <TimeWheel value={draftTime} onChange={setDraftTime} minuteStep={minuteStep} />
+          <TimeWheel value={draftTime} onChange={changeDraftTime} minuteStep={minuteStep} />
           <Button
             label={t('common.done')}
             onPress={() => {
