@@ -55,7 +55,10 @@ export function formatBoardedCount({ boardedCount, riderCount }: StaffTripRow): 
 
 /** The one fact that staff need next to the trip's status. */
 export function formatTripProgress(row: StaffTripRow, timeZone: string): string {
-  const formatAt = (instant: string) => ({ time: formatCityTime(instant, timeZone) });
+  // A no-break space keeps the period's letter on the line of its time.
+  const formatAt = (instant: string) => ({
+    time: formatCityTime(instant, timeZone).replace(' ', '\u00a0'),
+  });
   if (row.exception === 'stale') {
     return row.positionUpdatedAt
       ? t('today.details.lastPosition', formatAt(row.positionUpdatedAt))
