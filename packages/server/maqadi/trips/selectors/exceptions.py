@@ -1,6 +1,7 @@
 """Which trips need staff's attention. The database classifies them, so that it can also page."""
 
 from datetime import datetime, timedelta
+from typing import Any
 
 from django.db import models
 from django.db.models import Case, F, Q, QuerySet, Value, When
@@ -49,7 +50,7 @@ def find_late_trip_ids(now: datetime) -> list[int]:
     return [trip_id for trip_id, position in positions.items() if position.is_late]
 
 
-def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Trip]:
+def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Any]:
     """Add `exception`: the first TripException that applies, or null."""
     now = get_current_time()
     is_scheduled, is_running = Q(status=TripStatus.SCHEDULED), Q(status=TripStatus.RUNNING)

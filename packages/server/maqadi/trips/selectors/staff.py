@@ -82,7 +82,7 @@ class StaffTrip(TripDetail):
         return self.trip.is_driver_substituted or self.trip.is_vehicle_substituted
 
 
-def filter_today_trips() -> QuerySet[Trip]:
+def filter_today_trips() -> QuerySet[Any]:
     return annotate_exception(
         Trip.objects.filter(
             build_today_filter(), Q(rider_count__gt=0) | Q(status=TripStatus.RUNNING)
