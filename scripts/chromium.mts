@@ -13,6 +13,14 @@ export const PHONE_OPTIONS = {
   permissions: ['clipboard-read', 'clipboard-write'],
 } satisfies BrowserContextOptions;
 
+// The headless shell is preferred: it starts no browser interface for each context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function isExecutable(filePath: string): boolean {
   try {
     accessSync(filePath, constants.X_OK);
@@ -31,8 +39,7 @@ function findExecutable(...names: string[]): string | undefined {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
+  const executablePath = process.env.CHROMIUM_PATH ?? findExecutable(...EXECUTABLE_NAMES);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
