@@ -12,7 +12,7 @@ export async function openAppPage(
 ): Promise<Page> {
   const page = await context.newPage();
   await page.addInitScript(deviceJson => {
-    if (!sessionStorage.getItem('device')) {
+    if (window === window.top && !sessionStorage.getItem('device')) {
       sessionStorage.setItem('device', deviceJson);
     }
   }, JSON.stringify(device));
