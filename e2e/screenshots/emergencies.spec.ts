@@ -65,7 +65,7 @@ test('staff emergencies with open reports', async ({ openApp, server }) => {
   await expect(staff.getByText('نُبّه المناوب')).toBeVisible();
   await capture(staff, 'staff-open');
 
-  await staff.getByRole('button', { name: 'بلاغات طوارئ لم تُستلم' }).click();
+  await staff.getByRole('button', { name: 'بلاغان لم يُستلما' }).click();
   await expect(staff.getByRole('button', { name: 'اتصل بالسائق' })).toBeVisible();
   await capture(staff, 'staff-detail-open', { isTall: true });
 
@@ -84,10 +84,10 @@ test('staff emergencies with open reports', async ({ openApp, server }) => {
   await capture(staff, 'staff-detail-without-position');
 });
 
-test('staff emergencies without a server', async ({ openApp, context }) => {
+test('staff emergencies that fail to load', async ({ openApp, context }) => {
   await context.route('**/staff/emergencies?*', route => route.fulfill({ status: 503 }));
   const staff = await openApp('staff');
   await staff.getByRole('tab', { name: 'الطوارئ' }).click();
   await expect(staff.getByRole('button', { name: 'أعد المحاولة' })).toBeVisible();
-  await capture(staff, 'staff-offline');
+  await capture(staff, 'staff-error');
 });

@@ -34,7 +34,7 @@ test('rider threads and chat', async ({ openApp }) => {
 });
 
 test('rider threads that fail to load', async ({ openApp, context }) => {
-  await context.route('**/support/threads?*', route => route.fulfill({ status: 400 }));
+  await context.route('**/support/threads?*', route => route.fulfill({ status: 503 }));
   const rider = await openApp('activeRider');
   await rider.getByRole('button', { name: 'الدعم' }).click();
   await expect(rider.getByRole('button', { name: 'أعد المحاولة' })).toBeVisible();

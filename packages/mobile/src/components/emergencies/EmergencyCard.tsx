@@ -26,7 +26,10 @@ export function EmergencyHeadline({ emergency, now, timeZone }: EmergencyHeadlin
     <Row>
       <IconTile icon={Siren} tone={tone} isRound />
       <Column flex={1} gap="none">
-        <AppText variant="heading">{formatReporterName(emergency)}</AppText>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <AppText variant="heading">{formatReporterName(emergency)}</AppText>
+          <StatusPill tone={tone} label={t(`emergencies.staff.statuses.${status}`)} />
+        </Row>
         <AppText variant="caption" color="textSecondary">
           {joinDetails(
             t(`emergencies.staff.roles.${reporter.role}`),
@@ -34,7 +37,6 @@ export function EmergencyHeadline({ emergency, now, timeZone }: EmergencyHeadlin
           )}
         </AppText>
       </Column>
-      <StatusPill tone={tone} label={t(`emergencies.staff.statuses.${status}`)} />
     </Row>
   );
 }

@@ -13,6 +13,7 @@ import { formatCityDateTime } from '../../helpers/cityTime';
 import type { UnsentMessage } from '../../helpers/supportMessages';
 import { joinDetails } from '../../helpers/text';
 import { generateUuid } from '../../helpers/uuid';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useMarkThreadRead, useSupportMessages } from '../../hooks/useSupportMessages';
@@ -25,7 +26,7 @@ interface SupportChatProps {
   /** Undefined while it loads. */
   thread: SupportThread | undefined;
   headerAction?: ReactNode;
-  /** Shown between the header and the messages. */
+  /** Shown between the header and the messages, except while the keyboard needs the room. */
   summary?: ReactNode;
   /** Shown above the composer of a closed thread. */
   closedNotice: ReactNode;
@@ -42,6 +43,7 @@ export function SupportChat({
   const { timeZone } = useCity();
   const now = useServerTime();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState('');
   const { query, messages, unsentMessages, sendMessage } = useSupportMessages(threadId);
   const guard = useUnsavedChangesGuard(draft.trim() !== '' || unsentMessages.length > 0);
@@ -107,7 +109,7 @@ export function SupportChat({
         )
       }
     >
-      {!!summary && <View style={styles.section}>{summary}</View>}
+      {!!summary && !isKeyboardVisible && <View style={styles.section}>{summary}</View>}
       <Column flex={1} style={!query.data && styles.section}>
         <QueryState query={query}>
           {() => (

@@ -30,9 +30,7 @@ function AlertCard({ emergency, openCount }: { emergency: StaffEmergency; openCo
       <Icon icon={Siren} size={26} color="onFill" />
       <Column flex={1} gap="none">
         <AppText aria-live="assertive" variant="heading" color="onFill">
-          {openCount > 1
-            ? t('emergencies.staff.alertWithCount', { total: openCount })
-            : t('emergencies.staff.alert')}
+          {t('emergencies.staff.alert', { count: openCount })}
         </AppText>
         <AppText variant="caption" color="onFill" numberOfLines={1}>
           {joinDetails(

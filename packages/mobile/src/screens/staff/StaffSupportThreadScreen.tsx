@@ -3,7 +3,6 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import type { SupportRider } from '../../api';
 import {
-  Avatar,
   Button,
   Card,
   Column,
@@ -33,7 +32,6 @@ function RiderSummary({ rider, onPress }: { rider: SupportRider; onPress: () => 
       <Row>
         <Column flex={1}>
           <ListRow
-            leading={<Avatar name={rider.fullName} />}
             title={rider.fullName}
             subtitle={
               period
