@@ -17,6 +17,8 @@ from maqadi.notifications.serializers import NotificationSerializer
 
 logger = logging.getLogger(__name__)
 
+# A batch must be sent within FIRST_RETRY_DELAY, or another worker repeats it.
+CLAIM_BATCH_SIZE = 10
 FIRST_RETRY_DELAY = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 DEFAULT_PUSH_LIFETIME = timedelta(hours=24)
@@ -35,33 +37,41 @@ class PushSender(Protocol):
 def send_pending_pushes(notifications: QuerySet[Notification]) -> None:
     """Attempt each push of `notifications` that is due. Safe to run concurrently."""
     sender: PushSender = import_string(settings.PUSH_SENDER)()
-    while notification := _claim_next_push(notifications):
-        lifetime = PUSH_LIFETIMES.get(notification.type, DEFAULT_PUSH_LIFETIME)
-        is_expired = get_current_time() - notification.created_at > lifetime
-        if is_expired or _attempt_push(sender, notification):
-            Notification.objects.filter(id=notification.id).update(next_push_at=None)
+    while batch := _claim_due_pushes(notifications):
+        bodies = camelize(NotificationSerializer(batch, many=True).data)
+        completed_ids = [
+            notification.id
+            for notification, body in zip(batch, bodies, strict=True)
+            if _is_push_expired(notification) or _attempt_push(sender, notification, body)
+        ]
+        Notification.objects.filter(id__in=completed_ids).update(next_push_at=None)
 
 
 @transaction.atomic
-def _claim_next_push(notifications: QuerySet[Notification]) -> Notification | None:
-    """Schedule the retry before the attempt, so that a crash during the attempt loses nothing."""
+def _claim_due_pushes(notifications: QuerySet[Notification]) -> list[Notification]:
+    """Schedule the retries before the attempts, so that a crash during them loses nothing."""
     current_time = get_current_time()
-    notification = (
-        notifications.filter(next_push_at__lte=current_time)
-        .select_for_update(skip_locked=True)
-        .order_by("next_push_at")
-        .first()
+    due_notifications = notifications.filter(next_push_at__lte=current_time)
+    batch = list(
+        due_notifications.select_for_update(skip_locked=True).order_by("next_push_at", "id")[
+            :CLAIM_BATCH_SIZE
+        ]
     )
-    if notification:
-        retry_delay = FIRST_RETRY_DELAY * 2 ** min(notification.push_attempt_count, 10)
-        notification.next_push_at = current_time + min(retry_delay, MAX_RETRY_DELAY)
-        notification.push_attempt_count += 1
-        notification.save(update_fields=["next_push_at", "push_attempt_count"])
-    return notification
+    for attempt_count in {notification.push_attempt_count for notification in batch}:
+        retry_delay = min(FIRST_RETRY_DELAY * 2 ** min(attempt_count, 10), MAX_RETRY_DELAY)
+        ids = [item.id for item in batch if item.push_attempt_count == attempt_count]
+        Notification.objects.filter(id__in=ids).update(
+            next_push_at=current_time + retry_delay, push_attempt_count=attempt_count + 1
+        )
+    return batch
 
 
-def _attempt_push(sender: PushSender, notification: Notification) -> bool:
-    payload = camelize(NotificationSerializer(notification).data)
+def _is_push_expired(notification: Notification) -> bool:
+    lifetime = PUSH_LIFETIMES.get(notification.type, DEFAULT_PUSH_LIFETIME)
+    return get_current_time() - notification.created_at > lifetime
+
+
+def _attempt_push(sender: PushSender, notification: Notification, payload: dict[str, Any]) -> bool:
     try:
         sender.send(notification.user_id, notification.type, payload)
     except Exception as error:
