@@ -186,7 +186,7 @@ test('closures and announcements', async ({ openApp }) => {
 test('riders', async ({ openApp }) => {
   const page = await openApp('staff');
   await openMenuItem(page, 'الركاب');
-  await captureText(page, 'riders', /^مقعد \d/);
+  await captureText(page, 'riders', /مقعد \d/);
   await page.getByPlaceholder('ابحث بالاسم أو الهاتف').fill('غير موجود');
   await captureText(page, 'riders-no-results', 'لا نتائج مطابقة');
   await goBack(page);

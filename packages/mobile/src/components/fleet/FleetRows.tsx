@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bus from 'lucide-react-native/icons/bus';
 
 import type { LineDriver, LineVehicle, ServedLine } from '../../api';
-import { formatPhone, isolateLeftToRight, joinDetails } from '../../helpers/text';
+import { isolateLeftToRight, joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
 import { Avatar, ListRow, StatusPill } from '../ui';
 
@@ -32,7 +32,7 @@ export function DriverRow({ driver, onPress }: DriverRowProps) {
     <ListRow
       leading={<Avatar name={driver.displayName} />}
       title={driver.displayName}
-      subtitle={driver.lines ? describeLines(driver.lines) : formatPhone(driver.phone)}
+      subtitle={driver.lines ? describeLines(driver.lines) : null}
       trailing={<DriverStatusPill driver={driver} />}
       onPress={onPress}
     />
@@ -45,18 +45,18 @@ interface VehicleRowProps {
 }
 
 export function VehicleRow({ vehicle, onPress }: VehicleRowProps) {
-  const description = joinDetails(vehicle.model, vehicle.colour);
+  const description = joinDetails(
+    vehicle.model,
+    vehicle.colour,
+    t('common.seatCount', { count: vehicle.seatCount }),
+  );
   return (
     <ListRow
       icon={Bus}
       title={isolateLeftToRight(vehicle.plate)}
       subtitle={vehicle.lines ? `${description}\n${describeLines(vehicle.lines)}` : description}
       trailing={
-        vehicle.isActive ? (
-          <StatusPill label={t('common.seatCount', { count: vehicle.seatCount })} />
-        ) : (
-          <StatusPill label={t('fleet.vehicles.inactive')} tone="danger" />
-        )
+        !vehicle.isActive && <StatusPill label={t('fleet.vehicles.inactive')} tone="danger" />
       }
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 // A rider or driver with their phone number and a button that calls it.
 import Phone from 'lucide-react-native/icons/phone';
 
-import { formatPhone, joinDetails } from '../../helpers/text';
+import { formatPhone } from '../../helpers/text';
 import { useDialer } from '../../hooks/useDialer';
 import { t } from '../../strings';
 import { Avatar, IconButton, ListRow } from '../ui';
@@ -20,7 +20,7 @@ export function PersonRow({ name, phone, detail }: PersonRowProps) {
     <ListRow
       leading={<Avatar name={title} />}
       title={title}
-      subtitle={joinDetails(detail, phone && formatPhone(phone))}
+      subtitle={[detail, phone && formatPhone(phone)].filter(Boolean).join('\n')}
       trailing={
         !!phone && <IconButton icon={Phone} label={t('common.call')} onPress={() => dial(phone)} />
       }

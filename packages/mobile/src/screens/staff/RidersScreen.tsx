@@ -60,18 +60,15 @@ function RiderRow({ rider }: { rider: RiderSummary }) {
     <ListRow
       leading={<Avatar name={rider.fullName} />}
       title={rider.fullName}
-      subtitle={seat ? `${phone}\n${seat.lineName}` : phone}
-      trailing={
-        seat && (
-          <StatusPill
-            label={joinDetails(
-              t('common.seats.label', { number: seat.number }),
-              seat.status === 'held' && t('common.seats.held'),
-            )}
-            tone={seat.status === 'held' ? 'warning' : 'success'}
-          />
-        )
+      subtitle={
+        seat
+          ? `${phone}\n${joinDetails(seat.lineName, t('common.seats.label', { number: seat.number }))}`
+          : phone
       }
+      trailing={
+        seat?.status === 'held' && <StatusPill label={t('common.seats.held')} tone="warning" />
+      }
+      hasChevron
     />
   );
 }

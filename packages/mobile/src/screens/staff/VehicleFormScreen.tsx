@@ -89,15 +89,13 @@ function VehicleForm({ vehicle }: { vehicle?: FleetVehicle }) {
       }
     >
       <Card>
-        <Row gap="lg">
-          <Illustration name="shuttle" width={120} />
-          <Column flex={1} gap="xs">
-            {!!plate.trim() && <Plate plate={plate} />}
-            <AppText variant="caption" color="textSecondary">
-              {joinDetails(model, colour) || t('fleet.vehicles.preview')}
-            </AppText>
-          </Column>
-        </Row>
+        <Column align="center" gap="sm">
+          <Illustration name="shuttle" width={140} />
+          {!!plate.trim() && <Plate plate={plate} />}
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {joinDetails(model, colour) || t('fleet.vehicles.preview')}
+          </AppText>
+        </Column>
       </Card>
       <FormTextField
         control={control}

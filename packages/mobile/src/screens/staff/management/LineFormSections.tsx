@@ -87,31 +87,31 @@ export function TimesSection({ hasRiders }: { hasRiders: boolean }) {
   return (
     <>
       <SectionTitle title={t('lines.form.times')} />
-      <Card>
-        <Row align="flex-start">
-          <FormTimeField
-            control={control}
-            name="arrivalTime"
-            label={t('lines.form.arrivalTime')}
-            flex={1}
-          />
-          <FormTimeField
-            control={control}
-            name="returnTime"
-            label={t('lines.form.returnTime')}
-            flex={1}
-          />
-        </Row>
-        {hasRiders && formState.dirtyFields.arrivalTime && (
-          <Notice tone="warning" message={t('lines.form.pickupShift')} />
-        )}
-        <FormSwitchRow
+
+      <Row align="flex-start">
+        <FormTimeField
           control={control}
-          name="endsNextDay"
-          label={t('lines.form.endsNextDay')}
-          description={t('lines.form.endsNextDayHint')}
+          name="arrivalTime"
+          label={t('lines.form.arrivalTime')}
+          flex={1}
         />
-      </Card>
+        <FormTimeField
+          control={control}
+          name="returnTime"
+          label={t('lines.form.returnTime')}
+          flex={1}
+        />
+      </Row>
+      {hasRiders && formState.dirtyFields.arrivalTime && (
+        <Notice tone="warning" message={t('lines.form.pickupShift')} />
+      )}
+      <FormSwitchRow
+        control={control}
+        name="endsNextDay"
+        label={t('lines.form.endsNextDay')}
+        description={t('lines.form.endsNextDayHint')}
+      />
+
       <FormWeekdayPicker
         control={control}
         name="operatingDays"
