@@ -16,7 +16,6 @@ import {
   Sheet,
 } from '../../../components/ui';
 import { isGoodFit } from '../../../helpers/lineFit';
-import { MAX_PLACE_NAME_LENGTH } from '../../../helpers/requestSchema';
 import type { AssignmentDraft } from '../../../hooks/useAssignmentDraft';
 import { useLineCandidates } from '../../../hooks/useRequestReview';
 import { useSearchQuery } from '../../../hooks/useSearchQuery';
