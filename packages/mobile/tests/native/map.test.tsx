@@ -1,7 +1,9 @@
-// The map adapter's camera, gestures and gliding vehicle.
-import { act, render } from '@testing-library/react-native';
+// The map adapter's camera, gestures and vehicle animation.
+import { NavigationContext } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
-import MapView from 'react-native-maps';
+import { Platform } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
 
 import { computeRegion } from '../../src/native/map/camera';
 import { NativeMap } from '../../src/native/map/NativeMap';
@@ -39,6 +41,27 @@ function renderReadyMap(props = {}) {
   mockAnimateToRegion.mockClear();
   return result;
 }
+
+function buildVehicleMap(lat: number, isFocused = true) {
+  const markers = [{ id: 'van', kind: 'vehicle' as const, position: { lat, lng: 44.4 } }];
+  return (
+    <NavigationContext value={{ isFocused: () => isFocused } as never}>
+      <NativeMap camera={CAMERA} isDark={false} markers={markers} />
+    </NavigationContext>
+  );
+}
+
+function renderVehicleMap(lat: number, isFocused = true) {
+  render(buildVehicleMap(lat, isFocused));
+  emitMapEvent('onMapReady');
+}
+
+function getMarkerLatitude(): number {
+  return screen.UNSAFE_getByType(Marker).props.coordinate.latitude;
+}
+
+beforeEach(() => mockAnimateMarker.mockClear());
+afterEach(() => jest.restoreAllMocks());
 
 test('a fitted region contains every point', () => {
   const point = fc.record({
@@ -84,12 +107,41 @@ test('a press on a marker is not a press on the map', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('the vehicle glides to a new position', () => {
-  const buildMarkers = (lat: number) => [
-    { id: 'van', kind: 'vehicle' as const, position: { lat, lng: 44.4 } },
-  ];
-  renderReadyMap({ markers: buildMarkers(33.3) }).rerender(
-    <NativeMap camera={CAMERA} isDark={false} markers={buildMarkers(33.31)} />,
-  );
+test('a vehicle is animated to a new position', () => {
+  renderVehicleMap(33.3);
+  screen.rerender(buildVehicleMap(33.31));
   expect(mockAnimateMarker).toHaveBeenLastCalledWith({ latitude: 33.31, longitude: 44.4 }, 2000);
+});
+
+test('a vehicle is not animated during its mount', () => {
+  renderVehicleMap(33.3);
+  expect(mockAnimateMarker).not.toHaveBeenCalled();
+});
+
+test('a vehicle mounted on a covered Android screen moves without animation', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  renderVehicleMap(33.3, false);
+  screen.rerender(buildVehicleMap(33.31, false));
+  expect(mockAnimateMarker).not.toHaveBeenCalled();
+  expect(getMarkerLatitude()).toBe(33.31);
+});
+
+test('a reattached map shows the vehicle at its latest position', () => {
+  renderVehicleMap(33.3);
+  screen.rerender(buildVehicleMap(33.31));
+  emitMapEvent('onMapReady');
+  expect(getMarkerLatitude()).toBe(33.31);
+});
+
+test('a reattached map applies the camera again', () => {
+  renderReadyMap();
+  emitMapEvent('onMapReady');
+  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('a reattached map keeps the region that the user chose', () => {
+  renderReadyMap();
+  emitMapEvent('onPanDrag');
+  emitMapEvent('onMapReady');
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
 });

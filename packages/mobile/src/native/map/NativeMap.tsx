@@ -1,5 +1,5 @@
 // Map adapter: Google Maps on Android and Apple Maps on iOS.
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,26 +17,29 @@ function MapSurface(props: MapProps) {
   const scheme = props.isDark ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
   // Apple Maps does not report whether a gesture moved the map.
-  const isUserMoving = useRef(false);
-  const [isReady, setIsReady] = useState(false);
+  const hasUserMovedRef = useRef(false);
+  // Android detaches the map of a covered screen, and reports it ready again on each return.
+  const [readyCount, setReadyCount] = useState(0);
   const isMotionReduced = useReducedMotion();
   const region = computeRegion(camera, useWindowDimensions().width);
 
   const moveCamera = useEffectEvent(() => {
-    if (region) {
-      isUserMoving.current = false;
+    if (region && !hasUserMovedRef.current) {
       mapRef.current?.animateToRegion(region, isMotionReduced ? 1 : CAMERA_DURATION_MS);
     }
   });
   const cameraKey = JSON.stringify([camera, padding]);
   useEffect(() => {
-    if (isReady) {
+    hasUserMovedRef.current = false;
+  }, [cameraKey]);
+  useEffect(() => {
+    if (readyCount > 0) {
       moveCamera();
     }
-  }, [isReady, cameraKey]);
+  }, [readyCount, cameraKey]);
 
   function reportCenter(visibleRegion: Region): void {
-    if (isUserMoving.current) {
+    if (hasUserMovedRef.current) {
       props.onCenterChange?.(convertToCoordinates(visibleRegion));
     }
   }
@@ -54,7 +57,7 @@ function MapSurface(props: MapProps) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount(count => count + 1)}
       onRegionChangeComplete={reportCenter}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {
@@ -62,10 +65,10 @@ function MapSurface(props: MapProps) {
         }
       }}
       onPanDrag={() => {
-        isUserMoving.current = true;
+        hasUserMovedRef.current = true;
       }}
       onTouchStart={() => {
-        isUserMoving.current = true;
+        hasUserMovedRef.current = true;
       }}
     >
       {route.length > 1 && (
@@ -75,9 +78,14 @@ function MapSurface(props: MapProps) {
           strokeWidth={ROUTE_WIDTH}
         />
       )}
-      {markers.map(marker => (
-        <NativeMarker key={marker.id} marker={marker} onPress={props.onMarkerPress} />
-      ))}
+      {readyCount > 0 && (
+        // Android restores an animated marker at its initial position, so the key remounts it.
+        <Fragment key={readyCount}>
+          {markers.map(marker => (
+            <NativeMarker key={marker.id} marker={marker} onPress={props.onMarkerPress} />
+          ))}
+        </Fragment>
+      )}
     </MapView>
   );
 }

@@ -1,6 +1,7 @@
 // One map marker. Images are preferred because Android clips marker views above about 100 pixels.
-import { useEffect, useRef, useState } from 'react';
-import { type ImageRequireSource, StyleSheet, Text, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { type ImageRequireSource, Platform, StyleSheet, Text, View } from 'react-native';
 import { type MapMarker as MarkerHandle, Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,7 +10,7 @@ import { PALETTES, typography } from '../../theme';
 import { convertToLatLng } from './camera';
 
 // Whole seconds: the library divides it by 1000 as an integer on iOS.
-const GLIDE_DURATION_MS = 2000;
+const MOVE_DURATION_MS = 2000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const Z_INDEXES = { stop: 1, pickup: 2, destination: 2, ownLocation: 3, vehicle: 4, emergency: 5 };
 const { accentFill, onFill, successFill, text } = PALETTES.light;
@@ -45,21 +46,30 @@ function buildMarkerProps({ marker, onPress }: NativeMarkerProps) {
 
 function VehicleMarker({ marker, onPress }: NativeMarkerProps<'vehicle'>) {
   const markerRef = useRef<MarkerHandle>(null);
+  const navigation = useContext(NavigationContext);
   const isMotionReduced = useReducedMotion();
-  // The prop stays at the first position; later ones are animated natively.
-  const [firstCoordinate] = useState(() => convertToLatLng(marker.position));
+  // Android throws when it animates a marker that is not on the map yet: during its mount, and
+  // after a mount on a covered screen, whose map is detached.
+  const [isAnimated] = useState(
+    () => !isMotionReduced && (Platform.OS !== 'android' || navigation?.isFocused() !== false),
+  );
+  const [initialPosition] = useState(marker.position);
+  const targetRef = useRef(initialPosition);
   const { lat, lng } = marker.position;
 
   useEffect(() => {
-    const durationMs = isMotionReduced ? 0 : GLIDE_DURATION_MS;
-    markerRef.current?.animateMarkerToCoordinate(convertToLatLng({ lat, lng }), durationMs);
-  }, [lat, lng, isMotionReduced]);
+    if (isAnimated && (lat !== targetRef.current.lat || lng !== targetRef.current.lng)) {
+      targetRef.current = { lat, lng };
+      const coordinate = convertToLatLng({ lat, lng });
+      markerRef.current?.animateMarkerToCoordinate(coordinate, MOVE_DURATION_MS);
+    }
+  }, [lat, lng, isAnimated]);
 
   return (
     <Marker
       {...buildMarkerProps({ marker, onPress })}
       ref={markerRef}
-      coordinate={firstCoordinate}
+      coordinate={convertToLatLng(isAnimated ? initialPosition : marker.position)}
       image={VEHICLE_IMAGES[marker.tone ?? 'normal']}
     />
   );
