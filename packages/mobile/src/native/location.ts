@@ -11,8 +11,7 @@ import {
 } from './locationWatch';
 import { startLocationService, stopLocationService } from './notifications';
 
-const MAX_CURRENT_FIX_AGE_MS = 2 * FIX_INTERVAL_MS;
-// iOS reports about once a second. The slack keeps an Android fix that comes slightly early.
+// iOS reports about once a second. The tolerance keeps an Android fix that comes slightly early.
 const MIN_TRIP_FIX_INTERVAL_MS = FIX_INTERVAL_MS - 500;
 
 let unsubscribeFromTripFixes: (() => void) | null = null;
@@ -26,7 +25,7 @@ function waitForFix(timeoutMs: number): Promise<LocationFix> {
     const unsubscribe = subscribeToFixes({
       onFix() {
         // iOS begins with its cached location, which can be hours old.
-        const fix = getRecentFix(MAX_CURRENT_FIX_AGE_MS);
+        const fix = getRecentFix();
         if (fix) {
           clearTimeout(timeoutId);
           unsubscribe();
@@ -56,17 +55,19 @@ export const location: LocationAdapter = {
     if (!(await canReadLocation())) {
       throw new Error('The location permission is not granted');
     }
-    return getRecentFix(MAX_CURRENT_FIX_AGE_MS) ?? waitForFix(timeoutMs);
+    return getRecentFix() ?? waitForFix(timeoutMs);
   },
 
   watchFixes: onFix => subscribeToFixes({ onFix }),
 
   async startTripTracking({ notification, onFix, onError }) {
-    unsubscribeFromTripFixes?.();
     if (Platform.OS === 'ios') {
       enableBackgroundUpdates();
     }
+    // Subscribing before unsubscribing keeps a running watch.
+    const unsubscribePrevious = unsubscribeFromTripFixes;
     unsubscribeFromTripFixes = subscribeToFixes({ onFix: throttleFixes(onFix), onError });
+    unsubscribePrevious?.();
     if (Platform.OS === 'android') {
       await startLocationService(notification);
     }

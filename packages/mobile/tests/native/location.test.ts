@@ -44,6 +44,11 @@ function emitPosition({ ageMs = 0, accuracy = 5 } = {}) {
   });
 }
 
+function emitError() {
+  const [, onError] = mockGeolocation.watchPosition.mock.lastCall;
+  onError({ code: 2, message: 'Location not available' });
+}
+
 async function startTracking(location: ReturnType<typeof loadLocation>) {
   const callbacks = { onFix: jest.fn(), onError: jest.fn() };
   await location.startTripTracking({ notification: NOTIFICATION, ...callbacks });
@@ -137,4 +142,27 @@ test('stopping the tracking ends the watch and the service', async () => {
   await location.stopTripTracking();
   expect(mockGeolocation.clearWatch).toHaveBeenCalledWith(1000);
   expect(mockService.stopLocationService).toHaveBeenCalled();
+});
+
+test('a second tracking does not clear a watch that is still starting', async () => {
+  const location = loadLocation();
+  await startTracking(location);
+  await startTracking(location);
+  expect(mockGeolocation.clearWatch).not.toHaveBeenCalled();
+});
+
+test('Android restarts a watch that failed while location services were off', async () => {
+  await startTracking(loadLocation());
+  emitError();
+  jest.advanceTimersByTime(5000);
+  expect(mockGeolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('a failed watch is not restarted after the tracking stops', async () => {
+  const location = loadLocation();
+  await startTracking(location);
+  emitError();
+  await location.stopTripTracking();
+  jest.advanceTimersByTime(5000);
+  expect(mockGeolocation.watchPosition).toHaveBeenCalledTimes(1);
 });
