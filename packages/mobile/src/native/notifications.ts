@@ -8,7 +8,7 @@ import notifee, {
   EventType,
   type Notification,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { NotificationData, NotificationsAdapter } from '../services/device';
 import { PALETTES } from '../theme';
@@ -25,6 +25,8 @@ const ANDROID_APPEARANCE = {
 const tapListeners = new Set<(data: NotificationData) => void>();
 /** A tap that arrived before the app subscribed: the one that launched it. */
 let pendingTap: NotificationData | null = null;
+/** Android returns the activity's launch notification on every read, also after a new sign-in. */
+let launchNotificationId: string | undefined;
 let finishServiceTask: (() => void) | null = null;
 
 function getTapData(notification: Notification | undefined): NotificationData | null {
@@ -89,6 +91,16 @@ function escapeForAndroid(text: string): string {
     : text;
 }
 
+async function readLaunchTap(): Promise<NotificationData | null> {
+  // iOS reports the launching tap as an event too, so reading it here would deliver it twice.
+  const initial = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
+  if (!initial || initial.notification.id === launchNotificationId) {
+    return null;
+  }
+  launchNotificationId = initial.notification.id;
+  return getTapData(initial.notification);
+}
+
 export const notifications: NotificationsAdapter = {
   createChannels: channels =>
     notifee.createChannels(
@@ -105,7 +117,10 @@ export const notifications: NotificationsAdapter = {
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
 
-  async display({ id, channelId, title, body, data }) {
+  async display({ id, channelId: requestedChannelId, title, body, data, hasInAppBanner }) {
+    // The general channel plays the sound without covering the app's own banner.
+    const hasSystemBanner = !hasInAppBanner || AppState.currentState !== 'active';
+    const channelId = hasSystemBanner ? requestedChannelId : 'general';
     const escapedBody = escapeForAndroid(body);
     await notifee.displayNotification({
       id,
@@ -119,7 +134,7 @@ export const notifications: NotificationsAdapter = {
         importance: channelId === 'general' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
         ...(body && { style: { type: AndroidStyle.BIGTEXT, text: escapedBody } }),
       },
-      ios: { sound: 'default' },
+      ios: { sound: 'default', foregroundPresentationOptions: { banner: hasSystemBanner } },
     });
   },
 
@@ -136,9 +151,8 @@ export const notifications: NotificationsAdapter = {
   },
 
   async getInitialTap() {
-    // iOS reports the launching tap as an event too, so reading it here would deliver it twice.
-    const initial = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-    const data = pendingTap ?? getTapData(initial?.notification);
+    const launchTap = await readLaunchTap();
+    const data = pendingTap ?? launchTap;
     pendingTap = null;
     return data;
   },

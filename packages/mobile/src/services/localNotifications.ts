@@ -28,6 +28,10 @@ const CHANNEL_IDS_BY_TYPE: Partial<Record<NotificationType, NotificationChannelI
   emergency_acknowledged: 'emergency',
 };
 
+export function isArrivalNotification({ type }: Notification): boolean {
+  return type === 'driver_near' || type === 'driver_arrived';
+}
+
 export function buildLocalNotification(
   notification: Notification,
   timeZone: string,
@@ -39,6 +43,7 @@ export function buildLocalNotification(
     title,
     body: [message, details].filter(Boolean).join('\n'),
     data: { notification: JSON.stringify(notification) },
+    hasInAppBanner: isArrivalNotification(notification),
   };
 }
 

@@ -1,6 +1,6 @@
 // The notification adapter's taps, text escaping and foreground service.
 import notifeeModule, { EventType } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import {
   notifications,
@@ -8,6 +8,8 @@ import {
   startLocationService,
   stopLocationService,
 } from '../../src/native/notifications';
+import { buildLocalNotification } from '../../src/services/localNotifications';
+import { buildNotification } from '../support/notifications';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
@@ -67,6 +69,30 @@ test('Android reads the initial tap from the launch intent', async () => {
   });
   expect(await notifications.getInitialTap()).toEqual(DATA);
 });
+
+test('Android delivers the launch intent once', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const initial = { notification: { id: '8', data: DATA }, pressAction: { id: 'default' } };
+  notifee.getInitialNotification.mockResolvedValueOnce(initial).mockResolvedValueOnce(initial);
+  await notifications.getInitialTap();
+  expect(await notifications.getInitialTap()).toBeNull();
+});
+
+test.each([
+  ['active', 'general', false],
+  ['background', 'trip', true],
+] as const)(
+  'in app state %s, an arrival uses channel %s with iOS banner=%s',
+  async (currentState, channelId, banner) => {
+    Object.assign(AppState, { currentState });
+    const arrival = buildNotification({ type: 'driver_arrived' });
+    await notifications.display(buildLocalNotification(arrival, 'Asia/Baghdad'));
+    expect(notifee.displayNotification.mock.lastCall![0]).toMatchObject({
+      android: { channelId },
+      ios: { sound: 'default', foregroundPresentationOptions: { banner } },
+    });
+  },
+);
 
 test("a user's text is not rendered as HTML on Android", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');

@@ -19,6 +19,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: NotificationData;
+  /** True when the open app shows its own banner, which the system's must not cover. */
+  hasInAppBanner?: boolean;
 }
 
 export interface NotificationsAdapter {
