@@ -1,8 +1,8 @@
 """The socket on which a trip's driver sends positions, and its riders and staff watch."""
 
-import json
 from typing import Any, cast
 
+import orjson
 from django.http import Http404
 from rest_framework.exceptions import ValidationError
 
@@ -24,8 +24,6 @@ from maqadi.trips.services.pickups import mark_riders_near
 
 # Shared because building a serializer's fields costs more than validating with them.
 POSITION_SERIALIZER = PositionReportSerializer()
-# Progress is camelCase and JSON-ready already, so it skips the general `encode_message`.
-PROGRESS_ENCODER = json.JSONEncoder(separators=(",", ":"), check_circular=False)
 
 
 class TripConsumer(UserConsumer):
@@ -77,7 +75,8 @@ class TripConsumer(UserConsumer):
     ) -> None:
         self.has_sent_progress = True
         message = {"type": message_type, "tripId": self.trip_id, "progress": progress}
-        await self.send_text(PROGRESS_ENCODER.encode(message))
+        # Progress is camelCase already, so it skips the slower, general `encode_message`.
+        await self.send_text(orjson.dumps(message).decode())
 
     async def handle_message(self, message: dict[str, Any]) -> None:
         is_position = message.get("type") == "position" and message.get("tripId") == self.trip_id

@@ -12,11 +12,14 @@ from django.utils.module_loading import import_string
 
 from maqadi.config.asgi import application
 from maqadi.config.daphne_limits import install_body_limit
+from maqadi.config.daphne_sockets import install_direct_writes
 
 LISTEN_BACKLOG = 2048
 # daphne applies this to sent messages too, and a full bus's progress is about 10 KiB.
 # Consumers refuse much smaller client messages themselves.
 MAX_WEBSOCKET_BYTES = 32 * 1024
+# Pings only find dead clients; the consumers' heartbeats keep proxies and clients connected.
+PING_INTERVAL_SECONDS = 120
 # Only this process pools connections: a prefork worker would rebuild its pool for each task.
 POOL_OPTIONS = {"min_size": 2, "max_size": 12, "timeout": 10, "reconnect_timeout": 5}
 # Fewer collections of a frozen heap keep the p99 latency of socket messages low.
@@ -40,11 +43,13 @@ class Command(BaseCommand):
             import_string(adapter_path)
         settings.DATABASES["default"]["OPTIONS"]["pool"] = POOL_OPTIONS
         install_body_limit()
+        install_direct_writes()
         server = Server(
             application,
             endpoints=[f"tcp:port={port}:interface={host}:backlog={LISTEN_BACKLOG}"],
             proxy_forwarded_address_header="X-Forwarded-For" if behind_proxy else None,
             proxy_forwarded_proto_header="X-Forwarded-Proto" if behind_proxy else None,
+            ping_interval=PING_INTERVAL_SECONDS,
             websocket_max_message_size=MAX_WEBSOCKET_BYTES,
             websocket_max_frame_size=MAX_WEBSOCKET_BYTES,
         )
