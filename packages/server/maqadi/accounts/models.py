@@ -3,6 +3,7 @@
 import uuid
 
 from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.indexes import GinIndex, HashIndex
 from django.db import models
 
 from maqadi.common.clock import get_current_time
@@ -50,7 +51,15 @@ class User(AbstractBaseUser):
                 fields=["phone"], condition=~models.Q(phone=""), name="one_account_per_phone"
             )
         ]
-        indexes = [models.Index(fields=["role", "search_text"])]
+        indexes = [
+            models.Index(fields=["role", "search_text"]),
+            # Trigram indexes serve the substring matches of the staff search.
+            GinIndex(name="user_name_trigrams", fields=["search_text"], opclasses=["gin_trgm_ops"]),
+            GinIndex(name="user_phone_trigrams", fields=["phone"], opclasses=["gin_trgm_ops"]),
+            HashIndex(
+                name="user_push_token", fields=["push_token"], condition=~models.Q(push_token="")
+            ),
+        ]
 
     @property
     def first_name(self) -> str:

@@ -5,13 +5,23 @@ from uuid import UUID
 from django.db import transaction
 
 from maqadi.accounts.models import RiderType, Role, User
-from maqadi.common.errors import FieldRequiredError
+from maqadi.common.errors import FieldRequiredError, NotAuthenticatedError
 from maqadi.common.text import normalize_search_text
 
 
 def lock_user(user_id: UUID) -> User:
     """Lock and reread the user's row. Inserts that only reference the row do not wait."""
     return User.objects.select_for_update(no_key=True).get(id=user_id)
+
+
+def lock_authenticated_user(user: User) -> None:
+    """Lock the row of a request's user, and refuse an account that lost its session meanwhile.
+
+    Without this check, a write that waited for a deletion would store personal data again.
+    """
+    locked_user = lock_user(user.id)
+    if not locked_user.is_active or locked_user.role != user.role:
+        raise NotAuthenticatedError(f"User {user.id} was deactivated or given another role.")
 
 
 def rename_user(user: User, full_name: str) -> None:
@@ -22,6 +32,7 @@ def rename_user(user: User, full_name: str) -> None:
 
 @transaction.atomic
 def update_profile(user: User, *, full_name: str, rider_type: RiderType | None = None) -> None:
+    lock_authenticated_user(user)
     if user.role == Role.RIDER:
         user.rider_type = rider_type or user.rider_type
         if user.rider_type is None:
@@ -30,18 +41,16 @@ def update_profile(user: User, *, full_name: str, rider_type: RiderType | None =
     rename_user(user, full_name)
 
 
-@transaction.atomic
-def grant_role(*, phone: str, full_name: str, role: Role) -> User:
-    """Create or convert the account of `phone`. The caller revokes a converted one's session."""
-    user, _ = User.objects.update_or_create(
-        phone=phone, defaults={"role": role, "rider_type": None, "is_active": True}
-    )
+def grant_role(user: User, *, full_name: str, role: Role) -> None:
+    """Give `user` a work role. The caller revokes the session of a converted account."""
+    user.role, user.rider_type, user.is_active = role, None, True
+    user.save(update_fields=["role", "rider_type", "is_active"])
     rename_user(user, full_name)
-    return user
 
 
 @transaction.atomic
 def register_push_token(user: User, push_token: str) -> None:
     """Store `push_token` for `user` alone: a shared phone receives only its current account's."""
+    lock_authenticated_user(user)
     User.objects.filter(push_token=push_token).update(push_token="")
     User.objects.filter(id=user.id).update(push_token=push_token)

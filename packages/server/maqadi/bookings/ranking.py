@@ -1,19 +1,20 @@
 """Ranks the lines with free seats by how well they fit a request."""
 
+import heapq
 from dataclasses import dataclass
 from datetime import time
 from typing import NamedTuple
 
-from django.db.models import Exists, OuterRef, Prefetch
+from django.db.models import Prefetch
 
+from maqadi.accounts.search import build_text_filter
 from maqadi.bookings.models import SeatRequest
 from maqadi.common.geometry import Point, compute_distance_meters
-from maqadi.common.text import normalize_search_text
-from maqadi.lines.models import Line, SeatStatus
-from maqadi.lines.selectors import filter_offered_seats
+from maqadi.lines.models import Line
+from maqadi.lines.selectors import filter_lines_with_free_seats, filter_offered_seats
+from maqadi.lines.times import MINUTES_PER_DAY, compute_minute_difference, convert_to_minutes
 
 MAX_CANDIDATE_COUNT = 10
-MINUTES_PER_DAY = 24 * 60
 # One minute of time difference costs as much as this distance.
 METERS_PER_MINUTE = 50
 # A van can detour to a pickup, but every rider leaves it at the same destination.
@@ -46,26 +47,20 @@ class LineCandidate:
     suggested_pickup_time: time
 
 
-def compute_minute_difference(value: time, reference: time) -> int:
-    """Return `value - reference` in minutes, the short way around midnight."""
-    difference = (value.hour - reference.hour) * 60 + value.minute - reference.minute
-    half_day = MINUTES_PER_DAY // 2
-    return (difference + half_day) % MINUTES_PER_DAY - half_day
-
-
 def suggest_pickup_time(pickup_point: Point, line: Line) -> time:
     distance_meters = compute_distance_meters(pickup_point, line.destination_point)
     lead_minutes = round(distance_meters / TRAVEL_METERS_PER_MINUTE) + ARRIVAL_MARGIN_MINUTES
-    arrival_minutes = line.arrival_time.hour * 60 + line.arrival_time.minute
+    arrival_minutes = convert_to_minutes(line.arrival_time)
     return time(*divmod((arrival_minutes - lead_minutes) % MINUTES_PER_DAY, 60))
 
 
 def rank_lines(request: SeatRequest, search: str = "") -> list[LineCandidate]:
     """Return the best MAX_CANDIDATE_COUNT active lines that have a free seat, best first."""
     fits = _compute_fits(request, search)
-    best_ids = sorted(fits, key=lambda line_id: (fits[line_id].compute_cost(), line_id))
-    best_ids = best_ids[:MAX_CANDIDATE_COUNT]
-    seats = Prefetch("seats", filter_offered_seats().order_by("number"))
+    best_ids = heapq.nsmallest(
+        MAX_CANDIDATE_COUNT, fits, key=lambda line_id: (fits[line_id].compute_cost(), line_id)
+    )
+    seats = Prefetch("seats", filter_offered_seats())
     lines = Line.objects.prefetch_related(seats).in_bulk(best_ids)
     return [
         LineCandidate(
@@ -76,10 +71,8 @@ def rank_lines(request: SeatRequest, search: str = "") -> list[LineCandidate]:
 
 
 def _compute_fits(request: SeatRequest, search: str) -> dict[int, LineFit]:
-    free_seats = filter_offered_seats().filter(line=OuterRef("pk"), status=SeatStatus.FREE)
-    rows = Line.objects.filter(
-        Exists(free_seats), is_active=True, search_text__contains=normalize_search_text(search)
-    ).values(
+    lines = filter_lines_with_free_seats().filter(build_text_filter("search_text", search))
+    rows = lines.values(
         "id",
         "start_lat",
         "start_lng",

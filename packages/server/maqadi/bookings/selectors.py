@@ -26,6 +26,7 @@ from maqadi.bookings.periods import (
 from maqadi.common.clock import get_city_date, get_current_time
 
 PAID_STATUSES = (SubscriptionStatus.ACTIVE, SubscriptionStatus.EXPIRED, SubscriptionStatus.LEFT)
+SUBSCRIPTION_RELATIONS = ("request", "seat", "line__driver", "line__vehicle")
 
 
 @dataclass(frozen=True)
@@ -71,13 +72,6 @@ def filter_requests() -> QuerySet[SeatRequest]:
     )
 
 
-def filter_subscriptions() -> QuerySet[Subscription]:
-    """Return subscriptions, latest first, with what SubscriptionSerializer reads."""
-    return Subscription.objects.select_related(
-        "request", "seat", "line__driver", "line__vehicle"
-    ).order_by("-start_date", "-id")
-
-
 def filter_payments() -> QuerySet[Payment]:
     """Return payments, newest first, with what PaymentSerializer reads."""
     return Payment.objects.select_related("subscription__line", "subscription__seat").order_by(
@@ -95,7 +89,7 @@ def filter_flagged_payments() -> QuerySet[Payment]:
 
 def filter_open_sessions() -> QuerySet[Payment]:
     """Return the payments that the gateway can still complete."""
-    return filter_payments().filter(status=PaymentStatus.CREATED, expires_at__gt=get_current_time())
+    return Payment.objects.filter(status=PaymentStatus.CREATED, expires_at__gt=get_current_time())
 
 
 def filter_riding_subscriptions(service_date: date) -> QuerySet[Subscription]:
@@ -110,17 +104,28 @@ def filter_riding_subscriptions(service_date: date) -> QuerySet[Subscription]:
     )
 
 
+def filter_unended_periods() -> QuerySet[Subscription]:
+    """Return all riders' current and prepaid periods in date order, without related rows."""
+    return Subscription.objects.filter(
+        status=SubscriptionStatus.ACTIVE, end_date__gt=get_city_date()
+    ).order_by("start_date")
+
+
 def filter_paid_periods(rider: User | UUID) -> QuerySet[Subscription]:
-    """Return the rider's current period followed by the prepaid ones."""
-    return (
-        filter_subscriptions()
-        .filter(rider=rider, status=SubscriptionStatus.ACTIVE, end_date__gt=get_city_date())
-        .order_by("start_date")
-    )
+    """Return the rider's unended periods, with what SubscriptionSerializer reads."""
+    return filter_unended_periods().filter(rider=rider).select_related(*SUBSCRIPTION_RELATIONS)
+
+
+def find_first_paid_period(rider: User | UUID) -> Subscription | None:
+    return filter_unended_periods().filter(rider=rider).first()
+
+
+def find_last_paid_period(rider: User | UUID) -> Subscription | None:
+    return filter_unended_periods().filter(rider=rider).last()
 
 
 def find_open_request(rider: User | UUID) -> SeatRequest | None:
-    return filter_requests().filter(rider=rider, status__in=OPEN_REQUEST_STATUSES).first()
+    return SeatRequest.objects.filter(rider=rider, status__in=OPEN_REQUEST_STATUSES).first()
 
 
 def count_open_requests() -> dict[str, int]:
@@ -131,13 +136,18 @@ def count_open_requests() -> dict[str, int]:
     )
 
 
-def has_open_booking(user: User) -> bool:
-    return find_open_request(user) is not None or filter_paid_periods(user).exists()
+def has_open_session(rider: User) -> bool:
+    return filter_open_sessions().filter(subscription__rider=rider).exists()
+
+
+def has_open_booking(rider: User) -> bool:
+    """A renewal's session counts, because it can succeed after the paid period has ended."""
+    return bool(find_open_request(rider) or find_last_paid_period(rider) or has_open_session(rider))
 
 
 def find_renewal_offer(rider: User | UUID) -> RenewalOffer | None:
     """Return the renewal that the rider can pay today, if there is one."""
-    last_period = filter_paid_periods(rider).last()
+    last_period = find_last_paid_period(rider)
     if last_period is None or not is_in_renewal_window(last_period.end_date, get_city_date()):
         return None
     if find_open_request(rider):
@@ -154,12 +164,12 @@ def get_request_eligibility(rider: User) -> RequestEligibility:
     """Return what, if anything, prevents the rider from submitting a request today."""
     if open_request := find_open_request(rider):
         return RequestEligibility(RequestBlocker.OPEN_REQUEST, open_request_id=open_request.id)
-    last_period = filter_paid_periods(rider).last()
+    last_period = find_last_paid_period(rider)
     allowed_from_date = last_period.end_date - NEW_REQUEST_WINDOW if last_period else None
     blocker = None
     if allowed_from_date and get_city_date() < allowed_from_date:
         blocker = RequestBlocker.PAID_PERIOD
-    elif filter_open_sessions().filter(subscription__rider=rider).exists():
+    elif has_open_session(rider):
         blocker = RequestBlocker.RENEWAL_IN_PROGRESS
     return RequestEligibility(
         blocker,

@@ -1,6 +1,6 @@
 """Periodic tasks that act on the deadlines of sessions, holds and paid periods."""
 
-from maqadi.bookings.services import endings, holds, results
+from maqadi.bookings.services import endings, holds, reminders, results
 from maqadi.common.periodic import periodic_task
 
 
@@ -19,4 +19,4 @@ def expire_subscriptions() -> None:
 
 @periodic_task(interval_seconds=600)
 def send_renewal_reminders() -> None:
-    endings.send_renewal_reminders()
+    reminders.send_renewal_reminders()

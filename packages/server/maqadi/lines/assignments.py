@@ -1,18 +1,11 @@
 """When a line occupies its driver and vehicle, and whether two lines overlap."""
 
-from datetime import time
-
 from maqadi.lines.models import Line
+from maqadi.lines.times import MINUTES_PER_DAY, convert_to_minutes
 
 # A leg occupies this long before the arrival time, or after the return time.
 LEG_DURATION_MINUTES = 60
-
-MINUTES_PER_DAY = 24 * 60
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
-
-
-def convert_to_minutes(time_of_day: time) -> int:
-    return time_of_day.hour * 60 + time_of_day.minute
 
 
 def compute_leg_starts(line: Line) -> list[int]:

@@ -87,6 +87,7 @@ class Line(models.Model):
                 | Q(ends_next_day=True, return_time__lte=F("arrival_time")),
             ),
         ]
+        indexes = [models.Index(name="line_by_name", fields=["search_text", "arrival_time", "id"])]
 
     @property
     def start_point(self) -> Point:
@@ -119,6 +120,11 @@ class Seat(models.Model):
                 condition=Q(status=SeatStatus.FREE, rider__isnull=True)
                 | Q(status__in=[SeatStatus.HELD, SeatStatus.TAKEN], rider__isnull=False),
             ),
+        ]
+        indexes = [
+            models.Index(
+                name="free_seats", fields=["line", "number"], condition=Q(status=SeatStatus.FREE)
+            )
         ]
 
 

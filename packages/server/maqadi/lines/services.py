@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from maqadi.lines.models import Line, Seat
 
 
-def lock_lines(line_ids: Iterable[int]) -> dict[int, Line]:
-    """Lock the lines in id order and return their current state by id."""
+def lock_lines(line_ids: Iterable[int]) -> None:
+    """Lock the lines in id order."""
     lines = Line.objects.select_for_update(no_key=True).filter(id__in=list(line_ids))
-    return {line.id: line for line in lines.order_by("id")}
+    list(lines.order_by("id").values_list("id"))
 
 
 def generate_seats(line: Line) -> None:

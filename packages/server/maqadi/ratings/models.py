@@ -1,5 +1,6 @@
 """A rider's rating of one ended subscription, or the decision not to rate it."""
 
+import pgtrigger
 from django.db import models
 from django.db.models import Q
 
@@ -9,8 +10,20 @@ from maqadi.lines.models import Driver, Line
 
 MIN_STAR_COUNT = 1
 MAX_STAR_COUNT = 5
-COMMENT_MAX_LENGTH = 1000
+MAX_COMMENT_LENGTH = 1000
 CRITERIA = ("punctuality", "conduct", "cleanliness")
+
+ADD_TO_TOTAL_SQL = """
+    INSERT INTO ratings_ratingtotal AS total
+        (line_id, driver_id, rating_count, punctuality, conduct, cleanliness)
+    VALUES (NEW.line_id, NEW.driver_id, 1, NEW.punctuality, NEW.conduct, NEW.cleanliness)
+    ON CONFLICT (line_id, driver_id) DO UPDATE SET
+        rating_count = total.rating_count + 1,
+        punctuality = total.punctuality + NEW.punctuality,
+        conduct = total.conduct + NEW.conduct,
+        cleanliness = total.cleanliness + NEW.cleanliness;
+    RETURN NULL;
+"""
 
 
 class Rating(models.Model):
@@ -21,7 +34,7 @@ class Rating(models.Model):
     punctuality = models.PositiveSmallIntegerField()
     conduct = models.PositiveSmallIntegerField()
     cleanliness = models.PositiveSmallIntegerField()
-    comment = models.CharField(max_length=COMMENT_MAX_LENGTH, blank=True, default="")
+    comment = models.CharField(max_length=MAX_COMMENT_LENGTH, blank=True, default="")
     photo = models.FileField(upload_to="ratings/photos", blank=True)
     thumbnail = models.FileField(upload_to="ratings/thumbnails", blank=True)
     created_at = models.DateTimeField(default=get_current_time)
@@ -35,10 +48,35 @@ class Rating(models.Model):
             )
             for criterion in CRITERIA
         ]
+        # A rating is never deleted and its stars never change, so only inserts affect the totals.
+        triggers = [
+            pgtrigger.Trigger(
+                name="add_to_total",
+                when=pgtrigger.After,
+                operation=pgtrigger.Insert,
+                func=ADD_TO_TOTAL_SQL,
+            )
+        ]
 
     @property
     def has_photo(self) -> bool:
         return bool(self.photo)
+
+
+class RatingTotal(models.Model):
+    """The sums of stars for one line and driver, so that averages need not read every rating."""
+
+    line = models.ForeignKey(Line, models.CASCADE, related_name="+", db_index=False)
+    driver = models.ForeignKey(Driver, models.CASCADE, related_name="+")
+    rating_count = models.PositiveIntegerField()
+    punctuality = models.PositiveIntegerField()
+    conduct = models.PositiveIntegerField()
+    cleanliness = models.PositiveIntegerField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="rating_total_unique", fields=["line", "driver"])
+        ]
 
 
 class RatingSkip(models.Model):

@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from maqadi.bookings.models import Subscription
 from maqadi.common.fields import BoundedTextField, WholeNumberField
-from maqadi.ratings.models import COMMENT_MAX_LENGTH, MAX_STAR_COUNT, MIN_STAR_COUNT, Rating
+from maqadi.ratings.models import MAX_COMMENT_LENGTH, MAX_STAR_COUNT, MIN_STAR_COUNT, Rating
 from maqadi.ratings.selectors import RatingGrouping
 
 
@@ -14,7 +14,7 @@ class NewRatingSerializer(serializers.Serializer[Any]):
     punctuality = WholeNumberField(min_value=MIN_STAR_COUNT, max_value=MAX_STAR_COUNT)
     conduct = WholeNumberField(min_value=MIN_STAR_COUNT, max_value=MAX_STAR_COUNT)
     cleanliness = WholeNumberField(min_value=MIN_STAR_COUNT, max_value=MAX_STAR_COUNT)
-    comment = BoundedTextField(COMMENT_MAX_LENGTH, required=False, allow_blank=True)
+    comment = BoundedTextField(MAX_COMMENT_LENGTH, required=False, allow_blank=True)
     photo = serializers.FileField(
         required=False, allow_empty_file=True, help_text="JPEG, PNG or WebP of at most 5 MB."
     )
@@ -67,7 +67,7 @@ class StaffRatingSerializer(RatingSerializer):
 
 
 class RatingAveragesSerializer(serializers.Serializer[Any]):
-    rating_count = serializers.IntegerField()
+    rating_count = serializers.IntegerField(source="total_rating_count")
     overall_average = serializers.FloatField(help_text="Averages are 0 without a rating.")
     punctuality_average = serializers.FloatField()
     conduct_average = serializers.FloatField()

@@ -10,7 +10,7 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 
 from maqadi.accounts.models import User
-from maqadi.accounts.services import lock_user
+from maqadi.accounts.services import lock_authenticated_user
 from maqadi.bookings.models import Subscription
 from maqadi.common.topics import Topic
 from maqadi.ratings.errors import AlreadyRatedError, RatingNotAllowedError
@@ -76,7 +76,7 @@ def _store_photo(rating: Rating, photo: IO[bytes]) -> None:
 @transaction.atomic
 def _insert_rating(rating: Rating) -> None:
     subscription = rating.subscription
-    lock_user(subscription.rider_id)
+    lock_authenticated_user(subscription.rider)
     _check_ratable(subscription)
     if Rating.objects.filter(subscription=subscription).exists():
         raise AlreadyRatedError(f"Subscription {subscription.id} already has a rating.")

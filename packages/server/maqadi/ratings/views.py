@@ -106,8 +106,8 @@ class RatingAveragesView(RoleView):
         responses=RatingAveragesSerializer,
     )
     def get(self, request: Request) -> Response:
-        ratings = selectors.filter_ratings(**self.parse_query(RatingQuerySerializer))
-        return Response(RatingAveragesSerializer(selectors.compute_averages(ratings)).data)
+        averages = selectors.compute_averages(**self.parse_query(RatingQuerySerializer))
+        return Response(RatingAveragesSerializer(averages).data)
 
 
 class RatingGroupListView(RoleView):

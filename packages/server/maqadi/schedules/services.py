@@ -74,14 +74,17 @@ def save_schedule_day(
     Shift.objects.filter(rider=rider).delete()
 
 
-def apply_operating_days(rider: User, operating_days: Collection[int]) -> None:
-    """Disable the weekdays on which the rider's line does not operate."""
-    ScheduleDay.objects.filter(rider=rider).exclude(weekday__in=operating_days).update(
-        is_enabled=False
+def apply_operating_days(
+    rider: User, operating_days: Collection[int], *, previous_days: Collection[int]
+) -> None:
+    """Adapt the schedule to another line. A weekday on which both lines run keeps its state."""
+    days = ScheduleDay.objects.filter(rider=rider)
+    days.exclude(weekday__in=operating_days).update(is_enabled=False)
+    days.filter(weekday__in=operating_days).exclude(weekday__in=previous_days).update(
+        is_enabled=True
     )
-    for shift in Shift.objects.filter(rider=rider):
-        shift.weekdays = [weekday for weekday in shift.weekdays if weekday in operating_days]
-        shift.save(update_fields=["weekdays"])
+    enabled_weekdays = days.filter(is_enabled=True).values_list("weekday", flat=True)
+    Shift.objects.filter(rider=rider).update(weekdays=sorted(enabled_weekdays))
 
 
 def add_skipped_rides(rider: User, service_date: date, directions: Collection[str]) -> None:

@@ -5,8 +5,8 @@ from django.db import models
 
 from maqadi.common.clock import get_current_time
 
-SUBJECT_MAX_LENGTH = 100
-MESSAGE_MAX_LENGTH = 2000
+MAX_SUBJECT_LENGTH = 100
+MAX_MESSAGE_LENGTH = 2000
 
 
 class SupportCategory(models.TextChoices):
@@ -26,12 +26,12 @@ class SupportThread(models.Model):
     rider = models.ForeignKey(
         settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="support_threads"
     )
-    subject = models.CharField(max_length=SUBJECT_MAX_LENGTH)
+    subject = models.CharField(max_length=MAX_SUBJECT_LENGTH)
     category = models.CharField(max_length=16, choices=SupportCategory)
     status = models.CharField(max_length=16, choices=SupportStatus, default=SupportStatus.OPEN)
     created_at = models.DateTimeField(default=get_current_time)
     last_message_at = models.DateTimeField(default=get_current_time)
-    last_message_text = models.CharField(max_length=MESSAGE_MAX_LENGTH)
+    last_message_text = models.CharField(max_length=MAX_MESSAGE_LENGTH)
     rider_unread_count = models.PositiveIntegerField(default=0)
     staff_unread_count = models.PositiveIntegerField(default=0)
 
@@ -50,7 +50,7 @@ class SupportMessage(models.Model):
     sender = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.PROTECT, related_name="+")
     is_from_staff = models.BooleanField()
     client_id = models.UUIDField()
-    text = models.CharField(max_length=MESSAGE_MAX_LENGTH)
+    text = models.CharField(max_length=MAX_MESSAGE_LENGTH)
     sent_at = models.DateTimeField(default=get_current_time)
 
     class Meta:

@@ -7,8 +7,8 @@ from rest_framework import serializers
 from maqadi.common.fields import BoundedTextField, WholeNumberField
 from maqadi.common.socket_messages import register_socket_message
 from maqadi.support.models import (
-    MESSAGE_MAX_LENGTH,
-    SUBJECT_MAX_LENGTH,
+    MAX_MESSAGE_LENGTH,
+    MAX_SUBJECT_LENGTH,
     SupportCategory,
     SupportMessage,
     SupportStatus,
@@ -18,11 +18,11 @@ from maqadi.support.models import (
 
 class NewSupportMessageSerializer(serializers.Serializer[Any]):
     client_id = serializers.UUIDField(help_text="A repeat with the same id stores nothing new.")
-    text = BoundedTextField(MESSAGE_MAX_LENGTH)
+    text = BoundedTextField(MAX_MESSAGE_LENGTH)
 
 
 class NewSupportThreadSerializer(NewSupportMessageSerializer):
-    subject = BoundedTextField(SUBJECT_MAX_LENGTH)
+    subject = BoundedTextField(MAX_SUBJECT_LENGTH)
     category = serializers.ChoiceField(SupportCategory.choices)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from maqadi.accounts.models import Role, User
-from maqadi.accounts.services import lock_user
+from maqadi.accounts.services import lock_authenticated_user, lock_user
 from maqadi.common.topics import Topic
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_staff, notify_users
@@ -27,7 +27,7 @@ def create_thread(
     rider: User, *, subject: str, category: str, text: str, client_id: UUID
 ) -> SupportThread:
     """Create a thread with its first message, or return the one that `client_id` created."""
-    lock_user(rider.id)
+    lock_authenticated_user(rider)
     if stored_message := _find_message(rider, client_id):
         return stored_message.thread
     open_count = rider.support_threads.filter(status=SupportStatus.OPEN).count()
@@ -116,11 +116,11 @@ def _append_message(
     else:
         thread.staff_unread_count += 1
     thread.save()
-    _announce_message(thread, message)
+    _deliver_message(thread, message)
     return message
 
 
-def _announce_message(thread: SupportThread, message: SupportMessage) -> None:
+def _deliver_message(thread: SupportThread, message: SupportMessage) -> None:
     payload = {"thread_id": thread.id, "text": thread.subject}
     if message.is_from_staff:
         notify_users([thread.rider_id], NotificationType.SUPPORT_REPLY, payload)

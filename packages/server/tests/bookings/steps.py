@@ -3,7 +3,7 @@
 from datetime import time
 
 from maqadi.bookings.gateway import GatewayResult
-from maqadi.bookings.services import endings, holds, results
+from maqadi.bookings.services import endings, holds, reminders, results
 from maqadi.bookings.services.checkout import prepare_payment, start_payment
 from maqadi.bookings.services.requests import RequestDetails, submit_request
 from maqadi.bookings.services.review import SeatAssignment, assign_seat
@@ -53,7 +53,7 @@ def run_booking_jobs():
     holds.release_expired_holds()
     holds.send_hold_reminders()
     endings.expire_subscriptions()
-    endings.send_renewal_reminders()
+    reminders.send_renewal_reminders()
 
 
 def reload(instance):

@@ -27,6 +27,14 @@ def test_closure_cancels_only_that_date(staff_client):
     assert get_trip_statuses("2027-01-12") == {"scheduled"}
 
 
+def test_closure_beyond_the_generated_trips_touches_none(staff_client):
+    LineFactory()
+
+    close_dates(staff_client, "2027-02-01")
+
+    assert not Trip.objects.exists()
+
+
 def test_line_closure_tells_only_its_riders(staff_client):
     subscription, other_subscription = SubscriptionFactory.create_batch(2)
 

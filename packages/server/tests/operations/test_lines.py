@@ -146,6 +146,22 @@ def test_pickups_move_with_the_arrival_time(staff_client):
     assert list_notification_types(subscription.rider) == ["pickup_changed"]
 
 
+def test_changed_return_time_is_told_to_the_riders(staff_client):
+    subscription = SubscriptionFactory()
+
+    edit_line(staff_client, subscription.line, returnTime="13:00")
+
+    assert list_notification_types(subscription.rider) == ["pickup_changed"]
+
+
+def test_raised_capacity_adds_seats(staff_client):
+    line = LineFactory(capacity=2)
+
+    edit_line(staff_client, line, capacity=3)
+
+    assert list_seat_numbers(staff_client, line.id) == [1, 2, 3]
+
+
 def test_new_driver_takes_over_the_scheduled_trips(staff_client):
     line, driver = LineFactory(), DriverFactory()
     edit_line(staff_client, line)

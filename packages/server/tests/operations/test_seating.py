@@ -113,6 +113,16 @@ def test_move_applies_the_operating_days(staff_client, subscription):
     assert {day.weekday for day in enabled_days} == {0, 1}
 
 
+def test_move_enables_the_days_that_only_the_new_line_serves(staff_client, subscription):
+    subscription.rider.schedule_days.filter(weekday=0).update(is_enabled=False)
+    line = LineFactory(operating_days=[0, 5, 6])
+
+    move_rider(staff_client, subscription.request, line, pickup=PICKUP)
+
+    enabled_days = subscription.rider.schedule_days.filter(is_enabled=True)
+    assert {day.weekday for day in enabled_days} == {5, 6}
+
+
 def test_move_updates_the_trips_of_both_lines(staff_client, subscription):
     line = LineFactory()
     sync_scheduled_trips()

@@ -3,8 +3,10 @@
 import pytest
 
 from maqadi.accounts.selectors import list_active_staff_ids
+from maqadi.bookings.services.review import reject_request
 from tests.accounts.factories import DriverUserFactory, RiderFactory, StaffFactory
 from tests.bookings.factories import SeatRequestFactory, SubscriptionFactory
+from tests.bookings.steps import open_session
 from tests.helpers import run_concurrently
 from tests.operations.helpers import get_error, set_active
 
@@ -35,6 +37,24 @@ def test_rider_with_a_booking_is_not_converted(staff_client, booking_factory):
     response = add_staff(staff_client, booking_factory().rider.phone)
 
     assert get_error(response) == ("rider_has_booking", "phone")
+
+
+def test_rider_whose_renewal_can_still_succeed_is_not_converted(staff_client, set_time):
+    subscription = SubscriptionFactory()
+    set_time("2027-02-09T23:59")
+    open_session(subscription.request)
+    set_time("2027-02-10T00:01")
+
+    assert get_error(add_staff(staff_client, subscription.rider.phone))[0] == "rider_has_booking"
+
+
+def test_converted_account_loses_its_rider_notifications(staff_client):
+    request = SeatRequestFactory()
+    reject_request(request, "لا يوجد خط")
+
+    add_staff(staff_client, request.rider.phone)
+
+    assert not request.rider.notifications.exists()
 
 
 def test_driver_is_not_converted(staff_client):

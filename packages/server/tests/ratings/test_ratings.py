@@ -148,6 +148,22 @@ def test_averages_cover_the_requested_line(staff_client, subscription):
     }
 
 
+def test_averages_are_zero_without_a_rating(staff_client):
+    assert set(staff_client.get("/staff/ratings/averages").json().values()) == {0}
+
+
+def test_line_average_weights_its_drivers_by_their_ratings(staff_client):
+    line = create_rating(conduct=5).line
+    line.driver = DriverFactory()
+    line.save()
+    for _ in range(3):
+        create_rating(create_ended_subscription(line=line), conduct=1)
+
+    (row,) = staff_client.get("/staff/ratings/groups", {"group": "line"}).json()["results"]
+
+    assert (row["ratingCount"], row["conductAverage"]) == (4, 2)
+
+
 def test_rating_stays_with_the_driver_who_was_rated(staff_client):
     rating = create_rating()
     rating.line.driver = DriverFactory()

@@ -6,7 +6,7 @@ import pytest
 from asgiref.sync import sync_to_async
 
 from maqadi.support import services
-from maqadi.support.models import MESSAGE_MAX_LENGTH, SupportMessage, SupportThread
+from maqadi.support.models import MAX_MESSAGE_LENGTH, SupportMessage, SupportThread
 from maqadi.support.selectors import count_unread_replies
 from tests.accounts.factories import RiderFactory, StaffFactory
 from tests.helpers import list_push_types, receive_message, run_concurrently
@@ -55,7 +55,7 @@ def test_concurrent_retries_store_one_message(create_client):
 
 @pytest.mark.parametrize(
     ("text", "expected_code"),
-    [(" \u200f\n", "field_required"), ("م" * (MESSAGE_MAX_LENGTH + 1), "field_too_long")],
+    [(" \u200f\n", "field_required"), ("م" * (MAX_MESSAGE_LENGTH + 1), "field_too_long")],
     ids=["blank", "too_long"],
 )
 def test_invalid_message_text_is_refused(create_client, text, expected_code):

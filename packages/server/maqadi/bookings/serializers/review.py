@@ -1,5 +1,7 @@
 """Input and output shapes of the staff's request queue and review."""
 
+from typing import Any
+
 from django.db.models import TextChoices
 from rest_framework import serializers
 
@@ -8,10 +10,9 @@ from maqadi.bookings.models.requests import (
     MAX_PICKUP_NOTE_LENGTH,
     MAX_STAFF_NOTE_LENGTH,
 )
-from maqadi.bookings.ranking import LineCandidate
 from maqadi.bookings.serializers.requests import SeatRequestSerializer
 from maqadi.common.fields import BoundedTextField, PointField, TimeOfDayField, WholeNumberField
-from maqadi.lines.models import MAX_LINE_NAME_LENGTH, MAX_SEAT_COUNT
+from maqadi.lines.models import MAX_SEAT_COUNT
 from maqadi.lines.serializers import LineSummarySerializer, SeatSerializer
 
 
@@ -41,11 +42,7 @@ class StaffSeatRequestSerializer(SeatRequestSerializer):
     rider = RequestRiderSerializer()
 
 
-class LineSearchSerializer(serializers.Serializer[None]):
-    search = BoundedTextField(MAX_LINE_NAME_LENGTH, allow_blank=True, default="")
-
-
-class LineCandidateSerializer(serializers.Serializer[LineCandidate]):
+class LineCandidateSerializer(serializers.Serializer[Any]):
     line = LineSummarySerializer()
     seats = SeatSerializer(source="line.seats", many=True)
     start_distance_meters = serializers.IntegerField(source="fit.start_distance_meters")

@@ -23,12 +23,11 @@ from maqadi.bookings.models import (
 from maqadi.bookings.periods import MAX_START_DELAY, compute_end_date
 from maqadi.bookings.selectors import (
     filter_open_sessions,
-    filter_paid_periods,
-    filter_subscriptions,
+    find_last_paid_period,
     find_renewal_offer,
 )
-from maqadi.bookings.services.announcements import publish_booking_change
 from maqadi.bookings.services.locking import lock_request, lock_rider_bookings
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.subscriptions import expire_created_payments
 from maqadi.common.clock import get_city_date, get_current_time
 
@@ -49,8 +48,8 @@ def prepare_payment(request: SeatRequest) -> PaymentTerms:
     """Create or reuse the request's pending subscription and return what can be paid."""
     request = lock_request(request)
     subscription = (
-        filter_subscriptions()
-        .filter(request=request, status=SubscriptionStatus.PENDING_ACTIVATION)
+        request.subscriptions.select_related("line", "seat")
+        .filter(status=SubscriptionStatus.PENDING_ACTIVATION)
         .first()
     )
     return _build_terms(subscription or _create_pending_subscription(request))
@@ -90,11 +89,12 @@ def start_payment(subscription: Subscription, start_date: date, accepts_no_refun
 
 def _create_pending_subscription(request: SeatRequest) -> Subscription:
     start_date, _ = _get_start_date_range(request)
+    assert request.line is not None, "A payable request has a line."
     assert request.seat is not None, "A payable request has a seat."
     return Subscription.objects.create(
         request=request,
         rider_id=request.rider_id,
-        line=request.seat.line,
+        line=request.line,
         seat=request.seat,
         is_renewal=request.status == RequestStatus.ACTIVE,
         start_date=start_date,
@@ -104,7 +104,9 @@ def _create_pending_subscription(request: SeatRequest) -> Subscription:
 
 def _lock_terms(subscription: Subscription, start_date: date) -> PaymentTerms:
     lock_rider_bookings(subscription.rider_id)
-    subscription = filter_subscriptions().get(id=subscription.id)
+    subscription = Subscription.objects.select_related("request", "line", "seat").get(
+        id=subscription.id
+    )
     if subscription.status != SubscriptionStatus.PENDING_ACTIVATION:
         raise SubscriptionNotPayableError(
             f"Subscription {subscription.id} has status {subscription.status}."
@@ -151,5 +153,5 @@ def _get_start_date_range(request: SeatRequest) -> tuple[date, date]:
     if request.hold_expires_at <= get_current_time():
         raise HoldExpiredError(f"The hold expired at {request.hold_expires_at.isoformat()}.")
     today = get_city_date()
-    last_period = filter_paid_periods(request.rider_id).last()
+    last_period = find_last_paid_period(request.rider_id)
     return last_period.end_date if last_period else today, today + MAX_START_DELAY

@@ -1,32 +1,26 @@
-"""How a paid period ends: renewal reminders, expiry and leaving."""
+"""How a paid period ends: by expiry or by leaving."""
 
-from datetime import time
+from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Q, QuerySet
 
 from maqadi.bookings.errors import SubscriptionNotActiveError
 from maqadi.bookings.models import (
-    OPEN_REQUEST_STATUSES,
-    SeatRequest,
     Subscription,
     SubscriptionStatus,
 )
-from maqadi.bookings.periods import RENEWAL_WINDOW, compute_last_covered_date, find_due_reminder
-from maqadi.bookings.selectors import filter_paid_periods, find_renewal_offer
-from maqadi.bookings.services.announcements import publish_booking_change
+from maqadi.bookings.selectors import filter_unended_periods
 from maqadi.bookings.services.locking import lock_rider_bookings
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.subscriptions import (
     apply_first_schedule,
     cancel_pending_subscription,
     free_unpaid_seats,
 )
-from maqadi.common.clock import convert_to_city_time, get_city_date, get_current_time
+from maqadi.common.clock import get_city_date, get_current_time
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
-
-# A reminder is due from midnight but waits for this city time.
-EARLIEST_REMINDER_TIME = time(9)
 
 
 def expire_subscriptions() -> None:
@@ -35,50 +29,50 @@ def expire_subscriptions() -> None:
         _expire_subscription(subscription)
 
 
-def send_renewal_reminders() -> None:
-    if convert_to_city_time(get_current_time()).time() < EARLIEST_REMINDER_TIME:
-        return
-    today = get_city_date()
-    active_periods = Subscription.objects.filter(status=SubscriptionStatus.ACTIVE)
-    successors = active_periods.filter(rider=OuterRef("rider"), end_date__gt=OuterRef("end_date"))
-    open_requests = SeatRequest.objects.filter(
-        rider=OuterRef("rider"), status__in=OPEN_REQUEST_STATUSES
-    )
-    for subscription in active_periods.filter(
-        ~Exists(successors),
-        ~Exists(open_requests),
-        end_date__gt=today,
-        end_date__lte=today + RENEWAL_WINDOW,
-    ):
-        day_count = find_due_reminder(subscription.end_date, today)
-        if day_count is not None and day_count != subscription.reminded_day_count:
-            _send_renewal_reminder(subscription, day_count)
-
-
-@transaction.atomic
 def leave_paid_periods(subscription: Subscription) -> list[Subscription]:
-    """End every paid period on the subscription's seat, without a refund, and return them."""
-    rider_id = subscription.rider_id
-    lock_rider_bookings(rider_id)
-    paid_periods = list(filter_paid_periods(rider_id))
-    lost_periods = [item for item in paid_periods if item.request_id == subscription.request_id]
+    """End every paid period on the subscription's seat, without a refund, and return them.
+
+    The caller holds the rider's locks.
+    """
+    rider_id, request_id = subscription.rider_id, subscription.request_id
+    paid_periods = list(filter_unended_periods().filter(rider=rider_id))
+    lost_periods = [period for period in paid_periods if period.request_id == request_id]
     if not lost_periods:
         raise SubscriptionNotActiveError(f"Subscription {subscription.id} has no paid day left.")
-    for period in lost_periods:
-        period.status = SubscriptionStatus.LEFT
-        period.left_at = get_current_time()
-        period.save(update_fields=["status", "left_at"])
-    same_request = Subscription.objects.filter(request_id=subscription.request_id)
-    _filter_ended_periods().filter(request_id=subscription.request_id).update(
-        status=SubscriptionStatus.EXPIRED
-    )
-    if same_request.filter(status=SubscriptionStatus.PENDING_ACTIVATION).exists():
+    _mark_left(filter_unended_periods().filter(request=request_id))
+    _filter_ended_periods().filter(request=request_id).update(status=SubscriptionStatus.EXPIRED)
+    if Subscription.objects.filter(
+        request=request_id, status=SubscriptionStatus.PENDING_ACTIVATION
+    ).exists():
         cancel_pending_subscription(rider_id)
     free_unpaid_seats(rider_id)
-    if lost_periods[0] == paid_periods[0]:
+    if paid_periods[0] in lost_periods and paid_periods != lost_periods:
         apply_first_schedule(rider_id)
     publish_booking_change(rider_id)
     return lost_periods
+
+
+def leave_all_periods(rider_id: UUID) -> set[int]:
+    """End every period in which the rider could still ride, and return the ids of their lines.
+
+    A period that ends today is included, because a night shift rides home on its end date.
+    The caller holds the rider's locks.
+    """
+    periods = Subscription.objects.filter(
+        Q(status=SubscriptionStatus.ACTIVE)
+        | Q(status=SubscriptionStatus.EXPIRED, end_date=get_city_date()),
+        rider=rider_id,
+    )
+    line_ids = set(periods.values_list("line_id", flat=True))
+    if line_ids:
+        _mark_left(periods)
+        free_unpaid_seats(rider_id)
+        publish_booking_change(rider_id)
+    return line_ids
+
+
+def _mark_left(periods: QuerySet[Subscription]) -> None:
+    periods.update(status=SubscriptionStatus.LEFT, left_at=get_current_time())
 
 
 def _filter_ended_periods() -> QuerySet[Subscription]:
@@ -104,23 +98,4 @@ def _expire_subscription(subscription: Subscription) -> None:
             [rider.id],
             NotificationType.SUBSCRIPTION_EXPIRED,
             {"subscription_id": subscription.id, "line_name": subscription.line.name},
-        )
-
-
-@transaction.atomic
-def _send_renewal_reminder(subscription: Subscription, day_count: int) -> None:
-    lock_rider_bookings(subscription.rider_id)
-    if find_renewal_offer(subscription.rider_id) is None:
-        return
-    unsent = Subscription.objects.filter(id=subscription.id).exclude(reminded_day_count=day_count)
-    if unsent.update(reminded_day_count=day_count):
-        notify_users(
-            [subscription.rider_id],
-            NotificationType.RENEWAL_REMINDER,
-            {
-                "request_id": subscription.request_id,
-                "subscription_id": subscription.id,
-                "date": compute_last_covered_date(subscription.end_date),
-                "day_count": (subscription.end_date - get_city_date()).days,
-            },
         )

@@ -7,8 +7,8 @@ from django.db.models import Exists, OuterRef, QuerySet
 
 from maqadi.bookings.models import RequestStatus, SeatRequest
 from maqadi.bookings.selectors import filter_open_sessions
-from maqadi.bookings.services.announcements import publish_booking_change
 from maqadi.bookings.services.locking import lock_request
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.seats import free_seat
 from maqadi.bookings.services.subscriptions import cancel_pending_subscription
 from maqadi.common.clock import get_current_time

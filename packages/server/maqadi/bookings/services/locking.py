@@ -19,5 +19,5 @@ def lock_rider_bookings(rider_id: UUID, *extra_line_ids: int) -> User:
 
 def lock_request(request: SeatRequest, *extra_line_ids: int) -> SeatRequest:
     """Lock the bookings of the request's rider and return the request's current state."""
-    lock_rider_bookings(request.rider_id, *extra_line_ids)
-    return SeatRequest.objects.select_related("line", "seat").get(id=request.id)
+    rider = lock_rider_bookings(request.rider_id, *extra_line_ids)
+    return rider.seat_requests.select_related("line", "seat").get(id=request.id)

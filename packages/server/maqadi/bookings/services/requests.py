@@ -6,6 +6,7 @@ from datetime import time
 from django.db import transaction
 
 from maqadi.accounts.models import User
+from maqadi.accounts.services import lock_authenticated_user
 from maqadi.bookings.errors import (
     NextDayRequiresShiftError,
     PointsTooCloseError,
@@ -16,9 +17,9 @@ from maqadi.bookings.errors import (
 )
 from maqadi.bookings.models import OPEN_REQUEST_STATUSES, RequestStatus, ScheduleMode, SeatRequest
 from maqadi.bookings.selectors import RequestBlocker, get_request_eligibility
-from maqadi.bookings.services.announcements import publish_booking_change
 from maqadi.bookings.services.holds import release_hold
 from maqadi.bookings.services.locking import lock_request, lock_rider_bookings
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.subscriptions import cancel_pending_subscription
 from maqadi.common.clock import get_current_time
 from maqadi.common.geometry import Point, compute_distance_meters
@@ -43,6 +44,7 @@ class RequestDetails:
 @transaction.atomic
 def submit_request(rider: User, details: RequestDetails) -> SeatRequest:
     _validate_details(details)
+    lock_authenticated_user(rider)
     lock_rider_bookings(rider.id)
     _require_eligibility(rider)
     # An open request and a renewal exclude each other.

@@ -11,9 +11,9 @@ from maqadi.bookings.models import (
     RequestStatus,
     SubscriptionStatus,
 )
-from maqadi.bookings.selectors import filter_paid_periods, filter_payments
-from maqadi.bookings.services.announcements import publish_booking_change
+from maqadi.bookings.selectors import filter_payments, find_first_paid_period
 from maqadi.bookings.services.locking import lock_rider_bookings
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.seats import take_seat
 from maqadi.bookings.services.subscriptions import (
     apply_first_schedule,
@@ -102,7 +102,7 @@ def _find_refund_reason(payment: Payment) -> RefundReason | None:
 
 def _activate_subscription(payment: Payment) -> None:
     subscription = payment.subscription
-    has_earlier_period = filter_paid_periods(subscription.rider_id).exists()
+    has_earlier_period = find_first_paid_period(subscription.rider_id) is not None
     subscription.status = SubscriptionStatus.ACTIVE
     subscription.start_date = payment.start_date
     subscription.end_date = payment.end_date

@@ -5,17 +5,17 @@ from datetime import time
 
 from django.db import transaction
 
-from maqadi.bookings.errors import LineUnavailableError, PickupTimeInvalidError
+from maqadi.bookings.errors import PickupTimeInvalidError
 from maqadi.bookings.models import WAITING_REQUEST_STATUSES, RequestStatus, SeatRequest
 from maqadi.bookings.periods import HOLD_DURATION
-from maqadi.bookings.ranking import compute_minute_difference
-from maqadi.bookings.services.announcements import publish_booking_change
 from maqadi.bookings.services.locking import lock_request
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.requests import close_request, require_request_status
-from maqadi.bookings.services.seats import find_free_seat, hold_seat
+from maqadi.bookings.services.seats import get_active_line, get_free_seat, hold_seat
 from maqadi.common.clock import get_current_time
 from maqadi.common.geometry import Point
 from maqadi.lines.models import Line
+from maqadi.lines.times import compute_minute_difference
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
 
@@ -59,11 +59,9 @@ def save_review_note(request: SeatRequest, note: str) -> None:
 def assign_seat(request: SeatRequest, assignment: SeatAssignment) -> None:
     request = lock_request(request, assignment.line_id)
     require_request_status(request, WAITING_REQUEST_STATUSES)
-    line = Line.objects.filter(id=assignment.line_id, is_active=True).first()
-    if line is None:
-        raise LineUnavailableError(f"No active line has id {assignment.line_id}.", field="line_id")
+    line = get_active_line(assignment.line_id)
     validate_pickup_time(assignment.pickup_time, line)
-    seat = find_free_seat(line, assignment.seat_number)
+    seat = get_free_seat(line, assignment.seat_number)
     hold_seat(seat, request.rider_id)
 
     _mark_reviewed(request)

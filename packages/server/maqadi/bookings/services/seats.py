@@ -2,12 +2,19 @@
 
 from uuid import UUID
 
-from maqadi.bookings.errors import SeatTakenError
+from maqadi.bookings.errors import LineUnavailableError, SeatTakenError
 from maqadi.lines.models import Line, Seat, SeatStatus
 from maqadi.lines.selectors import filter_offered_seats
 
 
-def find_free_seat(line: Line, seat_number: int) -> Seat:
+def get_active_line(line_id: int) -> Line:
+    line = Line.objects.filter(id=line_id, is_active=True).first()
+    if line is None:
+        raise LineUnavailableError(f"No active line has id {line_id}.", field="line_id")
+    return line
+
+
+def get_free_seat(line: Line, seat_number: int) -> Seat:
     """Return that seat of `line`. Raises SeatTakenError unless it exists and is free."""
     free_seats = filter_offered_seats().filter(line=line, status=SeatStatus.FREE)
     seat = free_seats.filter(number=seat_number).first()

@@ -1,5 +1,6 @@
 """Subscription transitions that several services share. The caller holds the rider's locks."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
@@ -11,8 +12,13 @@ from maqadi.bookings.models import (
     Subscription,
     SubscriptionStatus,
 )
-from maqadi.bookings.selectors import filter_open_sessions, filter_paid_periods
+from maqadi.bookings.selectors import (
+    filter_open_sessions,
+    filter_riding_subscriptions,
+    find_first_paid_period,
+)
 from maqadi.bookings.services.seats import free_seat
+from maqadi.common.clock import get_city_date, get_weekday
 from maqadi.lines.models import Seat, SeatStatus
 from maqadi.schedules.services import create_initial_schedule
 
@@ -60,7 +66,7 @@ def apply_first_schedule(rider_id: UUID) -> None:
     Call it when that period has just become the earliest one: a line that is paid in advance
     must not replace the schedule of the line that the rider still uses.
     """
-    subscription = filter_paid_periods(rider_id).first()
+    subscription = find_first_paid_period(rider_id)
     if subscription is None or subscription.is_renewal:
         return
     request = subscription.request
@@ -69,6 +75,21 @@ def apply_first_schedule(rider_id: UUID) -> None:
         arrival_time=request.arrival_time,
         return_time=request.return_time,
         ends_next_day=request.ends_next_day,
-        operating_days=subscription.line.operating_days,
+        operating_days={*subscription.line.operating_days, *_list_night_weekdays(rider_id)},
         is_shift=request.schedule_mode == ScheduleMode.SHIFT,
     )
+
+
+def _list_night_weekdays(rider_id: UUID) -> list[int]:
+    """Return yesterday's weekday if the rider's last paid night rides home today.
+
+    That trip belongs to yesterday's service date, so its weekday must stay enabled.
+    """
+    yesterday = get_city_date() - timedelta(days=1)
+    last_night = filter_riding_subscriptions(yesterday).filter(
+        rider=rider_id,
+        line__ends_next_day=True,
+        rider__schedule_days__weekday=get_weekday(yesterday),
+        rider__schedule_days__is_enabled=True,
+    )
+    return [get_weekday(yesterday)] if last_night.exists() else []

@@ -24,7 +24,11 @@ class OwnRequestView(RoleView):
     allowed_roles = (Role.RIDER,)
 
     def get_own_request(self, request_id: int) -> SeatRequest:
-        return get_object_or_404(filter_requests(), id=request_id, rider=self.user)
+        return get_object_or_404(SeatRequest, id=request_id, rider=self.user)
+
+    def build_response(self, request_id: int, status_code: int = status.HTTP_200_OK) -> Response:
+        seat_request = get_object_or_404(filter_requests(), id=request_id, rider=self.user)
+        return Response(SeatRequestSerializer(seat_request).data, status_code)
 
 
 class RequestListView(OwnRequestView):
@@ -40,8 +44,7 @@ class RequestListView(OwnRequestView):
     )
     def post(self, request: Request) -> Response:
         details = RequestDetails(**self.parse_body(RideDetailsSerializer))
-        seat_request = self.get_own_request(submit_request(self.user, details).id)
-        return Response(SeatRequestSerializer(seat_request).data, status.HTTP_201_CREATED)
+        return self.build_response(submit_request(self.user, details).id, status.HTTP_201_CREATED)
 
 
 class RequestEligibilityView(OwnRequestView):
@@ -59,7 +62,7 @@ class RequestDetailView(OwnRequestView):
         operation_id="getRequest", tags=[Topic.REQUESTS], responses=SeatRequestSerializer
     )
     def get(self, request: Request, request_id: int) -> Response:
-        return Response(SeatRequestSerializer(self.get_own_request(request_id)).data)
+        return self.build_response(request_id)
 
 
 class RequestCancelView(OwnRequestView):
@@ -71,4 +74,4 @@ class RequestCancelView(OwnRequestView):
     )
     def post(self, request: Request, request_id: int) -> Response:
         cancel_request(self.get_own_request(request_id))
-        return Response(SeatRequestSerializer(self.get_own_request(request_id)).data)
+        return self.build_response(request_id)

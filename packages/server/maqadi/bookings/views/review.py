@@ -6,13 +6,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.accounts.views import RoleView
 from maqadi.bookings.models import WAITING_REQUEST_STATUSES, RequestStatus, SeatRequest
 from maqadi.bookings.ranking import rank_lines
 from maqadi.bookings.selectors import count_open_requests, filter_requests
 from maqadi.bookings.serializers.review import (
     LineCandidateSerializer,
-    LineSearchSerializer,
     RequestCountsSerializer,
     RequestQueue,
     RequestQueueQuerySerializer,
@@ -34,10 +34,11 @@ class StaffRequestView(RoleView):
     allowed_roles = (Role.STAFF,)
 
     def get_seat_request(self, request_id: int) -> SeatRequest:
-        return get_object_or_404(filter_requests().select_related("rider"), id=request_id)
+        return get_object_or_404(SeatRequest, id=request_id)
 
     def build_response(self, request_id: int) -> Response:
-        return Response(StaffSeatRequestSerializer(self.get_seat_request(request_id)).data)
+        seat_request = get_object_or_404(filter_requests().select_related("rider"), id=request_id)
+        return Response(StaffSeatRequestSerializer(seat_request).data)
 
 
 class RequestQueueView(StaffRequestView):
@@ -74,13 +75,13 @@ class LineCandidatesView(StaffRequestView):
         operation_id="listLineCandidates",
         description="The ten active lines with a free seat that fit the request best, best first.",
         tags=[Topic.LINES],
-        parameters=[LineSearchSerializer],
+        parameters=[SearchQuerySerializer],
         responses=LineCandidateSerializer(many=True),
     )
     def get(self, request: Request, request_id: int) -> Response:
-        search = self.parse_query(LineSearchSerializer)["search"]
+        search = self.parse_query(SearchQuerySerializer)["search"]
         candidates = rank_lines(self.get_seat_request(request_id), search)
-        return Response([LineCandidateSerializer(candidate).data for candidate in candidates])
+        return Response(LineCandidateSerializer(candidates, many=True).data)
 
 
 class ReviewStartView(StaffRequestView):

@@ -4,8 +4,8 @@ from django.db import transaction
 from django.db.models import Q
 
 from maqadi.accounts.models import CodeDelivery, Role, SignInChallenge, User
+from maqadi.accounts.services import lock_authenticated_user
 from maqadi.bookings.models import Payment
-from maqadi.bookings.services.locking import lock_rider_bookings
 from maqadi.common.topics import Topic
 from maqadi.emergencies.services import erase_reporter_details
 from maqadi.notifications.models import Notification
@@ -24,7 +24,7 @@ from maqadi.trips.services.riders import erase_rider_pickups
 @transaction.atomic
 def delete_account(rider: User) -> None:
     """End the rider's bookings and session, and remove everything that identifies the person."""
-    lock_rider_bookings(rider.id)
+    lock_authenticated_user(rider)
     if has_unclosed_emergency(rider):
         raise EmergencyInProgressError(
             f"Rider {rider.id} has an emergency that is not closed; staff need the phone number."
@@ -46,6 +46,7 @@ def delete_account(rider: User) -> None:
 def _erase_notifications(rider: User) -> None:
     """Delete the rider's notifications, and those of staff that name the rider."""
     rider.notifications.all().delete()
+    staff_ids = User.objects.filter(role=Role.STAFF).values_list("id", flat=True)
     thread_ids = rider.support_threads.values_list("id", flat=True)
     emergency_ids = rider.emergencies.values_list("id", flat=True)
     payment_ids = Payment.objects.filter(subscription__rider=rider).values_list("id", flat=True)
@@ -53,7 +54,7 @@ def _erase_notifications(rider: User) -> None:
         Q(payload__thread_id__in=list(thread_ids))
         | Q(payload__emergency_id__in=list(map(str, emergency_ids)))
         | Q(payload__payment_id__in=list(payment_ids)),
-        user__role=Role.STAFF,
+        user__in=list(staff_ids),
     ).delete()
 
 

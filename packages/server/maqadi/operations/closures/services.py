@@ -14,37 +14,34 @@ from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
 from maqadi.operations.closures.errors import ClosureDateInvalidError, ClosureExistsError
 from maqadi.realtime.services import publish_change, publish_staff_change
-from maqadi.trips.services.generation import sync_scheduled_trips
+from maqadi.trips.services.generation import SERVICE_DAY_OFFSETS, sync_scheduled_trips
 
 MAX_CLOSURE_DAY_COUNT = 31
 MAX_CLOSURE_LEAD = timedelta(days=365)
 
 
-@transaction.atomic
 def create_closures(
     *, line_id: int | None, first_date: date, last_date: date, reason: str
 ) -> list[Closure]:
     """Close each date of the inclusive range, for one line or, with None, for all lines."""
     _validate_range(first_date, last_date)
     line = None if line_id is None else Line.objects.get(id=line_id)
-    closures = []
-    for offset in range((last_date - first_date).days + 1):
-        closure, is_created = Closure.objects.get_or_create(
-            line=line, date=first_date + timedelta(days=offset), defaults={"reason": reason}
-        )
-        if is_created:
-            closures.append(closure)
-    if not closures:
-        raise ClosureExistsError("Every date of the range is closed.", field="first_date")
-    _propagate_closures(closures, NotificationType.LINE_CLOSURE, reason)
+    dates = [first_date + timedelta(days=day) for day in range((last_date - first_date).days + 1)]
+    closures = _insert_closures(line, dates, reason)
+    _sync_trips(closures[0])
     return closures
 
 
-@transaction.atomic
 def delete_closure(closure_id: int) -> None:
-    closure = Closure.objects.get(id=closure_id, date__gte=get_city_date())
-    closure.delete()
-    _propagate_closures([closure], NotificationType.LINE_REOPENED)
+    with transaction.atomic():
+        closure = (
+            Closure.objects.select_related("line")
+            .select_for_update(of=["self"])
+            .get(id=closure_id, date__gte=get_city_date())
+        )
+        _notify_riders([closure], NotificationType.LINE_REOPENED)
+        closure.delete()
+    _sync_trips(closure)
 
 
 def _validate_range(first_date: date, last_date: date) -> None:
@@ -61,13 +58,34 @@ def _validate_range(first_date: date, last_date: date) -> None:
         )
 
 
-def _propagate_closures(
+@transaction.atomic
+def _insert_closures(line: Line | None, dates: list[date], reason: str) -> list[Closure]:
+    results = [
+        Closure.objects.get_or_create(line=line, date=day, defaults={"reason": reason})
+        for day in dates
+    ]
+    closures = [closure for closure, is_created in results if is_created]
+    if not closures:
+        raise ClosureExistsError("Every date of the range is closed.", field="first_date")
+    _notify_riders(closures, NotificationType.LINE_CLOSURE, reason)
+    return closures
+
+
+def _sync_trips(first_closure: Closure) -> None:
+    """Update the trips that exist for the closure's date or a later one.
+
+    This follows the commit: one transaction over all lines would block every trip's start.
+    """
+    if (first_closure.date - get_city_date()).days in SERVICE_DAY_OFFSETS:
+        sync_scheduled_trips([first_closure.line_id] if first_closure.line_id else None)
+
+
+def _notify_riders(
     closures: list[Closure], notification_type: NotificationType, text: str | None = None
 ) -> None:
-    """Update the trips, and send each affected rider one notification for the whole range."""
+    """Send each affected rider one notification for the whole range."""
     first_closure = closures[0]
     line = first_closure.line
-    sync_scheduled_trips([line.id] if line else None)
     rider_ids = {rider_id for closure in closures for rider_id in _list_affected_rider_ids(closure)}
     notify_users(
         rider_ids,
@@ -85,7 +103,7 @@ def _propagate_closures(
 
 def _list_affected_rider_ids(closure: Closure) -> list[UUID]:
     """Return the riders whose line would run on that date without this closure."""
-    other_closures = Closure.objects.filter(date=closure.date).exclude(id=closure.id or 0)
+    other_closures = Closure.objects.filter(date=closure.date).exclude(id=closure.id)
     closed_line_ids = set(other_closures.values_list("line_id", flat=True))
     if None in closed_line_ids:
         return []

@@ -2,9 +2,9 @@
 
 from django.db.models import Prefetch, Q, QuerySet
 
+from maqadi.accounts.search import build_user_filter
 from maqadi.common.text import normalize_search_text
 from maqadi.lines.models import Driver, Line, Vehicle
-from maqadi.operations.search import build_user_filter
 
 
 def build_plate_key(plate: str) -> str:

@@ -2,6 +2,7 @@
 
 from rest_framework import serializers
 
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.common.fields import BoundedTextField, TimeOfDayField, WholeNumberField
 from maqadi.lines.models import (
     MAX_COLOUR_LENGTH,
@@ -11,7 +12,6 @@ from maqadi.lines.models import (
     Line,
 )
 from maqadi.lines.serializers import DriverSerializer, VehicleSerializer
-from maqadi.operations.search import SearchQuerySerializer
 from maqadi.operations.staff_accounts.serializers import WorkAccountInputSerializer
 
 

@@ -7,7 +7,7 @@ from django.db import IntegrityError, transaction
 from django.db.models import Q
 
 from maqadi.accounts.models import Role, User
-from maqadi.accounts.services import lock_user, rename_user
+from maqadi.accounts.services import rename_user
 from maqadi.common.errors import ApiError, FieldInvalidError
 from maqadi.common.topics import Topic
 from maqadi.lines.models import Driver, Line, Vehicle
@@ -81,10 +81,8 @@ def set_vehicle_active(vehicle_id: int, *, is_active: bool) -> None:
 
 
 def _lock_driver(driver_id: int) -> Driver:
-    user = lock_user(Driver.objects.get(id=driver_id).user_id)
-    driver = Driver.objects.select_for_update(no_key=True).get(id=driver_id)
-    driver.user = user
-    return driver
+    """Lock the driver's row and its user's row."""
+    return Driver.objects.select_related("user").select_for_update(no_key=True).get(id=driver_id)
 
 
 def _lock_vehicle(vehicle_id: int) -> Vehicle:

@@ -1,11 +1,12 @@
 """Input and output shapes of the change history."""
 
+from typing import Any
+
 from rest_framework import serializers
 
 from maqadi.common.fields import BoundedTextField
 from maqadi.operations.history.selectors import (
     FieldChange,
-    HistoryEntry,
     HistoryField,
     HistorySubject,
 )
@@ -25,7 +26,7 @@ class FieldChangeSerializer(serializers.Serializer[FieldChange]):
     value = serializers.CharField(allow_null=True, help_text=VALUE_FORMAT)
 
 
-class HistoryEntrySerializer(serializers.Serializer[HistoryEntry]):
+class HistoryEntrySerializer(serializers.Serializer[Any]):
     id = serializers.CharField()
     changed_at = serializers.DateTimeField()
     staff_name = serializers.CharField()

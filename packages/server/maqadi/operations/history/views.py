@@ -24,5 +24,5 @@ class HistoryView(RoleView):
         events = filter_staff_events(**self.parse_query(HistoryQuerySerializer))
         page_events, next_offset = slice_page(events, **self.parse_query(PageQuerySerializer))
         entries = build_history_entries(page_events)
-        results = [HistoryEntrySerializer(entry).data for entry in entries]
+        results = HistoryEntrySerializer(entries, many=True).data
         return Response({"results": results, "next_offset": next_offset})

@@ -1,11 +1,11 @@
 """The staff's list of lines and its counts."""
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery, TextChoices
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, TextChoices
 from django.db.models.functions import Coalesce
 
+from maqadi.accounts.search import build_text_filter
 from maqadi.lines.models import Driver, Line, Seat, SeatStatus, Vehicle
-from maqadi.lines.selectors import filter_offered_seats
-from maqadi.operations.search import build_text_filter
+from maqadi.lines.selectors import filter_lines_with_free_seats
 
 
 class LineFilter(TextChoices):
@@ -17,10 +17,7 @@ class LineFilter(TextChoices):
 
 LINE_CONDITIONS: dict[str, Q] = {
     LineFilter.ACTIVE: Q(is_active=True),
-    LineFilter.HAS_FREE_SEATS: Q(
-        Exists(filter_offered_seats().filter(line=OuterRef("id"), status=SeatStatus.FREE)),
-        is_active=True,
-    ),
+    LineFilter.HAS_FREE_SEATS: Q(id__in=filter_lines_with_free_seats().values("id")),
     LineFilter.NEEDS_ASSIGNMENT: Q(is_active=True)
     & (Q(driver__is_verified=False) | Q(driver__is_active=False) | Q(vehicle__is_active=False)),
     LineFilter.INACTIVE: Q(is_active=False),

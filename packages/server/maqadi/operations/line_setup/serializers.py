@@ -2,6 +2,7 @@
 
 from rest_framework import serializers
 
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.common.fields import (
     BoundedTextField,
     PointField,
@@ -14,7 +15,6 @@ from maqadi.lines.serializers import LineSummarySerializer
 from maqadi.operations.fleet.serializers import LineDriverSerializer, LineVehicleSerializer
 from maqadi.operations.line_setup.routes import MAX_ROUTE_SHAPE_LENGTH, encode_trace
 from maqadi.operations.line_setup.selectors import LineFilter
-from maqadi.operations.search import SearchQuerySerializer
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors.traces import list_trace_points
 

@@ -7,19 +7,19 @@ from datetime import time, timedelta
 from django.db import transaction
 from django.db.models import F
 
-from maqadi.bookings.ranking import compute_minute_difference
 from maqadi.common.geometry import Point
 from maqadi.common.text import normalize_search_text
 from maqadi.common.topics import Topic
-from maqadi.lines.models import Direction, Driver, Line, Seat, SeatStatus, Vehicle
-from maqadi.lines.services import generate_seats, lock_lines
+from maqadi.lines.models import Direction, Driver, Line, Vehicle
+from maqadi.lines.services import generate_seats
+from maqadi.lines.times import compute_minute_difference
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
-from maqadi.operations.line_setup.errors import LineHasRidersError
 from maqadi.operations.line_setup.routes import validate_route_shape
 from maqadi.operations.line_setup.validation import (
     validate_driver_assignable,
     validate_line,
+    validate_line_has_no_riders,
     validate_vehicle_assignable,
 )
 from maqadi.operations.seating.selectors import filter_seated_requests
@@ -67,9 +67,10 @@ def update_line(line_id: int, details: LineDetails) -> None:
     if is_new_vehicle:
         validate_vehicle_assignable(line)
     offset_minutes = compute_minute_difference(details.arrival_time, line.arrival_time)
+    is_retimed = bool(offset_minutes) or details.return_time != line.return_time
     _save_details(line, details)
-    if offset_minutes:
-        _shift_pickup_times(line, timedelta(minutes=offset_minutes))
+    if is_retimed:
+        _retime_pickups(line, timedelta(minutes=offset_minutes))
     propagate_line_changes([line.id])
 
 
@@ -83,8 +84,8 @@ def set_line_active(line_id: int, *, is_active: bool) -> None:
         validate_driver_assignable(line)
         validate_vehicle_assignable(line)
         validate_line(line)
-    elif line.seats.exclude(status=SeatStatus.FREE).exists():
-        raise LineHasRidersError(f"Line {line.id} has a held or taken seat.")
+    else:
+        validate_line_has_no_riders(line)
     line.save(update_fields=["is_active"])
     propagate_line_changes([line.id])
 
@@ -99,18 +100,18 @@ def save_route(line_id: int, *, direction: Direction, shape: str) -> None:
     else:
         line.route_home = shape
     line.save(update_fields=["route_to_dest", "route_home"])
-    propagate_line_changes([line.id])
+    _publish_line_changes([line.id])
 
 
 def propagate_line_changes(line_ids: Collection[int]) -> None:
     """Update the lines' scheduled trips, and the open apps of their riders, drivers and staff."""
     sync_scheduled_trips(line_ids)
-    seats = Seat.objects.filter(line_id__in=line_ids).exclude(rider=None)
-    lines = Line.objects.filter(id__in=line_ids)
-    user_ids = {
-        *seats.values_list("rider_id", flat=True),
-        *lines.values_list("driver__user_id", flat=True),
-    }
+    _publish_line_changes(line_ids)
+
+
+def _publish_line_changes(line_ids: Collection[int]) -> None:
+    rows = Line.objects.filter(id__in=line_ids).values_list("driver__user_id", "seats__rider_id")
+    user_ids = {user_id for row in rows for user_id in row if user_id}
     publish_change(user_ids, Topic.REQUESTS, Topic.SUBSCRIPTIONS, Topic.SCHEDULE, Topic.TRIPS)
     publish_staff_change(Topic.LINES, Topic.FLEET)
 
@@ -124,11 +125,11 @@ def _lock_assignment(driver_id: int, vehicle_id: int) -> tuple[Driver, Vehicle]:
 
 
 def _lock_line(line_id: int) -> Line:
-    lock_lines([line_id])
-    return Line.objects.get(id=line_id)
+    return Line.objects.select_for_update(no_key=True).get(id=line_id)
 
 
 def _save_details(line: Line, details: LineDetails) -> None:
+    has_more_seats = line.id is None or details.capacity > line.capacity
     line.name = details.name or f"{details.neighbourhood} ← {details.destination_name}"
     line.neighbourhood = details.neighbourhood
     line.start_lat, line.start_lng = details.start
@@ -145,11 +146,12 @@ def _save_details(line: Line, details: LineDetails) -> None:
     )
     validate_line(line)
     line.save()
-    generate_seats(line)
+    if has_more_seats:
+        generate_seats(line)
 
 
-def _shift_pickup_times(line: Line, offset: timedelta) -> None:
-    """Move every pickup with the line's arrival time, and tell its rider."""
+def _retime_pickups(line: Line, offset: timedelta) -> None:
+    """Move every outbound pickup by `offset`, and tell the riders that their times changed."""
     requests = filter_seated_requests().filter(line=line)
     requests.update(pickup_time=F("pickup_time") + offset)
     for request in requests:

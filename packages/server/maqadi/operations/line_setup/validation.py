@@ -7,6 +7,7 @@ from maqadi.common.ride_times import validate_ride_times
 from maqadi.lines.assignments import have_overlapping_legs
 from maqadi.lines.models import Line, SeatStatus
 from maqadi.operations.line_setup import errors
+from maqadi.trips.models import OPEN_TRIP_STATUSES
 
 
 def validate_line(line: Line) -> None:
@@ -23,6 +24,16 @@ def validate_line(line: Line) -> None:
         )
     if line.is_active:
         _validate_overlap(line)
+
+
+def validate_line_has_no_riders(line: Line) -> None:
+    """A rider without a seat can still have a trip: the last paid night's trip home."""
+    has_occupied_seat = line.seats.exclude(status=SeatStatus.FREE).exists()
+    ridden_trips = line.trips.filter(status__in=OPEN_TRIP_STATUSES, rider_count__gt=0)
+    if has_occupied_seat or ridden_trips.exists():
+        raise errors.LineHasRidersError(
+            f"Line {line.id} has an occupied seat or a trip with riders."
+        )
 
 
 def validate_driver_assignable(line: Line) -> None:

@@ -5,7 +5,7 @@ from django.db import transaction
 from maqadi.accounts.models import User
 from maqadi.bookings.models import Payment
 from maqadi.bookings.selectors import filter_flagged_payments
-from maqadi.bookings.services.announcements import publish_booking_change
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.common.clock import get_current_time
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users

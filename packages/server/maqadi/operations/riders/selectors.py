@@ -3,8 +3,8 @@
 from django.db.models import Prefetch, QuerySet
 
 from maqadi.accounts.models import Role, User
+from maqadi.accounts.search import build_user_filter
 from maqadi.lines.models import Seat
-from maqadi.operations.search import build_user_filter
 
 
 def filter_riders(search: str = "") -> QuerySet[User]:

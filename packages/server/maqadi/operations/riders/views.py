@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.accounts.views import RoleView
 from maqadi.bookings.selectors import filter_payments, filter_requests
 from maqadi.bookings.serializers.payments import PaymentSerializer
@@ -16,7 +17,6 @@ from maqadi.common.pagination import extend_list_schema
 from maqadi.common.topics import Topic
 from maqadi.operations.riders.selectors import filter_riders
 from maqadi.operations.riders.serializers import RiderDetailSerializer, RiderSummarySerializer
-from maqadi.operations.search import SearchQuerySerializer
 
 
 class RiderListView(RoleView):

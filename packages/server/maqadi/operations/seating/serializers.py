@@ -9,7 +9,7 @@ from maqadi.bookings.serializers.requests import AssignedPickupSerializer
 from maqadi.bookings.serializers.review import RequestRiderSerializer
 from maqadi.common.fields import BoundedTextField, PointField, TimeOfDayField, WholeNumberField
 from maqadi.lines.models import MAX_SEAT_COUNT, SeatStatus
-from maqadi.operations.seating.selectors import PlannedSeat, SeatHolder
+from maqadi.operations.seating.selectors import SeatHolder
 from maqadi.operations.seating.services import PickupDetails
 from maqadi.schedules.models import ScheduleDay
 
@@ -30,7 +30,7 @@ class SeatHolderSerializer(serializers.Serializer[SeatHolder]):
     schedule_differences = ScheduleDifferenceSerializer(many=True)
 
 
-class PlannedSeatSerializer(serializers.Serializer[PlannedSeat]):
+class PlannedSeatSerializer(serializers.Serializer[Any]):
     number = serializers.IntegerField()
     status = serializers.ChoiceField(SeatStatus.choices)
     holder = SeatHolderSerializer(allow_null=True)

@@ -5,13 +5,12 @@ from datetime import time
 
 from django.db import transaction
 
-from maqadi.bookings.errors import LineUnavailableError
 from maqadi.bookings.models import RequestStatus, SeatRequest
-from maqadi.bookings.selectors import filter_paid_periods
-from maqadi.bookings.services.announcements import publish_booking_change
+from maqadi.bookings.selectors import find_first_paid_period
 from maqadi.bookings.services.locking import lock_request
+from maqadi.bookings.services.publishing import publish_booking_change
 from maqadi.bookings.services.review import validate_pickup_time
-from maqadi.bookings.services.seats import find_free_seat, free_seat, take_seat
+from maqadi.bookings.services.seats import free_seat, get_active_line, get_free_seat, take_seat
 from maqadi.common.errors import FieldRequiredError
 from maqadi.common.geometry import Point
 from maqadi.lines.models import Line, Seat
@@ -37,10 +36,11 @@ class PickupDetails:
 @transaction.atomic
 def update_pickup(request: SeatRequest, details: PickupDetails) -> None:
     request = lock_request(request)
-    seat = _require_seat(request)
-    _apply_pickup(request, seat.line, details)
+    line, seat = _require_assignment(request)
+    _apply_pickup(request, line, details)
     request.save()
-    _propagate_seating(request, seat, NotificationType.PICKUP_CHANGED, {seat.line_id})
+    _refresh_trips(request, {line.id})
+    _notify_rider(request, NotificationType.PICKUP_CHANGED, line, seat)
 
 
 @transaction.atomic
@@ -49,18 +49,16 @@ def move_rider(
 ) -> None:
     """Move the request and its current, prepaid and pending subscriptions; dates are kept."""
     request = lock_request(request, line_id)
-    old_seat = _require_seat(request)
+    old_line, old_seat = _require_assignment(request)
     if request.status != RequestStatus.ACTIVE:
         raise RiderNotSeatedError(f"Request {request.id} has not been paid.")
-    line = Line.objects.filter(id=line_id, is_active=True).first()
-    if line is None:
-        raise LineUnavailableError(f"No active line has id {line_id}.", field="line_id")
-    is_other_line = line.id != old_seat.line_id
+    line = get_active_line(line_id)
+    is_other_line = line != old_line
     if pickup:
         _apply_pickup(request, line, pickup)
     elif is_other_line:
         raise FieldRequiredError("pickup is required for another line.", field="pickup")
-    seat = find_free_seat(line, seat_number)
+    seat = get_free_seat(line, seat_number)
 
     free_seat(old_seat)
     take_seat(seat, request.rider_id)
@@ -69,17 +67,25 @@ def move_rider(
     request.subscriptions.filter(status__in=SEATED_SUBSCRIPTION_STATUSES).update(
         line=line, seat=seat
     )
-    # The schedule belongs to the earliest paid period, which can be another request's.
-    current_period = filter_paid_periods(request.rider_id).first()
-    if is_other_line and current_period and current_period.request_id == request.id:
-        apply_operating_days(request.rider, line.operating_days)
-    _propagate_seating(request, seat, NotificationType.SEAT_MOVED, {old_seat.line_id, line.id})
+    if is_other_line:
+        _adapt_schedule(request, old_line, line)
+    _refresh_trips(request, {old_line.id, line.id})
+    _notify_rider(request, NotificationType.SEAT_MOVED, line, seat)
 
 
-def _require_seat(request: SeatRequest) -> Seat:
-    if request.seat is None or not filter_seated_requests().filter(id=request.id).exists():
+def _require_assignment(request: SeatRequest) -> tuple[Line, Seat]:
+    if not (request.line and request.seat and filter_seated_requests().contains(request)):
         raise RiderNotSeatedError(f"Request {request.id} has no seat.")
-    return request.seat
+    return request.line, request.seat
+
+
+def _adapt_schedule(request: SeatRequest, old_line: Line, line: Line) -> None:
+    # The schedule belongs to the earliest paid period, which can be another request's.
+    current_period = find_first_paid_period(request.rider_id)
+    if current_period and current_period.request_id == request.id:
+        apply_operating_days(
+            request.rider, line.operating_days, previous_days=old_line.operating_days
+        )
 
 
 def _apply_pickup(request: SeatRequest, line: Line, details: PickupDetails) -> None:
@@ -89,13 +95,16 @@ def _apply_pickup(request: SeatRequest, line: Line, details: PickupDetails) -> N
     request.pickup_note = details.pickup_note
 
 
-def _propagate_seating(
-    request: SeatRequest, seat: Seat, notification_type: NotificationType, line_ids: set[int]
-) -> None:
+def _refresh_trips(request: SeatRequest, line_ids: set[int]) -> None:
     refresh_rider_trips(request.rider, lock_trips(filter_open_trips(line_ids)))
+
+
+def _notify_rider(
+    request: SeatRequest, notification_type: NotificationType, line: Line, seat: Seat
+) -> None:
     notify_users(
         [request.rider_id],
         notification_type,
-        {"request_id": request.id, "line_name": seat.line.name, "seat_number": seat.number},
+        {"request_id": request.id, "line_name": line.name, "seat_number": seat.number},
     )
     publish_booking_change(request.rider_id)

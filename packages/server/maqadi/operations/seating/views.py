@@ -32,7 +32,7 @@ class SeatPlanView(RoleView):
     )
     def get(self, request: Request, line_id: int) -> Response:
         seats = list_planned_seats(get_object_or_404(Line, id=line_id))
-        return Response([PlannedSeatSerializer(seat).data for seat in seats])
+        return Response(PlannedSeatSerializer(seats, many=True).data)
 
 
 class PickupView(RoleView):

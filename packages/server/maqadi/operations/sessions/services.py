@@ -8,7 +8,7 @@ from maqadi.realtime.groups import CloseCode, build_session_group
 from maqadi.realtime.services import close_group
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def revoke_session(user: User) -> None:
     """Delete the user's token and push token, and close the user's sockets."""
     Token.objects.filter(user=user).delete()

@@ -21,17 +21,12 @@ from maqadi.realtime.services import publish_staff_change
 def create_work_account(*, phone: str, full_name: str, role: Role) -> User:
     """Create a staff or driver account. A rider's account with that phone is converted."""
     # The row must exist to be locked against a concurrent call or seat request.
-    user, _ = User.objects.select_for_update(no_key=True).get_or_create(phone=phone)
-    if user.role != Role.RIDER:
-        raise PhoneInUseError(f"phone belongs to a {user.role} account.", field="phone")
-    if has_open_booking(user):
-        raise RiderHasBookingError(
-            f"phone belongs to rider {user.id}, who has an open request or a paid period.",
-            field="phone",
-        )
-    revoke_session(user)
+    user, is_created = User.objects.select_for_update(no_key=True).get_or_create(phone=phone)
+    if not is_created:
+        _end_rider_role(user)
+    grant_role(user, full_name=full_name, role=role)
     publish_staff_change(Topic.FLEET)
-    return grant_role(phone=phone, full_name=full_name, role=role)
+    return user
 
 
 def set_account_active(user: User, *, is_active: bool) -> None:
@@ -52,3 +47,16 @@ def set_staff_active(user_id: UUID, *, is_active: bool) -> User:
     set_account_active(user, is_active=is_active)
     publish_staff_change(Topic.FLEET)
     return user
+
+
+def _end_rider_role(user: User) -> None:
+    if user.role != Role.RIDER:
+        raise PhoneInUseError(f"phone belongs to a {user.role} account.", field="phone")
+    if has_open_booking(user):
+        raise RiderHasBookingError(
+            f"phone belongs to rider {user.id}, who has an open request, period or payment.",
+            field="phone",
+        )
+    revoke_session(user)
+    # These notifications open screens that only riders have.
+    user.notifications.all().delete()

@@ -2,10 +2,8 @@
 
 from django.db.models import Prefetch, QuerySet
 
-from maqadi.bookings.models import SubscriptionStatus
-from maqadi.bookings.selectors import filter_subscriptions
-from maqadi.common.clock import get_city_date
-from maqadi.operations.search import build_user_filter
+from maqadi.accounts.search import build_user_filter
+from maqadi.bookings.selectors import filter_unended_periods
 from maqadi.support.models import SupportStatus, SupportThread
 
 
@@ -16,11 +14,7 @@ def filter_inbox_threads(
 
     `rider.paid_periods` holds the rider's current and prepaid subscriptions, in date order.
     """
-    periods = (
-        filter_subscriptions()
-        .filter(status=SubscriptionStatus.ACTIVE, end_date__gt=get_city_date())
-        .order_by("start_date")
-    )
+    periods = filter_unended_periods().select_related("seat", "line__driver")
     threads: QuerySet[SupportThread] = (
         SupportThread.objects.filter(build_user_filter(search, "rider__"))
         .select_related("rider")

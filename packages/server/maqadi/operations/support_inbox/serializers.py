@@ -5,8 +5,8 @@ from typing import Any
 from rest_framework import serializers
 
 from maqadi.accounts.models import User
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.bookings.models import Subscription
-from maqadi.operations.search import SearchQuerySerializer
 from maqadi.support.models import SupportCategory, SupportStatus
 from maqadi.support.serializers import SupportThreadSerializer
 
