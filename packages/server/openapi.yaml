@@ -2324,7 +2324,7 @@ paths:
         schema:
           type: string
           default: ''
-          maxLength: 170
+          maxLength: 80
       tags:
       - lines
       security:
