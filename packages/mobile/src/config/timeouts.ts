@@ -20,6 +20,12 @@ export const SOCKET_RECONNECTION_JITTER_MS = 2_000;
 /** Topic changes that arrive within this time cause one refetch. */
 export const INVALIDATION_BATCH_MS = 100;
 
+/** Minimum time between two refetches of one topic. Staff receive many changes a second at peak. */
+export const TOPIC_REFETCH_INTERVAL_MS = 2_000;
+
+/** Time for which Home's first request waits for the account socket to connect. */
+export const FIRST_CONNECTION_TIMEOUT_MS = 800;
+
 /** Time for which a response is reused without a refetch. Socket messages end it earlier. */
 export const QUERY_STALE_TIME_MS = 15_000;
 

@@ -5,14 +5,14 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
-  useRef,
   useState,
   type PropsWithChildren,
 } from 'react';
 
 import type { SocketMessage } from '../api';
-import { INVALIDATION_BATCH_MS } from '../config/timeouts';
-import { invalidateTopics } from '../services/queryClient';
+import { FIRST_CONNECTION_TIMEOUT_MS } from '../config/timeouts';
+import { hasAnyTopic, invalidateMatchingQueries } from '../services/queryClient';
+import { TopicThrottle } from '../services/TopicThrottle';
 import { useRequiredContext } from './useRequiredContext';
 import { useSocket } from './useSocket';
 
@@ -25,23 +25,21 @@ const ConnectedContext = createContext(false);
 export function AccountSocketProvider({ children }: PropsWithChildren) {
   const queryClient = useQueryClient();
   const [listeners] = useState(() => new Set<MessageListener>());
-  const changedTopicsRef = useRef<string[]>([]);
-
-  function scheduleInvalidation(topics: string[]): void {
-    if (changedTopicsRef.current.length === 0) {
-      setTimeout(
-        () => invalidateTopics(queryClient, changedTopicsRef.current.splice(0)),
-        INVALIDATION_BATCH_MS,
-      );
-    }
-    changedTopicsRef.current.push(...topics);
-  }
+  const [throttle] = useState(
+    () =>
+      new TopicThrottle(topic =>
+        invalidateMatchingQueries(queryClient, query => hasAnyTopic(query, [topic])),
+      ),
+  );
+  useEffect(() => () => throttle.clear(), [throttle]);
 
   const { isConnected } = useSocket('/ws/account', {
-    onConnect: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+    onConnect: () => void invalidateMatchingQueries(queryClient),
     onMessage: message => {
       if (message.type === 'changed') {
-        scheduleInvalidation(message.topics);
+        throttle.addChanges(message.topics);
+      } else if (message.type === 'notification') {
+        throttle.addChanges(['notifications']);
       }
       listeners.forEach(listener => listener(message));
     },
@@ -76,4 +74,21 @@ export function useAccountMessage<Type extends SocketMessage['type']>(
 /** False while changes cannot arrive over the socket; urgent queries poll in that time. */
 export function useIsAccountSocketConnected(): boolean {
   return useContext(ConnectedContext);
+}
+
+/**
+ * Turns true when the socket connects or FIRST_CONNECTION_TIMEOUT_MS after mounting. A request sent
+ * before the connection is repeated after it, because a change between the two is never announced.
+ */
+export function useIsFirstConnectionSettled(): boolean {
+  const isConnected = useIsAccountSocketConnected();
+  const [isSettled, setIsSettled] = useState(false);
+  if (isConnected && !isSettled) {
+    setIsSettled(true);
+  }
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), FIRST_CONNECTION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSettled;
 }

@@ -5,21 +5,23 @@ import { useEffect, useState } from 'react';
 
 import type { RiderProgress, RiderTrip } from '../api';
 import { getHomeOptions, getRiderTripQueryKey } from '../api/@tanstack/react-query.gen';
+import { useIsFirstConnectionSettled } from '../context/AccountSocketContext';
 import { useCity } from '../context/CityContext';
 import { useSocket } from '../context/useSocket';
 
 export function useHome() {
   const { today } = useCity();
   const queryClient = useQueryClient();
-  const query = useQuery(getHomeOptions());
+  const isEnabled = useIsFirstConnectionSettled();
+  const query = useQuery({ ...getHomeOptions(), enabled: isEnabled });
   const { data: home, refetch } = query;
 
   const isFromEarlierDay = home !== undefined && home.today < today;
   useEffect(() => {
-    if (isFromEarlierDay) {
+    if (isEnabled && isFromEarlierDay) {
       void refetch({ cancelRefetch: false });
     }
-  }, [isFromEarlierDay, refetch]);
+  }, [isEnabled, isFromEarlierDay, refetch]);
 
   // The Live trip screen then opens at once, and also offline.
   useEffect(() => {

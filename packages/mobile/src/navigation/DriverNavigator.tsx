@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Route from 'lucide-react-native/icons/route';
 
 import { TripTrackingProvider } from '../context/TripTrackingContext';
+import { useProfileSync } from '../hooks/useProfile';
 import { DriverTodayScreen } from '../screens/driver/DriverTodayScreen';
 import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
 import { AccountScreen } from '../screens/shared/AccountScreen';
@@ -31,6 +32,7 @@ function DriverTabs() {
 }
 
 export function DriverNavigator() {
+  useProfileSync();
   return (
     <TripTrackingProvider>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -40,17 +40,17 @@ export function NotificationHandler() {
   const openNotification = useOpenNotification();
   usePushTokenRegistration();
 
-  function receiveNotification(notification: Notification): void {
-    invalidateTopics(queryClient, ['notifications']);
+  function displayNotification(notification: Notification): void {
     void notifications.display(buildLocalNotification(notification, timeZone));
   }
 
-  useAccountMessage('notification', message => receiveNotification(message.notification));
+  useAccountMessage('notification', message => displayNotification(message.notification));
 
   const handleRemoteMessage = useEffectEvent((data: NotificationData) => {
     const notification = parseNotificationData(data);
     if (notification) {
-      receiveNotification(notification);
+      invalidateTopics(queryClient, ['notifications']);
+      displayNotification(notification);
     }
   });
 

@@ -5,7 +5,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 
-import { useMyRequestsBadgeCount } from '../hooks/useMyRequestsBadgeCount';
+import { useMyRequestsBadgeCount } from '../hooks/useBadgeCounts';
+import { useProfileSync } from '../hooks/useProfile';
 import { ArrivalBanner } from '../screens/rider/ArrivalBanner';
 import { CheckoutScreen } from '../screens/rider/CheckoutScreen';
 import { DeleteAccountScreen } from '../screens/rider/DeleteAccountScreen';
@@ -35,6 +36,12 @@ import type { RiderStackParams, RiderTabParams } from './parameters';
 const Stack = createNativeStackNavigator<RiderStackParams>();
 const Tabs = createBottomTabNavigator<RiderTabParams>();
 
+/** Only the rider changes a rider's profile, so it is loaded here and not at every start. */
+function RiderAccountTab() {
+  useProfileSync();
+  return <AccountScreen />;
+}
+
 function RiderTabs() {
   const requestCount = useMyRequestsBadgeCount();
   return (
@@ -54,7 +61,7 @@ function RiderTabs() {
         component={MyRequestsScreen}
         options={buildTabOptions(t('app.tabs.myRequests'), ClipboardList, requestCount)}
       />
-      <Tabs.Screen name="Account" component={AccountScreen} options={ACCOUNT_TAB_OPTIONS} />
+      <Tabs.Screen name="Account" component={RiderAccountTab} options={ACCOUNT_TAB_OPTIONS} />
     </Tabs.Navigator>
   );
 }

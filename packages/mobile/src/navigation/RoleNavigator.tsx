@@ -7,7 +7,6 @@ import { AccountSocketProvider } from '../context/AccountSocketContext';
 import { useAppearance } from '../context/AppearanceContext';
 import { EmergencyQueueProvider } from '../context/EmergencyQueueContext';
 import { useSession, useSessionStatus } from '../context/SessionContext';
-import { useProfileSync } from '../hooks/useProfile';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';
@@ -56,7 +55,6 @@ export function SignedInProviders({ children }: PropsWithChildren) {
 
 function SignedInScreens() {
   const { user } = useSession();
-  useProfileSync();
   if (!user.isProfileComplete) {
     return <CompleteProfileScreen />;
   }

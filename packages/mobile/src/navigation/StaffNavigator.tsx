@@ -6,9 +6,12 @@ import Headset from 'lucide-react-native/icons/headset';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Siren from 'lucide-react-native/icons/siren';
 
-import { useEmergenciesBadgeCount } from '../hooks/useEmergenciesBadgeCount';
-import { useRequestQueueBadgeCount } from '../hooks/useRequestQueueBadgeCount';
-import { useSupportInboxBadgeCount } from '../hooks/useSupportInboxBadgeCount';
+import {
+  useEmergenciesBadgeCount,
+  useRequestQueueBadgeCount,
+  useSupportInboxBadgeCount,
+} from '../hooks/useBadgeCounts';
+import { useProfileSync } from '../hooks/useProfile';
 import { AccountScreen } from '../screens/shared/AccountScreen';
 import { EditProfileScreen } from '../screens/shared/EditProfileScreen';
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
@@ -78,6 +81,7 @@ function StaffTabs() {
 }
 
 export function StaffNavigator() {
+  useProfileSync();
   return (
     <EmergencyAlertBar>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>

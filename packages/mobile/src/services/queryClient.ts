@@ -13,14 +13,26 @@ declare module '@tanstack/react-query' {
   }
 }
 
-function hasAnyTopic(query: Query, topics: readonly string[]): boolean {
+export function hasAnyTopic(query: Query, topics: readonly string[]): boolean {
   const [key] = query.queryKey as [{ tags?: readonly string[] }];
   return key.tags?.some(tag => topics.includes(tag)) ?? false;
 }
 
-/** Refetches the mounted queries that show any of `topics`, and marks the others stale. */
+/** Refetches the mounted queries that match `predicate`, and marks the others stale. */
+export function invalidateMatchingQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean = () => true,
+): Promise<void> {
+  // `invalidateQueries` keeps a query's first request, whose response may predate the change.
+  void queryClient.cancelQueries({
+    type: 'active',
+    predicate: query => query.state.data === undefined && predicate(query),
+  });
+  return queryClient.invalidateQueries({ predicate });
+}
+
 export function invalidateTopics(queryClient: QueryClient, topics: readonly string[]): void {
-  void queryClient.invalidateQueries({ predicate: query => hasAnyTopic(query, topics) });
+  void invalidateMatchingQueries(queryClient, query => hasAnyTopic(query, topics));
 }
 
 export function createQueryClient(): QueryClient {

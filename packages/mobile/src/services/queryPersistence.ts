@@ -47,7 +47,8 @@ export function createPersistOptions(
     maxAge: QUERY_CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       // The default drops a query whose latest refetch failed, which is every query when offline.
-      shouldDehydrateQuery: query => query.state.data !== undefined,
+      // A `gcTime` of 0 marks a response that must not be shown on a later visit.
+      shouldDehydrateQuery: query => query.state.data !== undefined && query.options.gcTime !== 0,
     },
   };
 }

@@ -22,7 +22,7 @@ const REFUSALS_BY_CLOSE_CODE: Partial<Record<number, SocketRefusal>> = {
   4403: 'access_ended',
 };
 
-export interface SocketOptions {
+interface SocketOptions {
   path: string;
   token: string;
   onMessage: (message: SocketMessage) => void;
@@ -32,7 +32,7 @@ export interface SocketOptions {
 }
 
 export interface SocketConnection {
-  /** Returns false, and drops the message, while the socket is not connected. */
+  /** Returns false, and drops the message, while the socket is disconnected or silent. */
   send(message: object): boolean;
   close(): void;
 }
@@ -52,6 +52,7 @@ export function openSocket(options: SocketOptions): SocketConnection {
     },
   );
   let isConnected = false;
+  let lastMessageAt = 0;
   let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setConnected(value: boolean): void {
@@ -71,6 +72,7 @@ export function openSocket(options: SocketOptions): SocketConnection {
     restartHeartbeatTimer();
   };
   socket.onmessage = event => {
+    lastMessageAt = Date.now();
     restartHeartbeatTimer();
     setConnected(true);
     options.onMessage(JSON.parse(event.data) as SocketMessage);
@@ -91,8 +93,11 @@ export function openSocket(options: SocketOptions): SocketConnection {
     }
   });
 
+  // Android may suspend timers in the background, so `send` cannot rely on `heartbeatTimer`.
+  const isResponsive = () => Date.now() - lastMessageAt < SOCKET_HEARTBEAT_TIMEOUT_MS;
+
   return {
-    send: message => isConnected && socket.send(JSON.stringify(message)),
+    send: message => isConnected && isResponsive() && socket.send(JSON.stringify(message)),
     close: () => {
       unsubscribeFromOnlineState();
       socket.close();

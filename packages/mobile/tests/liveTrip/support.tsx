@@ -11,7 +11,7 @@ import { advanceTime, renderApp, SERVER_TIME } from '../support/renderApp';
 
 export const TRIP_ID = 7;
 
-export function buildProgress(overrides: Partial<RiderProgress> = {}): RiderProgress {
+function buildProgress(overrides: Partial<RiderProgress> = {}): RiderProgress {
   return {
     status: 'running',
     pickupStatus: 'waiting',
@@ -75,6 +75,8 @@ export async function openLiveTrip(progress: Partial<RiderProgress> = {}, routes
       ...routes,
     },
   });
+  await advanceTime(10);
+  act(() => FakeSocket.getLatest('/ws/account').receive({ type: 'ready' }));
   const { data } = buildLocalNotification(buildTripNotification('trip_started'), 'Asia/Baghdad');
   act(() => app.adapters.tapNotification(data));
   await advanceTime(100);

@@ -93,3 +93,9 @@ test('a message sent while disconnected is reported as dropped', () => {
 
   expect(connection.send({ type: 'position' })).toBe(false);
 });
+
+test('a silent socket drops messages even while timers are suspended', () => {
+  jest.setSystemTime(Date.now() + SOCKET_HEARTBEAT_TIMEOUT_MS);
+
+  expect(connection.send({ type: 'position' })).toBe(false);
+});

@@ -18,7 +18,7 @@ import {
   TextLink,
 } from '../../../components/ui';
 import { useCity } from '../../../context/CityContext';
-import { useRequestQueueBadgeCount } from '../../../hooks/useRequestQueueBadgeCount';
+import { useRequestQueueBadgeCount } from '../../../hooks/useBadgeCounts';
 import { useFirstStaffTrips } from '../../../hooks/useStaffTrips';
 import type { StaffNavigation } from '../../../navigation/parameters';
 import { t } from '../../../strings';
