@@ -22,6 +22,7 @@ export function regroupTrips(days: DriverDays, today: string, timeZone: string):
     trip.status === 'running' ? today : getCityDate(trip.plannedStartAt, timeZone);
   const trips = listAllTrips(days);
   return {
+    ...days,
     today: trips.filter(trip => getDate(trip) === today),
     tomorrow: trips.filter(trip => getDate(trip) === addDays(today, 1)),
   };
@@ -33,7 +34,7 @@ export function findRunningTrip(days: DriverDays | undefined): DriverTrip | unde
 
 export function replaceTrip(days: DriverDays, updatedTrip: DriverTrip): DriverDays {
   const replace = (trip: DriverTrip) => (trip.id === updatedTrip.id ? updatedTrip : trip);
-  return { today: days.today.map(replace), tomorrow: days.tomorrow.map(replace) };
+  return { ...days, today: days.today.map(replace), tomorrow: days.tomorrow.map(replace) };
 }
 
 export function isStartEarly(trip: DriverTrip, now: number): boolean {

@@ -58,6 +58,7 @@ class EmergencyTripSerializer(serializers.Serializer[Trip]):
 
 
 class EmergencyDriverSerializer(serializers.Serializer[Driver]):
+    id = serializers.IntegerField()
     display_name = serializers.CharField()
     phone = serializers.CharField(source="user.phone")
 

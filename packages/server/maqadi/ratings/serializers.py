@@ -59,6 +59,7 @@ class RatingSerializer(serializers.Serializer[Rating]):
 
 
 class StaffRatingSerializer(RatingSerializer):
+    rider_id = serializers.UUIDField(source="subscription.rider_id")
     rider_name = serializers.CharField(
         source="subscription.rider.full_name", help_text="Empty once the account is deleted."
     )

@@ -97,3 +97,21 @@ def test_vehicle_cannot_shrink_below_its_line(staff_client):
     response = staff_client.put(path, VEHICLE_BODY | {"seatCount": 7})
 
     assert get_error(response) == ("seat_count_below_capacity", "seatCount")
+
+
+def test_assignable_drivers_without_a_line_come_first(staff_client):
+    assigned_driver = LineFactory().driver
+    free_driver = DriverFactory(user__search_text="يوسف")
+
+    response = staff_client.get("/staff/drivers", {"isAssignable": True})
+
+    assert list_values(response, "id") == [free_driver.id, assigned_driver.id]
+
+
+def test_assignable_vehicles_without_a_line_come_first(staff_client):
+    free_vehicle = VehicleFactory()
+    assigned_vehicle = LineFactory().vehicle
+
+    response = staff_client.get("/staff/vehicles", {"isAssignable": True})
+
+    assert list_values(response, "id") == [free_vehicle.id, assigned_vehicle.id]

@@ -77,3 +77,10 @@ def test_inbox_uses_three_queries(staff_client, django_assert_num_queries):
 
     with django_assert_num_queries(3):
         list_thread_ids(staff_client)
+
+
+def test_rider_filter_hides_the_threads_of_other_riders(staff_client):
+    thread = create_thread()
+    create_thread()
+
+    assert list_thread_ids(staff_client, riderId=thread.rider_id) == [thread.id]

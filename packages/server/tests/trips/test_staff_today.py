@@ -2,6 +2,7 @@
 
 import pytest
 
+from maqadi.accounts.services import rename_user
 from tests.trips.factories import TripFactory
 from tests.trips.support import DISTANT_POINT, FIRST_STOP
 
@@ -90,3 +91,33 @@ def test_list_has_a_fixed_query_count(client, django_assert_num_queries):
 
     with django_assert_num_queries(5):
         assert len(list_rows(client)) == 7
+
+
+def list_line_ids(client, **query):
+    return {row["lineId"] for row in client.get("/staff/trips", query).json()["results"]}
+
+
+def test_search_matches_the_line_in_any_spelling(client):
+    trip = TripFactory(line__search_text="الاعظميه جامعه النهرين")
+
+    assert list_line_ids(client, search="الأعظمية") == {trip.line_id}
+
+
+def test_search_matches_the_driver(client):
+    trip = TripFactory()
+    rename_user(trip.driver.user, "أمجد ستار")
+
+    assert list_line_ids(client, search="امجد") == {trip.line_id}
+
+
+def test_line_filter_hides_other_lines(line, client):
+    TripFactory()
+
+    assert list_line_ids(client, lineId=line.id) == {line.id}
+
+
+def test_tomorrow_follows_today_on_request(line, client):
+    rows = client.get("/staff/trips", {"includesTomorrow": True}).json()["results"]
+
+    dates = [row["plannedStartAt"][:10] for row in rows]
+    assert dates == ["2027-01-10", "2027-01-10", "2027-01-11", "2027-01-11"]

@@ -1,6 +1,6 @@
 """Queries on drivers and vehicles, each with the active lines that it serves."""
 
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
 
 from maqadi.accounts.search import build_user_filter
 from maqadi.common.text import normalize_search_text
@@ -12,24 +12,32 @@ def build_plate_key(plate: str) -> str:
 
 
 def filter_drivers(*, search: str = "", is_assignable: bool = False) -> QuerySet[Driver]:
-    """Return the active drivers first, and among them those who await verification."""
-    drivers = Driver.objects.filter(build_user_filter(search, prefix="user__"))
-    if is_assignable:
-        drivers = drivers.filter(is_verified=True, is_active=True)
-    return (
-        drivers.select_related("user")
+    """Order by active, then unverified; with `is_assignable`, drivers without a line come first."""
+    drivers = (
+        Driver.objects.filter(build_user_filter(search, prefix="user__"))
+        .select_related("user")
         .prefetch_related(_prefetch_active_lines())
-        .order_by("-is_active", "is_verified", "user__search_text", "id")
     )
+    if is_assignable:
+        return drivers.filter(is_verified=True, is_active=True).order_by(
+            _build_has_line_expression("driver"), "user__search_text", "id"
+        )
+    return drivers.order_by("-is_active", "is_verified", "user__search_text", "id")
 
 
 def filter_vehicles(*, search: str = "", is_assignable: bool = False) -> QuerySet[Vehicle]:
     vehicles = Vehicle.objects.filter(
         Q(plate_key__contains=build_plate_key(search)) | Q(model__icontains=search)
-    )
+    ).prefetch_related(_prefetch_active_lines())
     if is_assignable:
-        vehicles = vehicles.filter(is_active=True)
-    return vehicles.prefetch_related(_prefetch_active_lines()).order_by("-is_active", "-id")
+        return vehicles.filter(is_active=True).order_by(
+            _build_has_line_expression("vehicle"), "-id"
+        )
+    return vehicles.order_by("-is_active", "-id")
+
+
+def _build_has_line_expression(field_name: str) -> Exists:
+    return Exists(Line.objects.filter(Q((field_name, OuterRef("id"))), is_active=True))
 
 
 def _prefetch_active_lines() -> "Prefetch[str]":

@@ -1,5 +1,7 @@
 """Support threads joined with the line that each rider has paid for."""
 
+from uuid import UUID
+
 from django.db.models import Prefetch, QuerySet
 
 from maqadi.accounts.search import build_user_filter
@@ -8,7 +10,11 @@ from maqadi.support.models import SupportStatus, SupportThread
 
 
 def filter_inbox_threads(
-    *, status: str | None = None, category: str | None = None, search: str = ""
+    *,
+    status: str | None = None,
+    category: str | None = None,
+    rider_id: UUID | None = None,
+    search: str = "",
 ) -> QuerySet[SupportThread]:
     """Return open threads longest-waiting first, and any other selection newest first.
 
@@ -24,4 +30,6 @@ def filter_inbox_threads(
         threads = threads.filter(status=status)
     if category:
         threads = threads.filter(category=category)
+    if rider_id:
+        threads = threads.filter(rider_id=rider_id)
     return threads.reverse() if status == SupportStatus.OPEN else threads

@@ -14,6 +14,7 @@ from maqadi.support.serializers import SupportThreadSerializer
 class InboxQuerySerializer(SearchQuerySerializer):
     status = serializers.ChoiceField(SupportStatus.choices, required=False)
     category = serializers.ChoiceField(SupportCategory.choices, required=False)
+    rider_id = serializers.UUIDField(required=False)
 
 
 class SupportRiderPeriodSerializer(serializers.Serializer[Subscription]):

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from django.conf import settings
 from django.db.models import Q, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 
@@ -33,6 +34,10 @@ class TripDetail:
 class DriverDays:
     today: list[TripDetail]
     tomorrow: list[TripDetail]
+
+    @property
+    def on_call_phone(self) -> str:
+        return str(settings.ON_CALL_PHONE)
 
 
 def build_trip_details(trips: Sequence[Trip], *, include_withdrawn: bool) -> list[TripDetail]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
@@ -10,6 +11,8 @@ from django.db.models import Count, Func, IntegerField, Q, QuerySet, TextField, 
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
+from maqadi.accounts.search import build_text_filter, build_user_filter
+from maqadi.common.clock import get_city_date
 from maqadi.trips.live.progress import round_to_minutes
 from maqadi.trips.live.store import LastPosition, read_last_positions
 from maqadi.trips.models import (
@@ -23,7 +26,7 @@ from maqadi.trips.models import (
 from maqadi.trips.selectors.driver import TripDetail, build_trip_details
 from maqadi.trips.selectors.exceptions import TripException, annotate_exception
 from maqadi.trips.selectors.pickups import filter_trips
-from maqadi.trips.timetable import build_today_filter, is_trip_today
+from maqadi.trips.timetable import build_today_filter, compute_day_range, is_trip_today
 
 MAX_MAP_TRIP_COUNT = 100
 ROW_FIELDS = (
@@ -82,15 +85,23 @@ class StaffTrip(TripDetail):
         return self.trip.is_driver_substituted or self.trip.is_vehicle_substituted
 
 
-def filter_today_trips() -> QuerySet[Any]:
+def filter_today_trips(*, includes_tomorrow: bool = False) -> QuerySet[Any]:
+    day_filter = build_today_filter()
+    if includes_tomorrow:
+        day_start, day_end = compute_day_range(get_city_date() + timedelta(days=1))
+        day_filter |= Q(planned_start_at__gte=day_start, planned_start_at__lt=day_end)
     return annotate_exception(
-        Trip.objects.filter(
-            build_today_filter(), Q(rider_count__gt=0) | Q(status=TripStatus.RUNNING)
-        )
+        Trip.objects.filter(day_filter, Q(rider_count__gt=0) | Q(status=TripStatus.RUNNING))
     )
 
 
-def list_today_keys(trip_filter: TripFilter) -> QuerySet[Trip, tuple[Any, ...]]:
+def list_today_keys(
+    trip_filter: TripFilter,
+    *,
+    search: str = "",
+    line_id: int | None = None,
+    includes_tomorrow: bool = False,
+) -> QuerySet[Trip, tuple[Any, ...]]:
     """Return (id, exception) rows: exceptions, then running, scheduled and ended trips."""
     ranked_values = [*TripException.values, TripStatus.RUNNING, TripStatus.SCHEDULED]
     rank = Func(
@@ -99,7 +110,13 @@ def list_today_keys(trip_filter: TripFilter) -> QuerySet[Trip, tuple[Any, ...]]:
         function="array_position",
         output_field=IntegerField(),
     )
-    trips = filter_today_trips().filter(FILTER_CONDITIONS[trip_filter])
+    trips = filter_today_trips(includes_tomorrow=includes_tomorrow).filter(
+        FILTER_CONDITIONS[trip_filter],
+        build_text_filter("line__search_text", search)
+        | build_user_filter(search, "driver__user__"),
+    )
+    if line_id is not None:
+        trips = trips.filter(line_id=line_id)
     return trips.order_by(rank, "planned_start_at", "id").values_list("id", "exception")
 
 

@@ -42,6 +42,7 @@ class DriverTripSerializer(BaseTripSerializer):
 class DriverDaysSerializer(serializers.Serializer[DriverDays]):
     today = DriverTripSerializer(many=True)
     tomorrow = DriverTripSerializer(many=True)
+    on_call_phone = serializers.CharField(help_text="The number at which drivers reach staff.")
 
 
 class PickupMarkSerializer(serializers.Serializer[None]):

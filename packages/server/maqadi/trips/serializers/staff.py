@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.common.fields import BoundedTextField, PointField, WholeNumberField
 from maqadi.lines.models import MAX_REASON_LENGTH
 from maqadi.trips.selectors.exceptions import TripException
@@ -12,8 +13,10 @@ from maqadi.trips.serializers.base import TripSummarySerializer
 from maqadi.trips.serializers.driver import DriverTripSerializer
 
 
-class TripFilterQuerySerializer(serializers.Serializer[None]):
+class TripFilterQuerySerializer(SearchQuerySerializer):
     filter = serializers.ChoiceField(TripFilter.choices, default=TripFilter.ALL)
+    line_id = WholeNumberField(min_value=1, required=False)
+    includes_tomorrow = serializers.BooleanField(default=False)
 
 
 class StaffTripRowSerializer(TripSummarySerializer):

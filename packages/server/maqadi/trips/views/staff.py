@@ -38,7 +38,8 @@ class TripListView(BaseStaffView):
         parameters=[TripFilterQuerySerializer],
     )
     def get(self, request: Request) -> Response:
-        keys = staff.list_today_keys(self.parse_query(TripFilterQuerySerializer)["filter"])
+        query = self.parse_query(TripFilterQuerySerializer)
+        keys = staff.list_today_keys(query.pop("filter"), **query)
         page_keys, next_offset = slice_page(keys, **self.parse_query(PageQuerySerializer))
         results = StaffTripRowSerializer(staff.load_trip_rows(page_keys), many=True).data
         return Response({"results": results, "next_offset": next_offset})
