@@ -77,6 +77,7 @@ def substitute_locked_trip(trip: Trip, driver: Driver, vehicle: Vehicle) -> None
         trip,
         plate=vehicle.plate,
         person_name=driver.display_name,
+        date=trip.service_date.isoformat(),
     )
     announce_trip_change(trip, pickups)
 
