@@ -2738,6 +2738,11 @@ paths:
           minimum: 0
           default: 0
       - in: query
+        name: riderId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: search
         schema:
           type: string
@@ -2866,6 +2871,11 @@ paths:
           default: all
           minLength: 1
       - in: query
+        name: includesTomorrow
+        schema:
+          type: boolean
+          default: false
+      - in: query
         name: limit
         schema:
           type: integer
@@ -2873,12 +2883,24 @@ paths:
           minimum: 1
           default: 30
       - in: query
+        name: lineId
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      - in: query
         name: offset
         schema:
           type: integer
           maximum: 2147483647
           minimum: 0
           default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
       tags:
       - trips
       security:
@@ -4052,7 +4074,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DriverTrip'
+        onCallPhone:
+          type: string
+          description: The number at which drivers reach staff.
       required:
+      - onCallPhone
       - today
       - tomorrow
     DriverInputRequest:
@@ -4204,12 +4230,15 @@ components:
     EmergencyDriver:
       type: object
       properties:
+        id:
+          type: integer
         displayName:
           type: string
         phone:
           type: string
       required:
       - displayName
+      - id
       - phone
     EmergencyPage:
       type: object
@@ -6794,6 +6823,9 @@ components:
         createdAt:
           type: string
           format: date-time
+        riderId:
+          type: string
+          format: uuid
         riderName:
           type: string
           description: Empty once the account is deleted.
@@ -6811,6 +6843,7 @@ components:
       - id
       - lineName
       - punctuality
+      - riderId
       - riderName
     StaffRatingPage:
       type: object
