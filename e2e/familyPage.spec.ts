@@ -49,6 +49,19 @@ test('revoking the link clears an open page', async ({ page, server }) => {
   await expect(page.getByText('حيدر')).toBeHidden();
 });
 
+test('an open page says that the rider arrived when the outbound trip ends', async ({
+  page,
+  server,
+}) => {
+  await trip.markPickup('boarded');
+  await openFamilyPage(page, server, trip);
+
+  await trip.end();
+
+  await expect(page.getByRole('heading')).toHaveText('الحمد لله على السلامة');
+  await expect(page.locator('.vehicle')).toBeHidden();
+});
+
 test('the ETA gives way to the time of the last position after 90 s of silence', async ({
   page,
   server,

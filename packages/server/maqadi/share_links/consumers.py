@@ -42,8 +42,11 @@ class FamilyConsumer(GroupConsumer):
             await self.close(event["close_code"])
 
     async def forward_broadcast(self, broadcast: TripBroadcast) -> None:
-        if broadcast["progress"]["status"] in OPEN_TRIP_STATUSES:
+        progress = build_family_progress(broadcast, self.link.rider_id)
+        is_open = progress["tripStatus"] in OPEN_TRIP_STATUSES
+        # Ending an outbound trip is its drop-off, which an open page reports before it closes.
+        if is_open or (self.has_sent_progress and progress["pickupStatus"] == "dropped_off"):
             self.has_sent_progress = True
-            await self.send_text(json.dumps(build_family_progress(broadcast, self.link.rider_id)))
-        else:
+            await self.send_text(json.dumps(progress))
+        if not is_open:
             await self.close(CloseCode.ACCESS_ENDED)

@@ -121,6 +121,17 @@ async def test_end_of_the_trip_closes_an_open_socket(socket, running):
     await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
 
 
+async def test_end_of_the_trip_reports_the_dropoff_before_closing(socket, running, riders):
+    await sync_to_async(running.mark)(riders[0], "boarded")
+    await receive_message(socket, "family_progress")
+
+    await sync_to_async(running.end)()
+
+    message = await receive_message(socket, "family_progress")
+    assert (message["pickupStatus"], message["position"]) == ("dropped_off", None)
+    await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
+
+
 async def test_link_of_a_cancelled_trip_receives_nothing(link, running, open_socket):
     await sync_to_async(running.post_as_staff)("cancel", {"note": "عطل"})
 

@@ -86,7 +86,10 @@ function handleProgress(progress) {
 }
 
 function handleInvalidLink() {
-  updateState({ connection: 'invalid', progress: null });
+  // The link ends with the trip, but an open page goes on saying that the rider arrived.
+  if (state.progress?.pickupStatus !== 'dropped_off') {
+    updateState({ connection: 'invalid', progress: null });
+  }
 }
 
 // Opening another link in the same tab changes only the fragment.
