@@ -1,9 +1,9 @@
-// Short notices at the top of the screen.
+// Short notices, below the screen's header so that its title and buttons stay usable.
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { radius, spacing, type Tone } from '../../theme';
+import { radius, spacing, type Tone, touchTarget } from '../../theme';
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { IconTile } from './Icon';
@@ -27,7 +27,11 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mount once, after every other view. */
 export function ToastHost() {
   return (
-    <Toast config={TOAST_CONFIG} type="notice" topOffset={useSafeAreaInsets().top + spacing.sm} />
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      topOffset={useSafeAreaInsets().top + touchTarget.driver + spacing.sm}
+    />
   );
 }
 
