@@ -91,6 +91,27 @@ test('acceptance 07: a declined payment stays pending and offers Retry', async (
   await expect(getHeading(rider, 'تم الدفع، المقعد لك')).toBeVisible();
 });
 
+test('Retry keeps the start day of the declined payment', async ({ openApp }) => {
+  const rider = await openApp('awaitingPaymentRider');
+  await openPay(rider);
+  const startDay = rider.getByRole('radio', { name: 'الأحد 17 كانون الثاني' });
+  await startDay.click();
+  await openGateway(rider);
+  await getGatewayButton(rider, 'رفض البطاقة').click();
+
+  await getButton(rider, 'أعد المحاولة').click();
+
+  await expect(startDay).toBeChecked();
+});
+
+test('Pay shows the pickup before the rider pays', async ({ openApp }) => {
+  const rider = await openApp('awaitingPaymentRider');
+
+  await getButton(rider, /^ادفع/).click();
+
+  await expect(getVisibleText(rider, 'شارع 14 رمضان · 7:14 ص')).toBeVisible();
+});
+
 test("a bank app's link goes to the operating system", async ({ openApp }) => {
   const rider = await openApp('awaitingPaymentRider');
   await openPay(rider);

@@ -38,7 +38,7 @@ export type RiderStackParams = SharedStackParams &
     Tabs: NavigatorScreenParams<RiderTabParams> | undefined;
     NewRequest: undefined;
     RequestDetail: { requestId: number };
-    Pay: { requestId: number };
+    Pay: { requestId: number; startDate?: string };
     Checkout: { paymentId: number };
     Subscription: undefined;
     Receipt: { paymentId: number };

@@ -6,7 +6,7 @@ export const paymentsStrings = {
   selectStartDate: 'اختر يوم البداية',
   startDate: 'يوم البداية',
   renewalStart: 'يبدأ الشهر الجديد يوم ينتهي الحالي، على المقعد نفسه.',
-  sessionOpen: 'بدأت الدفع بهذا اليوم. تستطيع تغييره إن لم يكتمل الدفع حتى {{time}}.',
+  sessionOpen: 'لديك دفع لم يكتمل بهذا التاريخ. يمكنك تغيير اليوم بعد {{time}}.',
   line: 'الخط',
   operatingDays: 'أيام العمل',
   starts: 'يبدأ',
@@ -16,7 +16,6 @@ export const paymentsStrings = {
   noRefundNotice: 'أفهم أن مبلغ الشهر لا يُسترد إذا تركت الخط قبل نهايته.',
   pay: 'ادفع {{amount}}',
   resume: 'أكمل دفع {{amount}}',
-  acceptNoticeFirst: 'وافق على شرط عدم الاسترداد أعلاه لتتابع',
   noSavedCard: 'لا نحفظ بطاقتك ولا نجدّد تلقائياً',
   unavailableTitle: 'لا مبلغ للدفع الآن',
   checkout: {
@@ -30,7 +29,7 @@ export const paymentsStrings = {
   outcomes: {
     confirming: {
       title: 'نتأكد من الدفع',
-      message: 'ننتظر تأكيد بوابة الدفع. يستغرق ذلك ثوانيَ عادةً.',
+      message: 'ننتظر تأكيد بوابة الدفع. يستغرق ذلك بضع ثوانٍ.',
     },
     delayed: {
       title: 'ما زلنا نتأكد من الدفع',
@@ -38,7 +37,7 @@ export const paymentsStrings = {
     },
     activated: { title: 'تم الدفع، المقعد لك', message: 'مقعدك محجوز باسمك طوال الشهر.' },
     renewed: { title: 'جدّدنا اشتراكك', message: 'يبقى مقعدك باسمك شهراً آخر.' },
-    flagged: { title: 'وصل المبلغ', message: 'لكن تعذّر أن نفعّل به اشتراكاً.' },
+    flagged: { title: 'وصل المبلغ', message: 'لكن تعذّر تفعيل اشتراكك به.' },
     failed: {
       title: 'لم يتم الدفع',
       message: 'رفضت بوابة الدفع العملية. تحقّق من رصيد بطاقتك أو جرّب بطاقة أخرى.',
@@ -52,7 +51,7 @@ export const paymentsStrings = {
     seat: 'المقعد',
     reference: 'رقم العملية',
     copyReference: 'انسخ رقم العملية',
-    referenceCopied: 'نسخنا رقم العملية',
+    referenceCopied: 'نُسخ رقم العملية',
     support: 'راسل الدعم',
     statuses: { paid: 'مدفوع', refundPending: 'قيد الاسترداد', refunded: 'أُعيد المبلغ' },
   },

@@ -1,14 +1,23 @@
 // What a month costs and covers, before it is paid.
-import type { PaymentTerms } from '../../api';
+import type { AssignedPickup, PaymentTerms } from '../../api';
 import { addOneMonth, formatDate } from '../../helpers/dates';
 import { formatMoney } from '../../helpers/numbers';
 import { getLastRidingDate } from '../../helpers/periods';
+import { formatPickup } from '../../helpers/pickup';
+import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatWeekdays } from '../../helpers/weekdays';
 import { t } from '../../strings';
 import { Card, Divider, ValueRow } from '../ui';
 
-export function PaymentSummary({ terms, startDate }: { terms: PaymentTerms; startDate: string }) {
+interface PaymentSummaryProps {
+  terms: PaymentTerms;
+  /** Undefined while the request loads. */
+  pickup: AssignedPickup | undefined;
+  startDate: string;
+}
+
+export function PaymentSummary({ terms, pickup, startDate }: PaymentSummaryProps) {
   const { line, seatNumber, amountIqd } = terms;
   const endDate = addOneMonth(startDate);
   const formatDay = (date: string) => formatDate(date, { withWeekday: true });
@@ -18,6 +27,8 @@ export function PaymentSummary({ terms, startDate }: { terms: PaymentTerms; star
         label={t('payments.line')}
         value={joinDetails(line.name, t('common.seats.label', { number: seatNumber }))}
       />
+      {pickup && <ValueRow label={t('requests.detail.pickup')} value={formatPickup(pickup)} />}
+      <ValueRow label={t('requests.detail.times')} value={formatRideTimes(line)} />
       <ValueRow label={t('payments.operatingDays')} value={formatWeekdays(line.operatingDays)} />
       <ValueRow label={t('payments.starts')} value={formatDay(startDate)} />
       <ValueRow label={t('payments.ends')} value={formatDay(endDate)} />

@@ -30,7 +30,7 @@ export function CheckoutScreen({ navigation, route }: RiderScreenProps<'Checkout
     startPolling();
   }
 
-  function renderActions({ status, requestId }: Payment) {
+  function renderActions({ status, requestId, startDate }: Payment) {
     const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
     if (status === 'failed' || status === 'expired') {
       return (
@@ -38,7 +38,7 @@ export function CheckoutScreen({ navigation, route }: RiderScreenProps<'Checkout
           <Button
             icon={RotateCw}
             label={t('common.retry')}
-            onPress={() => navigation.replace('Pay', { requestId })}
+            onPress={() => navigation.replace('Pay', { requestId, startDate })}
           />
           <Button variant="plain" label={t('payments.checkout.later')} onPress={goHome} />
         </>

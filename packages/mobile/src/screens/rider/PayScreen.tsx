@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
-import type { PaymentTerms } from '../../api';
+import type { AssignedPickup, PaymentTerms } from '../../api';
 import { PaymentSummary } from '../../components/booking/PaymentSummary';
 import { QueryScreen } from '../../components/management/QueryScreen';
 import {
@@ -19,6 +19,7 @@ import { useCity } from '../../context/CityContext';
 import { formatCityTime } from '../../helpers/cityTime';
 import { formatMoney } from '../../helpers/numbers';
 import { usePaymentTerms, useStartPayment } from '../../hooks/usePayments';
+import { useRequest } from '../../hooks/useRequests';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { parseApiError } from '../../services/apiError';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -27,8 +28,9 @@ import { t } from '../../strings';
 const HTTP_CONFLICT = 409;
 
 export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
-  const { requestId } = route.params;
+  const { requestId, startDate } = route.params;
   const query = usePaymentTerms(requestId);
+  const pickup = useRequest(requestId).data?.assignment?.pickup;
   if (query.error && parseApiError(query.error).status === HTTP_CONFLICT) {
     return (
       <Screen title={t('payments.title')}>
@@ -47,6 +49,8 @@ export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
       {terms => (
         <PaymentForm
           terms={terms}
+          pickup={pickup}
+          initialStartDate={startDate ?? terms.earliestStartDate}
           onSessionOpen={paymentId => navigation.replace('Checkout', { paymentId })}
         />
       )}
@@ -56,13 +60,15 @@ export function PayScreen({ navigation, route }: RiderScreenProps<'Pay'>) {
 
 interface PaymentFormProps {
   terms: PaymentTerms;
+  pickup: AssignedPickup | undefined;
+  initialStartDate: string;
   onSessionOpen: (paymentId: number) => void;
 }
 
-function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
+function PaymentForm({ terms, pickup, initialStartDate, onSessionOpen }: PaymentFormProps) {
   const { subscriptionId, isRenewal, earliestStartDate, latestStartDate, openPayment } = terms;
   const { timeZone } = useCity();
-  const [pickedDate, setPickedDate] = useState(earliestStartDate);
+  const [pickedDate, setPickedDate] = useState(initialStartDate);
   // The notice of an open session was accepted when that session started.
   const [acceptsNoRefund, setAcceptsNoRefund] = useState(openPayment !== null);
   const startPayment = useStartPayment({ onSuccess: payment => onSessionOpen(payment.id) });
@@ -75,6 +81,12 @@ function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
       title={t(isRenewal ? 'payments.renewalTitle' : 'payments.title')}
       footer={
         <>
+          <Checkbox
+            tone="warning"
+            label={t('payments.noRefundNotice')}
+            value={acceptsNoRefund}
+            onChange={setAcceptsNoRefund}
+          />
           <Button
             icon={Lock}
             label={t(openPayment ? 'payments.resume' : 'payments.pay', { amount })}
@@ -84,9 +96,6 @@ function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
               startPayment.mutate({ body: { subscriptionId, startDate, acceptsNoRefund } })
             }
           />
-          <AppText variant="micro" weight="regular" color="textSecondary" isCentered>
-            {t(acceptsNoRefund ? 'payments.noSavedCard' : 'payments.acceptNoticeFirst')}
-          </AppText>
         </>
       }
     >
@@ -110,13 +119,10 @@ function PaymentForm({ terms, onSessionOpen }: PaymentFormProps) {
           })}
         />
       )}
-      <PaymentSummary terms={terms} startDate={startDate} />
-      <Checkbox
-        tone="warning"
-        label={t('payments.noRefundNotice')}
-        value={acceptsNoRefund}
-        onChange={setAcceptsNoRefund}
-      />
+      <PaymentSummary terms={terms} pickup={pickup} startDate={startDate} />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('payments.noSavedCard')}
+      </AppText>
     </Screen>
   );
 }
