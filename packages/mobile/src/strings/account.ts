@@ -8,7 +8,7 @@ export const accountStrings = {
   fullNameTooLong: 'الاسم أطول من {{maxLength}} حرفاً.',
   riderType: 'أنا',
   riderTypeRequired: 'اختر ما يصفك.',
-  riderTypes: { student: 'طالب جامعي', pupil: 'تلميذ مدرسة', employee: 'موظف' },
+  riderTypes: { student: 'طالب جامعي', pupil: 'طالب مدرسة', employee: 'موظف' },
   roles: { rider: 'راكب', driver: 'سائق', staff: 'فريق العمليات' },
   subscription: 'اشتراكي وإيصالاتي',
   support: 'الدعم والشكاوى',

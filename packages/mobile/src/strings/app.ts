@@ -11,7 +11,7 @@ export const appStrings = {
     emergencies: 'الطوارئ',
     support: 'الدعم',
   },
-  offlineBanner: 'أنت غير متصل. قد لا تكون البيانات محدّثة.',
+  offlineBanner: 'أنت غير متصل. نعرض آخر ما حُفظ.',
   unexpectedError: 'حدث خلل غير متوقع. أعد المحاولة بعد لحظات.',
   unsavedChanges: {
     title: 'الخروج دون حفظ؟',

@@ -24,12 +24,14 @@ import { getSignInErrorMessage } from '../../services/signInErrors';
 import { t } from '../../strings';
 import { spacing } from '../../theme';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.34;
-const MAX_ILLUSTRATION_WIDTH = 280;
+/** Below this height the header shrinks, so that the field and its error need no scrolling. */
+const SHORT_WINDOW_HEIGHT = 700;
+const ILLUSTRATION_WIDTHS = { short: 150, regular: 280 };
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { endReason } = useSessionStatus();
-  const { height } = useWindowDimensions();
+  const hasEndNotice = endReason === 'revoked' || endReason === 'deleted';
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   // The illustration would push the field under the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
   const [phone, setPhone] = useState('');
@@ -72,22 +74,19 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         <BrandMark size={40} />
         <AppText variant="title">{t('common.appName')}</AppText>
       </Row>
-      {(endReason === 'revoked' || endReason === 'deleted') && (
+      {hasEndNotice && (
         <Notice
           tone={endReason === 'revoked' ? 'warning' : 'success'}
           message={t(`auth.sessionEnded.${endReason}`)}
         />
       )}
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !(isShort && hasEndNotice) && (
         <Column align="center">
-          <Illustration
-            name="shuttle"
-            width={Math.min(MAX_ILLUSTRATION_WIDTH, height * ILLUSTRATION_HEIGHT_RATIO)}
-          />
+          <Illustration name="shuttle" width={ILLUSTRATION_WIDTHS[isShort ? 'short' : 'regular']} />
         </Column>
       )}
       <Column gap="xs">
-        <AppText variant="display" role="heading">
+        <AppText variant={isShort ? 'title' : 'display'} role="heading">
           {t('auth.headline')}
         </AppText>
         <AppText color="textSecondary">{t('auth.tagline')}</AppText>
