@@ -1,5 +1,7 @@
 // The rider's Home before and during a subscription.
-import { expect, test } from './support';
+import { expect, type Page, test, updateDevice } from './support';
+import { DemoTrip } from './support/demoTrip';
+import { openEmergencyScreen, raiseEmergency } from './support/emergencies';
 
 test('acceptance 01: a new rider sees the empty state with a New request button', async ({
   openApp,
@@ -23,7 +25,7 @@ test("the date is the city's, whatever the phone's time zone", async ({ openApp,
 test("skipping today's ride home shows on the trip card", async ({ openApp }) => {
   const page = await openApp('activeRider');
 
-  await page.getByRole('button', { name: 'لن أركب', exact: true }).last().click();
+  await page.getByRole('button', { name: 'لن أركب', exact: true }).click();
   await page.getByRole('button', { name: 'رحلة العودة: لن أركب' }).click();
 
   await expect(page.getByText('العودة اليوم · لن تركب')).toBeVisible();
@@ -32,13 +34,59 @@ test("skipping today's ride home shows on the trip card", async ({ openApp }) =>
 test('a started trip shows its ETA without a reload', async ({ openApp, server }) => {
   const page = await openApp('activeRider');
   await expect(page.getByText('صعودك 7:18 ص')).toBeVisible();
-  const { tripId, pickups } = await server.get<{
-    tripId: number;
-    pickups: { lat: number; lng: number }[];
-  }>('/dev/simulator/trip?direction=to_dest');
+  const trip = await DemoTrip.load(server);
 
-  await (await server.signIn('driver')).post(`/driver/trips/${tripId}/start`);
-  await server.post('/dev/simulator/position', { tripId, ...pickups[0] });
+  await trip.start();
+  await trip.moveVehicle(trip.pickups[0]!);
 
   await expect(page.getByText(/يصل خلال/)).toBeVisible();
+});
+
+test('the countdown shows when the app opens after the driver arrived', async ({
+  openApp,
+  server,
+}) => {
+  const trip = await DemoTrip.load(server);
+  await trip.start();
+  await trip.markPickup('arrived');
+
+  const page = await openApp('activeRider');
+
+  await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test('a cancelled trip opens its reason', async ({ openApp, server }) => {
+  const trip = await DemoTrip.load(server);
+  await (await server.signIn('staff')).post(`/staff/trips/${trip.id}/cancel`, { note: 'عطل' });
+  const page = await openApp('activeRider');
+
+  await page.getByRole('button', { name: 'التفاصيل' }).click();
+
+  await expect(page.getByRole('heading', { name: 'أُلغيت الرحلة' })).toBeVisible();
+});
+
+test.describe('with a queued emergency report', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ openApp }) => {
+    page = await openApp('activeRider');
+    await openEmergencyScreen(page);
+    await updateDevice(page, { network: 'offline' });
+    await raiseEmergency(page);
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await page.getByRole('button', { name: 'رجوع' }).click();
+  });
+
+  test('Home leads back to the report', async () => {
+    await page.getByRole('button', { name: 'عرض البلاغ' }).click();
+
+    await expect(page.getByRole('heading', { name: 'لم يُرسل بعد' })).toBeVisible();
+  });
+
+  test('signing out warns that the report is unsent', async () => {
+    await page.getByRole('tab', { name: 'حسابي' }).click();
+    await page.getByRole('button', { name: 'تسجيل الخروج' }).click();
+
+    await expect(page.getByRole('dialog')).toContainText('لديك بلاغ طوارئ لم يُرسل بعد');
+  });
 });

@@ -72,3 +72,22 @@ test('a skipped date can be restored in one direction', async ({ openApp }) => {
 
   await expect(monday).toHaveAccessibleName(/تركب في اتجاه واحد$/);
 });
+
+test("the skip sheet names the morning of a night shift's trip home", async ({ openApp }) => {
+  const page = await openApp('nightShiftRider');
+  await openSchedule(page);
+
+  await page.getByRole('button', { name: 'الاثنين 11 كانون الثاني' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('الانطلاق يوم الثلاثاء 8:00 ص');
+});
+
+test('a date is 44 points wide on a 320-point screen', async ({ openApp }) => {
+  const page = await openApp('activeRider');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openSchedule(page);
+
+  const box = await page.getByRole('button', { name: 'الاثنين 11 كانون الثاني' }).boundingBox();
+
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});

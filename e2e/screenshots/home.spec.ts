@@ -1,10 +1,12 @@
 // Screenshots of the rider's Home in each state, and of the Schedule screens.
 import { capture, expect, type Page, test, updateDevice } from '../support';
+import { DemoTrip } from '../support/demoTrip';
+import { openEmergencyScreen, raiseEmergency } from '../support/emergencies';
 import { openSchedule, pickHour } from '../support/schedule';
 
 const HOME_STATES = [
   ['newRider', 'new', 'لا اشتراك بعد'],
-  ['submittedRider', 'submitted', 'وصلنا طلبك'],
+  ['submittedRider', 'submitted', 'استلمنا طلبك'],
   ['underReviewRider', 'under-review', 'نبحث لك عن مقعد'],
   ['awaitingPaymentRider', 'awaiting-payment', 'مقعدك جاهز'],
   ['rejectedRider', 'rejected', 'تعذّر قبول طلبك'],
@@ -27,20 +29,40 @@ for (const [persona, name, text] of HOME_STATES) {
 }
 
 test('home during and after the trip', async ({ openApp, server }) => {
-  const { tripId, pickups } = await server.get<{
-    tripId: number;
-    pickups: { lat: number; lng: number }[];
-  }>('/dev/simulator/trip?direction=to_dest');
-  const driver = await server.signIn('driver');
-  await driver.post(`/driver/trips/${tripId}/start`);
-  await server.post('/dev/simulator/position', { tripId, ...pickups[0] });
+  const trip = await DemoTrip.load(server);
+  await trip.start();
+  await trip.moveVehicle(trip.pickups[0]!);
   const page = await openApp('activeRider');
   await captureWithText(page, 'home-running', /يصل خلال/);
 
-  await driver.post(`/driver/trips/${tripId}/end`);
-  await page.getByRole('button', { name: 'لن أركب', exact: true }).last().click();
+  await trip.end();
+  await page.getByRole('button', { name: 'لن أركب', exact: true }).click();
   await page.getByRole('button', { name: 'رحلة العودة: لن أركب' }).click();
   await captureWithText(page, 'home-day-over', 'لا رحلات أخرى اليوم');
+});
+
+test('home after the driver arrived, and after a no-show', async ({ openApp, server }) => {
+  const trip = await DemoTrip.load(server);
+  await trip.start();
+  await trip.markPickup('arrived');
+  const page = await openApp('activeRider');
+  await captureWithText(page, 'home-arrived', 'وصل سائقك');
+  await server.setClock('2027-01-10T07:20:00+03:00');
+  await trip.markPickup('no_show');
+  await captureWithText(page, 'home-no-show', 'فاتتك الرحلة');
+});
+
+test('home and sign-out with a queued report', async ({ openApp }) => {
+  const page = await openApp('activeRider');
+  await openEmergencyScreen(page);
+  await updateDevice(page, { network: 'offline' });
+  await raiseEmergency(page);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'رجوع' }).click();
+  await captureWithText(page, 'home-queued-report', 'عرض البلاغ');
+  await page.getByRole('tab', { name: 'حسابي' }).click();
+  await page.getByRole('button', { name: 'تسجيل الخروج' }).click();
+  await captureWithText(page, 'sign-out-queued-report', 'لديك بلاغ طوارئ');
 });
 
 test('home offline', async ({ openApp }) => {
@@ -87,6 +109,9 @@ test('shift', async ({ openApp }) => {
   const page = await openApp('nightShiftRider');
   await openSchedule(page);
   await capture(page, 'schedule-shift', { isTall: true });
+  await page.getByRole('button', { name: 'الاثنين 11 كانون الثاني' }).click();
+  await captureWithText(page, 'skip-night', 'لن أركب طوال اليوم');
+  await page.getByRole('button', { name: 'إغلاق' }).click();
   await page.getByRole('button', { name: 'مناوبتك' }).click();
   await captureWithText(page, 'shift-form', 'بداية المناوبة');
   await page.getByRole('button', { name: 'طبّق على كل الأيام' }).click();

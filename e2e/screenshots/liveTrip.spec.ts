@@ -89,6 +89,19 @@ test('late, expanded and offline', async ({ openApp, server }) => {
   await capture(rider, 'expanded');
 });
 
+test('stop passed, then skipped', async ({ openApp, server }) => {
+  const trip = await driveToSecondPickup(server);
+  const rider = await openApp('activeRider');
+  await openLiveTrip(rider);
+  for (const pickup of trip.pickups.slice(2, 5)) {
+    await trip.moveVehicle(pickup);
+  }
+  await captureHeading(rider, 'تجاوز السائق نقطتك', 'stop-passed');
+  const riderApi = await server.signIn('activeRider');
+  await riderApi.post('/schedule/skips', { date: '2027-01-10', directions: ['to_dest'] });
+  await captureHeading(rider, 'لن تركب هذه الرحلة', 'skipped');
+});
+
 test('stale', async ({ openApp, server }) => {
   await driveToSecondPickup(server, '07:10');
   await server.setClock('2027-01-10T07:12:00+03:00');
@@ -116,7 +129,7 @@ test('share sheet', async ({ openApp, server }) => {
   const rider = await openApp('activeRider');
   await openLiveTrip(rider);
   await rider.getByRole('button', { name: 'مشاركة الرحلة' }).click();
-  const createButton = rider.getByRole('button', { name: 'أنشئ رابط المتابعة' });
+  const createButton = rider.getByRole('button', { name: 'أنشئ الرابط وأرسله' });
   await expect(createButton).toBeVisible();
   await capture(rider, 'share-create');
   await createButton.click();

@@ -8,21 +8,20 @@ export const homeStrings = {
     returningTitle: 'لا اشتراك حالياً',
     message: 'أخبرنا بوجهتك، ونحجز لك مقعداً باسمك.',
   },
+  queuedReport: { title: 'بلاغك لم يصل إلى الفريق بعد', action: 'عرض البلاغ' },
   steps: {
     title: 'كيف يعمل مقعدي؟',
-    request: { title: 'اطلب مقعداً', message: 'حدّد حيّك ووجهتك وأوقات دوامك.' },
+    request: { title: 'اطلب مقعداً', message: 'حدّد منطقتك ووجهتك وأوقات دوامك.' },
     pay: { title: 'ادفع شهرك', message: 'بعد أن نخصّص لك مقعداً في أنسب خط.' },
-    ride: { title: 'تتبّع سائقك', message: 'ننبّهك حين يقترب، ويطمئن أهلك برابط.' },
+    ride: { title: 'تتبّع سائقك', message: 'ننبّهك حين يقترب، ويتابعك أهلك برابط.' },
   },
   request: {
     eyebrow: 'طلبك',
-    route: '{{start}} ← {{destination}}',
     progress: 'الخطوة {{step}} من {{stepCount}}',
-    submitted: { title: 'وصلنا طلبك', message: 'سيراجعه الفريق وننبّهك فور تخصيص مقعدك.' },
+    submitted: { title: 'استلمنا طلبك', message: 'سيراجعه الفريق وننبّهك فور تخصيص مقعدك.' },
     under_review: { title: 'نبحث لك عن مقعد', message: 'يراجع الفريق الخطوط القريبة منك الآن.' },
     ready: 'مقعدك جاهز',
     holdDeadline: 'محجوز لك حتى {{dateTime}}',
-    pay: 'ادفع {{price}}',
     details: 'تفاصيل الطلب',
     rejected: 'تعذّر قبول طلبك',
   },
@@ -35,6 +34,7 @@ export const homeStrings = {
   rating: { title: 'كيف كان شهرك؟', message: 'قيّم خط {{lineName}}' },
   trips: {
     track: 'تتبّع الرحلة',
+    details: 'التفاصيل',
     legs: { to_dest: 'الذهاب اليوم', home: 'العودة اليوم' },
     phases: {
       approaching: 'انطلقت',

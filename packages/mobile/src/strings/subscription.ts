@@ -4,7 +4,6 @@ export const subscriptionStrings = {
   title: 'اشتراكي',
   monthly: 'اشتراكك الشهري',
   yourSeat: 'مقعدك',
-  lineTimes: 'الوصول {{arrival}} · العودة {{return}}',
   progress: 'المتبقي من الاشتراك',
   daysLeft_zero: 'انتهى',
   daysLeft_one: 'اليوم الأخير',
@@ -23,13 +22,13 @@ export const subscriptionStrings = {
   renew: 'جدّد الاشتراك',
   receipts: 'الإيصالات',
   noReceipts: 'يظهر هنا إيصال لكل شهر تدفعه.',
-  emptyTitle: 'لا اشتراك لديك الآن',
+  emptyTitle: 'لا اشتراك حالياً',
   emptyMessage: 'اطلب مقعداً على خط يناسب دوامك.',
   leave: {
     action: 'ترك الخط',
     actionHint: 'يُتاح مقعدك لغيرك فوراً',
     title: 'ترك الخط؟',
-    message: 'يُتاح المقعد {{number}} لغيرك فوراً، ولن يمرّ السائق عليك بعد الآن.',
+    message: 'يُتاح المقعد {{number}} لغيرك فوراً، ولن يمرّ بك السائق بعد الآن.',
     lostDays_zero: 'لا أيام متبقية',
     lostDays_one: 'تخسر يوماً مدفوعاً',
     lostDays_two: 'تخسر يومين مدفوعين',
@@ -44,5 +43,5 @@ export const subscriptionStrings = {
 } as const;
 
 export const subscriptionErrors = {
-  subscription_not_active: 'هذا الاشتراك انتهى من قبل.',
+  subscription_not_active: 'هذا الاشتراك لم يعد فعّالاً.',
 } as const;

@@ -17,17 +17,8 @@ import {
   type ValidRequestValues,
 } from '../../helpers/requestSchema';
 import { t } from '../../strings';
-import {
-  Card,
-  DetailRow,
-  Field,
-  FieldError,
-  FormSwitchRow,
-  FormTimeField,
-  ListCard,
-  Row,
-  SegmentedControl,
-} from '../ui';
+import { RideTimesFields } from '../schedule/RideTimesFields';
+import { DetailRow, Field, FieldError, ListCard, SegmentedControl } from '../ui';
 import { PinPicker } from './PinPicker';
 import { PlaceField } from './PlaceField';
 
@@ -143,30 +134,13 @@ export function TimesStep({
           }
         />
       </Field>
-      <Row align="flex-start">
-        <FormTimeField
-          flex={1}
-          control={form.control}
-          name="arrivalTime"
-          label={t(`requests.form.arrivalLabels.${scheduleMode}`)}
-        />
-        <FormTimeField
-          flex={1}
-          control={form.control}
-          name="returnTime"
-          label={t(`requests.form.returnLabels.${scheduleMode}`)}
-        />
-      </Row>
-      {scheduleMode === 'shift' && (
-        <Card>
-          <FormSwitchRow
-            control={form.control}
-            name="endsNextDay"
-            label={t('requests.form.endsNextDay')}
-            description={t('requests.form.endsNextDayHint')}
-          />
-        </Card>
-      )}
+      <RideTimesFields
+        control={form.control}
+        mode={scheduleMode}
+        startName="arrivalTime"
+        endName="returnTime"
+        nextDayName={scheduleMode === 'shift' ? 'endsNextDay' : undefined}
+      />
       <ListCard>
         <DetailRow
           icon={House}

@@ -2,7 +2,7 @@
 import type { Subscription } from '../../api';
 import { countDaysBetween, formatDate, formatRelativeDate } from '../../helpers/dates';
 import { countRemainingDays } from '../../helpers/periods';
-import { formatTimeOfDay } from '../../helpers/timeOfDay';
+import { formatScheduleTimes } from '../../helpers/rideDays';
 import { t } from '../../strings';
 import { radius, spacing } from '../../theme';
 import { AppText, Column, createThemedStyles, HeroCard, ProgressBar, Row } from '../ui';
@@ -35,10 +35,7 @@ export function SubscriptionCard({
             {line.name}
           </AppText>
           <AppText variant="caption" color="onHeroSecondary">
-            {t('subscription.lineTimes', {
-              arrival: formatTimeOfDay(line.arrivalTime),
-              return: formatTimeOfDay(line.returnTime),
-            })}
+            {formatScheduleTimes(line)}
           </AppText>
         </Column>
         <Column gap="none" align="center" style={styles.seat}>

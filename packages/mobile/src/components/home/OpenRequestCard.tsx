@@ -7,14 +7,12 @@ import Search from 'lucide-react-native/icons/search';
 import type { AssignedSeat, SeatRequest } from '../../api';
 import { formatCityDateTime } from '../../helpers/cityTime';
 import { formatMoney } from '../../helpers/numbers';
+import { formatRequestRoute, REQUEST_STEPS } from '../../helpers/requestProgress';
 import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
 import { t } from '../../strings';
 import { AppText, Button, Card, Column, HeroCard, ListRow, Notice, ProgressBar, Row } from '../ui';
-
-/** Submitted, under review, awaiting payment, active. */
-const STEP_COUNT = 4;
 
 interface OpenRequestCardProps {
   request: SeatRequest;
@@ -46,7 +44,7 @@ function PayPrompt({
         }
       />
       <Button
-        label={t('home.request.pay', { price: formatMoney(assignment.line.priceIqd) })}
+        label={t('payments.pay', { amount: formatMoney(assignment.line.priceIqd) })}
         icon={Lock}
         onPress={onPay}
       />
@@ -74,9 +72,10 @@ function ReviewStatus({ request, onOpen }: OpenRequestCardProps) {
 
 /** The dark summary card, for a rider who has no subscription card to take that position. */
 export function RequestHero({ request, onPress }: { request: SeatRequest; onPress: () => void }) {
-  const { assignment, startLabel: start, destinationName: destination } = request;
-  const step = assignment ? 3 : request.status === 'submitted' ? 1 : 2;
-  const progressLabel = t('home.request.progress', { step, stepCount: STEP_COUNT });
+  const { assignment } = request;
+  const stepCount = REQUEST_STEPS.length;
+  const step = REQUEST_STEPS.findIndex(name => name === request.status) + 1;
+  const progressLabel = t('home.request.progress', { step, stepCount });
   return (
     <HeroCard onPress={onPress}>
       <Column gap="xs">
@@ -84,7 +83,7 @@ export function RequestHero({ request, onPress }: { request: SeatRequest; onPres
           {t('home.request.eyebrow')}
         </AppText>
         <AppText variant="title" color="onFill">
-          {assignment?.line.name ?? t('home.request.route', { start, destination })}
+          {assignment?.line.name ?? formatRequestRoute(request)}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
           {assignment
@@ -95,7 +94,7 @@ export function RequestHero({ request, onPress }: { request: SeatRequest; onPres
             : formatRideTimes(request)}
         </AppText>
       </Column>
-      <ProgressBar progress={step / STEP_COUNT} label={progressLabel} isOnHero />
+      <ProgressBar progress={step / stepCount} label={progressLabel} isOnHero />
       <Row justify="space-between">
         <AppText variant="caption" weight="semibold" color="onFill">
           {t(`requests.statuses.${request.status}`)}

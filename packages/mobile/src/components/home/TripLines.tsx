@@ -18,16 +18,18 @@ interface OtherTripRowProps {
   timeZone: string;
   /** Absent when the ride can no longer be skipped or restored. */
   onChange?: () => void;
+  onOpen: () => void;
 }
 
-export function OtherTripRow({ trip, timeZone, onChange }: OtherTripRowProps) {
+export function OtherTripRow({ trip, timeZone, onChange, onOpen }: OtherTripRowProps) {
   const phase = getRidePhase(trip.progress);
+  const isMissed = phase === 'cancelled' || phase === 'noShow';
   const leg = t(`home.trips.legs.${trip.direction}`);
   return (
     <Column gap="none" style={styles.otherTrip}>
       <Divider />
       <Row justify="space-between" style={styles.otherTripRow}>
-        <AppText variant="caption" color={phase === 'cancelled' ? 'danger' : 'textSecondary'}>
+        <AppText variant="caption" color={isMissed ? 'danger' : 'textSecondary'}>
           {phase === 'scheduled'
             ? `${leg} ${formatCityTime(trip.pickupAt, timeZone)}`
             : joinDetails(
@@ -36,7 +38,8 @@ export function OtherTripRow({ trip, timeZone, onChange }: OtherTripRowProps) {
                 phase === 'cancelled' && trip.cancelNote,
               )}
         </AppText>
-        {onChange && (
+        {isMissed && <TextLink label={t('home.trips.details')} onPress={onOpen} />}
+        {!isMissed && onChange && (
           <TextLink
             label={t(phase === 'skipped' ? 'schedule.rideDay.undo' : 'schedule.rideDay.skip')}
             onPress={onChange}

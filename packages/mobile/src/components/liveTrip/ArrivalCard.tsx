@@ -9,19 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NotificationPayload } from '../../api';
 import { formatMinutes } from '../../helpers/durations';
-import { ARRIVAL_COUNTDOWN_SECONDS } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
 import { radius, spacing } from '../../theme';
-import {
-  AppText,
-  Column,
-  CountdownRing,
-  createThemedStyles,
-  IconButton,
-  IconTile,
-  Touchable,
-} from '../ui';
+import { AppText, Column, createThemedStyles, IconButton, IconTile, Touchable } from '../ui';
+import { ArrivalCountdown } from './ArrivalCountdown';
 
 const SLIDE_DISTANCE = 180;
 const SYMBOL_SIZE = 52;
@@ -29,14 +21,12 @@ const SYMBOL_SIZE = 52;
 interface ArrivalCardProps {
   /** With a `deadline` the driver has arrived; without one the driver is near. */
   payload: NotificationPayload;
-  getCurrentTime: () => number;
   onPress: () => void;
   onDismiss: () => void;
 }
 
 export function ArrivalCard({
   payload: { deadline, etaMinutes },
-  getCurrentTime,
   onPress,
   onDismiss,
 }: ArrivalCardProps) {
@@ -61,12 +51,7 @@ export function ArrivalCard({
     <Animated.View role="alert" style={[styles.card, { top: top + spacing.xs }, slideStyle]}>
       <Touchable onPress={onPress} style={styles.content}>
         {deadline ? (
-          <CountdownRing
-            deadline={deadline}
-            totalSeconds={ARRIVAL_COUNTDOWN_SECONDS}
-            getCurrentTime={getCurrentTime}
-            size={SYMBOL_SIZE}
-          />
+          <ArrivalCountdown deadline={deadline} size={SYMBOL_SIZE} />
         ) : (
           <IconTile icon={BusFront} tone="accent" size={SYMBOL_SIZE} isRound />
         )}

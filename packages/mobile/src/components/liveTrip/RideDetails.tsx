@@ -62,7 +62,7 @@ export function RideDetails({ ride, timeZone }: { ride: Ride; timeZone: string }
       <DetailRow
         icon={Armchair}
         label={t('liveTrip.details.seat')}
-        value={t('common.seats.label', { number: ride.seatNumber })}
+        value={t('liveTrip.details.seatNumber', { number: ride.seatNumber })}
       />
     </Card>
   );

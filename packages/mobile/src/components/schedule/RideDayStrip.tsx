@@ -1,13 +1,16 @@
-// A row of dates that shows on which of them the rider rides.
-import { StyleSheet, View } from 'react-native';
+// Weeks of dates that show on which of them the rider rides.
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RideDay } from '../../api';
 import { useAppearance } from '../../context/AppearanceContext';
-import { formatDate, getDayOfMonth } from '../../helpers/dates';
-import { formatShortWeekday } from '../../helpers/weekdays';
+import { addDays, formatDate, getDayOfMonth, getWeekStart } from '../../helpers/dates';
+import { formatShortWeekday, WEEKDAYS_FROM_SATURDAY } from '../../helpers/weekdays';
 import { t } from '../../strings';
-import { radius, spacing, type ColorName } from '../../theme';
-import { AppText, Row, Touchable } from '../ui';
+import { radius, spacing, touchTarget, type ColorName } from '../../theme';
+import { AppText, Column, Row, Touchable } from '../ui';
+
+const CELL_INSET = 2;
+const MIN_ROW_WIDTH = WEEKDAYS_FROM_SATURDAY.length * touchTarget.minimum;
 
 type DisplayState = RideDay['state'] | 'partly_skipped';
 
@@ -41,31 +44,35 @@ function RideDayCell({ day, isToday, onPress }: RideDayCellProps) {
         value: t(`schedule.rideDay.states.${state}`),
       })}
       onPress={onPress}
-      style={[
-        styles.cell,
-        {
-          backgroundColor: colors[background],
-          borderColor: isToday ? colors.accentFill : colors.transparent,
-        },
-      ]}
+      style={styles.target}
     >
-      <AppText
-        variant="micro"
-        color={foreground}
-        maxFontSizeMultiplier={1.3}
-        style={styles.weekday}
+      <View
+        style={[
+          styles.cell,
+          {
+            backgroundColor: colors[background],
+            borderColor: isToday ? colors.accentFill : colors.transparent,
+          },
+        ]}
       >
-        {formatShortWeekday(day.weekday)}
-      </AppText>
-      <AppText
-        variant="heading"
-        weight="bold"
-        color={foreground}
-        style={(state === 'skipped' || state === 'closed') && styles.cancelled}
-      >
-        {getDayOfMonth(day.date)}
-      </AppText>
-      <View style={[styles.dot, hasRide && { backgroundColor: colors[foreground] }]} />
+        <AppText
+          variant="micro"
+          color={foreground}
+          maxFontSizeMultiplier={1.3}
+          style={styles.weekday}
+        >
+          {formatShortWeekday(day.weekday)}
+        </AppText>
+        <AppText
+          variant="heading"
+          weight="bold"
+          color={foreground}
+          style={(state === 'skipped' || state === 'closed') && styles.cancelled}
+        >
+          {getDayOfMonth(day.date)}
+        </AppText>
+        <View style={[styles.dot, hasRide && { backgroundColor: colors[foreground] }]} />
+      </View>
     </Touchable>
   );
 }
@@ -76,30 +83,45 @@ interface RideDayStripProps {
   onSelect: (date: string) => void;
 }
 
+/** Draws one row for each week that `days` touches, from Saturday. */
 export function RideDayStrip({ days, today, onSelect }: RideDayStripProps) {
+  // On a narrow phone the rows extend into the page's margins to keep the touch targets.
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.min(-CELL_INSET, (width - MIN_ROW_WIDTH) / 2 - spacing.page);
+  const weekStarts = [...new Set(days.map(({ date }) => getWeekStart(date)))];
   return (
-    <Row gap="xs">
-      {days.map(day => (
-        <RideDayCell
-          key={day.date}
-          day={day}
-          isToday={day.date === today}
-          onPress={() => onSelect(day.date)}
-        />
+    <Column gap="xs" style={{ marginHorizontal }}>
+      {weekStarts.map(weekStart => (
+        <Row key={weekStart} gap="none">
+          {WEEKDAYS_FROM_SATURDAY.map((weekday, index) => {
+            const day = days.find(({ date }) => date === addDays(weekStart, index));
+            return (
+              <Column key={weekday} flex={1}>
+                {day && (
+                  <RideDayCell
+                    day={day}
+                    isToday={day.date === today}
+                    onPress={() => onSelect(day.date)}
+                  />
+                )}
+              </Column>
+            );
+          })}
+        </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { paddingHorizontal: CELL_INSET },
   cell: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.xs + 1,
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
-  // With large text on a narrow phone, the longest name needs the gaps beside its cell.
+  // With large text on a narrow phone, the longest name needs the cell's borders.
   weekday: { marginHorizontal: -spacing.xs },
   cancelled: { textDecorationLine: 'line-through' },
   dot: { width: 4, height: 4, borderRadius: radius.full },

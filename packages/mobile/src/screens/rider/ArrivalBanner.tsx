@@ -49,7 +49,6 @@ function ActiveBanner({ tripId, notification: { payload }, onDismiss }: ActiveBa
   return (
     <ArrivalCard
       payload={payload}
-      getCurrentTime={getServerTime}
       onPress={() => navigation.navigate('LiveTrip', { tripId })}
       onDismiss={onDismiss}
     />

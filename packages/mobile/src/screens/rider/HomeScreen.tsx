@@ -10,12 +10,14 @@ import { RideDayStrip } from '../../components/schedule/RideDayStrip';
 import {
   ActionTile,
   CardSkeleton,
+  Notice,
   QueryState,
   Row,
   Screen,
   SectionTitle,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
+import { useQueuedEmergencyCount } from '../../context/EmergencyQueueContext';
 import { formatDate } from '../../helpers/dates';
 import { selectWeek } from '../../helpers/rideDays';
 import { useGreeting } from '../../hooks/useGreeting';
@@ -38,9 +40,14 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
   const greeting = useGreeting();
   const query = useHome();
   const home = query.data;
+  const queuedReportCount = useQueuedEmergencyCount();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 
   const selectedDay = home?.rideDays.find(day => day.date === selectedDate);
+  const selectedLine = home?.periods.find(
+    ({ startDate, endDate }) =>
+      selectedDay && startDate <= selectedDay.date && selectedDay.date < endDate,
+  )?.line;
   const runningTrip = home?.trips.find(trip => trip.status === 'running');
   const week = home?.periods.length ? selectWeek(home.rideDays, today) : [];
   const showsEmptyState = home !== undefined && hasNoBooking(home);
@@ -52,6 +59,15 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
       headerAction={<CountedNotificationsButton unreadCount={home?.unreadNotificationCount ?? 0} />}
       onRefresh={query.refetch}
     >
+      {queuedReportCount > 0 && (
+        <Notice
+          tone="danger"
+          icon={Siren}
+          title={t('home.queuedReport.title')}
+          actionLabel={t('home.queuedReport.action')}
+          onAction={() => navigation.navigate('Emergency')}
+        />
+      )}
       <QueryState query={query} skeleton={SKELETON}>
         {data => <BookingCards home={data} onSelectDate={setSelectedDate} />}
       </QueryState>
@@ -87,8 +103,14 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
           <RideDayStrip days={week} today={today} onSelect={setSelectedDate} />
         </>
       )}
-      {home?.periods.length === 0 && <HowItWorks />}
-      {selectedDay && <SkipRideSheet day={selectedDay} onClose={() => setSelectedDate(null)} />}
+      {home?.periods.length === 0 && !home.ratingOffer && <HowItWorks />}
+      {selectedDay && (
+        <SkipRideSheet
+          day={selectedDay}
+          line={selectedLine}
+          onClose={() => setSelectedDate(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,13 +4,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 
+import { ArrivalCountdown } from '../../components/liveTrip/ArrivalCountdown';
 import { RideDetails, RideDriver } from '../../components/liveTrip/RideDetails';
 import { RideHeadline } from '../../components/liveTrip/RideHeadline';
 import { RideOutcome } from '../../components/liveTrip/RideOutcome';
 import {
   Button,
   CardSkeleton,
-  CountdownRing,
   Divider,
   EmptyState,
   IconButton,
@@ -21,17 +21,11 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import {
-  ARRIVAL_COUNTDOWN_SECONDS,
-  getPickupName,
-  isEndedPhase,
-  type Ride,
-} from '../../helpers/ridePhase';
+import { getPickupName, isEndedPhase, type Ride } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { useLiveRide } from '../../hooks/useRiderTrip';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { parseApiError } from '../../services/apiError';
-import { getServerTime } from '../../services/citySettings';
 import { t } from '../../strings';
 import { LiveEta, LiveMap } from './liveTrip/LiveParts';
 import { RideActions } from './liveTrip/RideActions';
@@ -43,23 +37,14 @@ function RideStatus({ ride }: { ride: Ride }) {
   if (ride.phase !== 'arrived') {
     return <LiveEta ride={ride} />;
   }
-  const place = getPickupName(ride);
   return (
     <RideHeadline
       title={t('liveTrip.arrived')}
       detail={joinDetails(
-        place || t('liveTrip.waitingAtPickup'),
+        getPickupName(ride) || t('liveTrip.waitingAtPickup'),
         t('liveTrip.yourSeat', { number: ride.seatNumber }),
       )}
-      trailing={
-        ride.countdownEndsAt && (
-          <CountdownRing
-            deadline={ride.countdownEndsAt}
-            totalSeconds={ARRIVAL_COUNTDOWN_SECONDS}
-            getCurrentTime={getServerTime}
-          />
-        )
-      }
+      trailing={ride.countdownEndsAt && <ArrivalCountdown deadline={ride.countdownEndsAt} />}
     />
   );
 }

@@ -1,5 +1,7 @@
 // One request with its steps and assignment, and the action that its status allows.
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Headset from 'lucide-react-native/icons/headset';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
@@ -9,9 +11,10 @@ import {
   Button,
   CardSkeleton,
   ConfirmationSheet,
+  ListCard,
+  ListRow,
   Notice,
   QueryState,
-  Row,
   Screen,
   showToast,
 } from '../../components/ui';
@@ -35,21 +38,13 @@ export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'Req
   function renderActions(request: SeatRequest) {
     if (isRequestOpen(request)) {
       return (
-        <Row>
-          {request.assignment && (
-            <Button
-              flex={3}
-              label={t('payments.pay', { amount: formatMoney(request.assignment.line.priceIqd) })}
-              onPress={() => navigation.navigate('Pay', { requestId })}
-            />
-          )}
+        request.assignment && (
           <Button
-            flex={2}
-            variant="secondary"
-            label={t('requests.detail.cancel')}
-            onPress={() => setIsConfirmingCancel(true)}
+            icon={Lock}
+            label={t('payments.pay', { amount: formatMoney(request.assignment.line.priceIqd) })}
+            onPress={() => navigation.navigate('Pay', { requestId })}
           />
-        </Row>
+        )
       );
     }
     return getDisplayedStatus(request) === 'active' ? (
@@ -66,6 +61,7 @@ export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'Req
   return (
     <Screen
       title={t('requests.detail.title')}
+      eyebrow={query.data && t(`requests.statuses.${getDisplayedStatus(query.data)}`)}
       onRefresh={query.refetch}
       footer={query.data && renderActions(query.data)}
     >
@@ -79,8 +75,24 @@ export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'Req
                 message={t('requests.detail.holdReleasedMessage')}
               />
             )}
-            <RequestTimeline request={request} />
             <RequestFacts request={request} />
+            <RequestTimeline request={request} />
+            <ListCard>
+              <ListRow
+                icon={Headset}
+                title={t('requests.detail.support')}
+                onPress={() => navigation.navigate('NewSupportThread')}
+              />
+              {isRequestOpen(request) && (
+                <ListRow
+                  icon={CircleX}
+                  tone="danger"
+                  title={t('requests.detail.cancel')}
+                  hasChevron={false}
+                  onPress={() => setIsConfirmingCancel(true)}
+                />
+              )}
+            </ListCard>
             <ConfirmationSheet
               isDestructive
               isOpen={isConfirmingCancel && isRequestOpen(request)}

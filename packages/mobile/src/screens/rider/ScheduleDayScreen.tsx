@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 
 import type { ScheduleDay, ScheduleLine } from '../../api';
 import { LineTimesNotice } from '../../components/schedule/LineTimesNotice';
+import { RideTimesFields } from '../../components/schedule/RideTimesFields';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
-import { Button, FormSwitchRow, FormTimeField, ListCard, Screen } from '../../components/ui';
+import { Button, FormSwitchRow, ListCard, Screen } from '../../components/ui';
 import { scheduleDaySchema } from '../../helpers/scheduleSchemas';
 import { formatWeekday } from '../../helpers/weekdays';
 import { useEditorExit } from '../../hooks/useEditorExit';
@@ -53,21 +54,12 @@ function ScheduleDayForm({ title, day, line }: ScheduleDayFormProps) {
           description={t('schedule.day.description')}
         />
       </ListCard>
-      <FormTimeField
+      <RideTimesFields
         control={form.control}
-        name="arrivalTime"
-        label={t('schedule.day.arrivalTime')}
-      />
-      <FormTimeField
-        control={form.control}
-        name="returnTime"
-        label={t('schedule.day.returnTime')}
-      />
-      <FormSwitchRow
-        control={form.control}
-        name="endsNextDay"
-        label={t('schedule.endsNextDay')}
-        description={t('schedule.endsNextDayDescription')}
+        mode="weekly"
+        startName="arrivalTime"
+        endName="returnTime"
+        nextDayName="endsNextDay"
       />
       <LineTimesNotice line={line} />
       <UnsavedChangesSheet guard={guard} />

@@ -1,4 +1,5 @@
 // The rider's seven weekdays, the way into shift mode, and the dates that can be skipped.
+import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
@@ -88,23 +89,15 @@ export function ScheduleScreen({ navigation }: RiderScreenProps<'Schedule'>) {
               illustration="calendar"
               title={t('schedule.emptyTitle')}
               message={t('schedule.emptyMessage')}
-              actionLabel={t('schedule.emptyAction')}
-              onAction={() => navigation.navigate('Home')}
+              actionLabel={t('requests.newRequest')}
+              actionIcon={Plus}
+              onAction={() => navigation.navigate('NewRequest')}
             />
           ) : (
             <>
               <SectionTitle title={t('schedule.upcoming.title')} />
               <Column gap="xs">
-                <RideDayStrip
-                  days={upcoming.slice(0, DAYS_PER_WEEK)}
-                  today={today}
-                  onSelect={setSelectedDate}
-                />
-                <RideDayStrip
-                  days={upcoming.slice(DAYS_PER_WEEK)}
-                  today={today}
-                  onSelect={setSelectedDate}
-                />
+                <RideDayStrip days={upcoming} today={today} onSelect={setSelectedDate} />
                 <AppText variant="caption" color="textSecondary">
                   {t('schedule.upcoming.hint')}
                 </AppText>
@@ -125,7 +118,13 @@ export function ScheduleScreen({ navigation }: RiderScreenProps<'Schedule'>) {
           )
         }
       </QueryState>
-      {selectedDay && <SkipRideSheet day={selectedDay} onClose={() => setSelectedDate(null)} />}
+      {selectedDay && (
+        <SkipRideSheet
+          day={selectedDay}
+          line={query.data?.line ?? undefined}
+          onClose={() => setSelectedDate(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,12 +6,11 @@ import { useForm } from 'react-hook-form';
 
 import type { ScheduleLine, Shift } from '../../api';
 import { LineTimesNotice } from '../../components/schedule/LineTimesNotice';
+import { RideTimesFields } from '../../components/schedule/RideTimesFields';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import {
   Button,
   ConfirmationSheet,
-  FormSwitchRow,
-  FormTimeField,
   FormWeekdayPicker,
   ListCard,
   ListRow,
@@ -60,17 +59,12 @@ function ShiftForm({ shift, line }: ShiftFormProps) {
         <Button label={t('schedule.shift.submit')} onPress={form.handleSubmit(setShiftToConfirm)} />
       }
     >
-      <FormTimeField
+      <RideTimesFields
         control={form.control}
-        name="startTime"
-        label={t('schedule.shift.startTime')}
-      />
-      <FormTimeField control={form.control} name="endTime" label={t('schedule.shift.endTime')} />
-      <FormSwitchRow
-        control={form.control}
-        name="endsNextDay"
-        label={t('schedule.endsNextDay')}
-        description={t('schedule.endsNextDayDescription')}
+        mode="shift"
+        startName="startTime"
+        endName="endTime"
+        nextDayName="endsNextDay"
       />
       <FormWeekdayPicker
         control={form.control}

@@ -4,7 +4,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 
 import type { Direction, RideDay } from '../../api';
 import { Button, ListCard, ListRow, Sheet } from '../../components/ui';
-import { formatDate } from '../../helpers/dates';
+import { addDays, formatDate, getWeekday } from '../../helpers/dates';
+import type { RideTimes } from '../../helpers/rideTimes';
+import { joinDetails } from '../../helpers/text';
+import { formatTimeOfDay } from '../../helpers/timeOfDay';
+import { formatWeekday } from '../../helpers/weekdays';
 import { useSkipRides, useUndoSkippedRides } from '../../hooks/useSchedule';
 import { showToast } from '../../services/toast';
 import { t } from '../../strings';
@@ -12,12 +16,28 @@ import { t } from '../../strings';
 const DIRECTIONS: Direction[] = ['to_dest', 'home'];
 const DIRECTION_ICONS = { to_dest: MapPin, home: House };
 
+/** A night shift's trip home runs on the day after `serviceDate`, so that weekday is named. */
+function formatLegTime(direction: Direction, serviceDate: string, line: RideTimes): string {
+  if (direction === 'to_dest') {
+    return t('schedule.rideDay.arrivalAt', { time: formatTimeOfDay(line.arrivalTime) });
+  }
+  const time = formatTimeOfDay(line.returnTime);
+  return line.endsNextDay
+    ? t('schedule.rideDay.returnOnDay', {
+        day: formatWeekday(getWeekday(addDays(serviceDate, 1))),
+        time,
+      })
+    : t('schedule.rideDay.returnAt', { time });
+}
+
 interface SkipRideSheetProps {
   day: RideDay;
+  /** Undefined when no current period covers the date. */
+  line: RideTimes | undefined;
   onClose: () => void;
 }
 
-export function SkipRideSheet({ day, onClose }: SkipRideSheetProps) {
+export function SkipRideSheet({ day, line, onClose }: SkipRideSheetProps) {
   const { date, state, skippedDirections, changeableDirections } = day;
   const skip = useSkipRides({ onSuccess: () => closeWithToast(t('schedule.rideDay.skipped')) });
   const undo = useUndoSkippedRides({
@@ -36,16 +56,19 @@ export function SkipRideSheet({ day, onClose }: SkipRideSheetProps) {
     const isSkipped = skippedDirections.includes(direction);
     const isChangeable = changeableDirections.includes(direction);
     const mutation = isSkipped ? undo : skip;
-    const title = t(`schedule.rideDay.directions.${direction}`);
+    const title = t(`liveTrip.directions.${direction}`);
     const action = t(isSkipped ? 'schedule.rideDay.undo' : 'schedule.rideDay.skip');
-    const status = t(isSkipped ? 'schedule.rideDay.willNotStop' : 'schedule.rideDay.willStop');
     return (
       <ListRow
         key={direction}
         icon={DIRECTION_ICONS[direction]}
         tone={isSkipped ? 'warning' : 'neutral'}
         title={title}
-        subtitle={isChangeable ? status : t('schedule.rideDay.locked')}
+        subtitle={joinDetails(
+          line && formatLegTime(direction, date, line),
+          isSkipped && t('schedule.rideDay.willNotStop'),
+          !isChangeable && t('schedule.rideDay.locked'),
+        )}
         trailing={
           isChangeable && (
             <Button

@@ -4,17 +4,20 @@ import Navigation from 'lucide-react-native/icons/navigation';
 
 import type { Home, RiderTrip } from '../../../api';
 import { NextRideRow, OtherTripRow } from '../../../components/home/TripLines';
+import { ArrivalCountdown } from '../../../components/liveTrip/ArrivalCountdown';
 import { buildRideHeadline, RidePill } from '../../../components/liveTrip/RideEta';
 import { AppText, Button, Card, Column, IconTile, Row } from '../../../components/ui';
 import { useCity } from '../../../context/CityContext';
 import { addDays } from '../../../helpers/dates';
 import { selectHomeTrips } from '../../../helpers/homeTrips';
 import { findNextRideDay } from '../../../helpers/rideDays';
-import { getPickupName, selectRide } from '../../../helpers/ridePhase';
+import { getPickupName, getRidePhase, selectRide } from '../../../helpers/ridePhase';
 import { joinDetails } from '../../../helpers/text';
 import { useHomeTripProgress } from '../../../hooks/useHome';
 import { useSignal } from '../../../hooks/useSignal';
 import { t } from '../../../strings';
+
+const COUNTDOWN_SIZE = 52;
 
 /** Only this component re-renders on a position. */
 function LeadingTripStatus({ trip }: { trip: RiderTrip }) {
@@ -26,7 +29,11 @@ function LeadingTripStatus({ trip }: { trip: RiderTrip }) {
   const hasArrived = ride.phase === 'arrived';
   return (
     <Row>
-      <IconTile icon={Bus} tone={hasArrived ? 'success' : 'accent'} isRound />
+      {hasArrived && ride.countdownEndsAt ? (
+        <ArrivalCountdown deadline={ride.countdownEndsAt} size={COUNTDOWN_SIZE} />
+      ) : (
+        <IconTile icon={Bus} tone="accent" isRound />
+      )}
       <Column gap="none" flex={1}>
         <Row gap="sm" justify="space-between" isWrapping>
           <AppText variant="heading">
@@ -60,6 +67,11 @@ export function TodayTripsCard({ home, onTrack, onSelectDate }: TodayTripsCardPr
   }
 
   const skipLeadingTrip = leadingTrip?.status === 'scheduled' && buildChangeHandler(leadingTrip);
+  // The leading trip's button opens a sheet that skips either direction of its service date.
+  const isCoveredBySkipButton = ({ serviceDate, progress }: RiderTrip) =>
+    !!skipLeadingTrip &&
+    serviceDate === leadingTrip.serviceDate &&
+    getRidePhase(progress) === 'scheduled';
   const firstUnlistedDate = home.today < today ? today : addDays(today, 1);
   return (
     <Card>
@@ -95,7 +107,8 @@ export function TodayTripsCard({ home, onTrack, onSelectDate }: TodayTripsCardPr
           key={trip.id}
           trip={trip}
           timeZone={timeZone}
-          onChange={buildChangeHandler(trip)}
+          onChange={isCoveredBySkipButton(trip) ? undefined : buildChangeHandler(trip)}
+          onOpen={() => onTrack(trip.id)}
         />
       ))}
     </Card>

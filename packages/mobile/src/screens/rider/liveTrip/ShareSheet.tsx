@@ -9,6 +9,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
+import type { ShareLink } from '../../../api';
 import {
   AppText,
   Button,
@@ -35,18 +36,18 @@ const PRIVACY_FACTS = [
   { icon: Timer, text: t('share.expiry') },
 ];
 
-function ActiveLink({ url, onRevoke }: { url: string; onRevoke: () => void }) {
-  const { clipboard, share } = useDevice();
+interface ActiveLinkProps {
+  url: string;
+  onSend: () => Promise<void>;
+  onRevoke: () => void;
+}
+
+function ActiveLink({ url, onSend, onRevoke }: ActiveLinkProps) {
+  const { clipboard } = useDevice();
 
   function copyLink(): void {
     clipboard.copyText(url);
     showToast(t('share.copied'));
-  }
-
-  function sendLink(): Promise<void> {
-    return share
-      .shareLink({ message: t('share.invitation'), url })
-      .catch(() => showToast(t('share.sendFailed'), 'danger'));
   }
 
   return (
@@ -63,7 +64,7 @@ function ActiveLink({ url, onRevoke }: { url: string; onRevoke: () => void }) {
         </Row>
       </Card>
       <Column gap="sm">
-        <Button label={t('share.send')} icon={Share2} onPress={sendLink} />
+        <Button label={t('share.send')} icon={Share2} onPress={onSend} />
         <Button
           label={t('share.revoke')}
           icon={Link2Off}
@@ -77,7 +78,14 @@ function ActiveLink({ url, onRevoke }: { url: string; onRevoke: () => void }) {
 
 function ShareContent({ tripId }: { tripId: number }) {
   const { query, creation, revocation } = useShareLink(tripId);
+  const { share } = useDevice();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function sendLink({ url }: ShareLink): Promise<void> {
+    return share
+      .shareLink({ message: t('share.invitation'), url })
+      .catch(() => showToast(t('share.sendFailed'), 'danger'));
+  }
 
   function revokeLink(): void {
     revocation.mutate(
@@ -91,7 +99,11 @@ function ShareContent({ tripId }: { tripId: number }) {
       <QueryState query={query} skeleton={<CardSkeleton height={200} />}>
         {({ link }) =>
           link ? (
-            <ActiveLink url={link.url} onRevoke={() => setIsConfirming(true)} />
+            <ActiveLink
+              url={link.url}
+              onSend={() => sendLink(link)}
+              onRevoke={() => setIsConfirming(true)}
+            />
           ) : (
             <>
               <Column>
@@ -104,9 +116,14 @@ function ShareContent({ tripId }: { tripId: number }) {
               </Column>
               <Button
                 label={t('share.create')}
-                icon={Link}
+                icon={Share2}
                 isLoading={creation.isPending}
-                onPress={() => creation.mutate({ path: { tripId } })}
+                onPress={() =>
+                  creation.mutate(
+                    { path: { tripId } },
+                    { onSuccess: newLink => void sendLink(newLink) },
+                  )
+                }
               />
             </>
           )
