@@ -87,6 +87,19 @@ async def test_a_malformed_message_closes_the_socket(open_socket, frame):
     assert await receive_close_code(socket) == CloseCode.INVALID_MESSAGE
 
 
+async def test_a_message_past_the_rate_limit_closes_only_its_socket(
+    open_ready_socket, rider, monkeypatch
+):
+    monkeypatch.setattr(consumers, "MAX_MESSAGES_PER_WINDOW", 1)
+    flooding_socket, other_socket = await open_ready_socket(rider), await open_ready_socket(rider)
+
+    await flooding_socket.send_json_to({})
+
+    assert await receive_close_code(flooding_socket) == CloseCode.RATE_LIMITED
+    await sync_to_async(publish_change)([rider.id], Topic.SCHEDULE)
+    assert await receive_message(other_socket, "changed")
+
+
 async def test_a_socket_without_a_token_times_out(open_socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
