@@ -14,6 +14,9 @@ export function NativeWebView({ url, shouldLoadUrl, onLoadEnd, onError }: WebVie
       onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
       onLoadEnd={onLoadEnd}
       onError={onError}
+      // The system may end the page's process while the payer is in a bank's app.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       // Card details and the gateway's cookies do not outlive the page.
       incognito
       saveFormDataDisabled

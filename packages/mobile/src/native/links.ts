@@ -3,10 +3,18 @@ import { Linking, Platform } from 'react-native';
 
 import type { LinksAdapter } from '../services/device';
 
+const INTENT_URL_PATTERN = /^intent:(.*)#Intent;(?:.*;)?scheme=([^;]+);/;
+
+/** Pages link to Android apps with Chrome's `intent:` syntax, which Linking does not parse. */
+function convertIntentUrl(url: string): string {
+  const match = INTENT_URL_PATTERN.exec(url);
+  return match ? `${match[2]}:${match[1]}` : url;
+}
+
 export const links: LinksAdapter = {
   openDialer: phoneNumber => Linking.openURL(`tel:${phoneNumber}`),
 
-  openUrl: url => Linking.openURL(url),
+  openUrl: url => Linking.openURL(convertIntentUrl(url)),
 
   // Android offers every installed navigation app for geo:. On iOS the Google Maps link opens that
   // app, or its web page when it is not installed.

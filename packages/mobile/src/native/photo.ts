@@ -1,12 +1,22 @@
 // Camera and photo library adapter. The picker itself scales the photo down.
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { PhotoAdapter } from '../services/device';
 
 const JPEG_QUALITY = 0.8;
 
+/** Without the permission, the iOS picker shows a black viewfinder. Android needs none. */
+async function isCameraBlocked(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+}
+
 export const photo: PhotoAdapter = {
   async pickPhoto({ source, maxSidePixels }) {
+    if (source === 'camera' && (await isCameraBlocked())) {
+      return { status: 'denied' };
+    }
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
     const response = await launchPicker({
       mediaType: 'photo',

@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { request } from 'react-native-permissions';
 import { WebView } from 'react-native-webview';
 
 import { keychain } from '../../src/native/keychain';
@@ -21,6 +22,10 @@ jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
+}));
+jest.mock('react-native-permissions', () => ({
+  ...jest.requireActual('react-native-permissions/mock'),
+  request: jest.fn(),
 }));
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
@@ -80,4 +85,31 @@ test("the web view lets the screen decide on a bank app's link", () => {
   const [props] = jest.mocked(WebView).mock.lastCall!;
   expect(props.originWhitelist).toEqual(['*']);
   expect(props.onShouldStartLoadWithRequest!({ url: 'bank://pay' } as never)).toBe(false);
+});
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'] as const)(
+  'the web view reports %s as an error',
+  eventName => {
+    const onError = jest.fn();
+    render(
+      <NativeWebView url="https://gateway.test" shouldLoadUrl={() => true} onError={onError} />,
+    );
+    jest.mocked(WebView).mock.lastCall![0][eventName]!({} as never);
+    expect(onError).toHaveBeenCalled();
+  },
+);
+
+test.each([
+  ['intent://pay?id=7#Intent;package=iq.bank;scheme=bank;end', 'bank://pay?id=7'],
+  ['intent://pay#Intent;scheme=bank;end', 'bank://pay'],
+  ['bank://pay?id=7', 'bank://pay?id=7'],
+])('the link %s opens %s', async (url, expectedUrl) => {
+  await links.openUrl(url);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test('a blocked camera permission on iOS is reported as denied', async () => {
+  jest.mocked(request).mockResolvedValueOnce('blocked');
+  const result = await photo.pickPhoto({ source: 'camera', maxSidePixels: 1600 });
+  expect(result).toEqual({ status: 'denied' });
 });
