@@ -5,17 +5,17 @@ import { type ReactNode, useContext, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, touchTarget } from '../../theme';
+import { spacing } from '../../theme';
 import { createThemedStyles } from './createThemedStyles';
 import { Row } from './Layout';
 import { ScreenFooter } from './Screen';
 import { GoBackControl, ScreenBannerContext, useBottomInset } from './screenChrome';
 import { IsInSheetContext, SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle } from './sheetParts';
 
-/** The largest share of the map area that the collapsed sheet covers. */
-const MAX_COLLAPSED_FRACTION = 0.66;
-/** The banner is left out of the padding when less than this height of map would remain. */
-const MIN_VISIBLE_MAP_HEIGHT = 140;
+/** Bounds of the height limit of the collapsed sheet, as shares of the map area. */
+const COLLAPSED_LIMIT_FRACTIONS = { minimum: 0.45, maximum: 0.66 };
+/** The height of map between the floating buttons and the collapsed sheet, within those bounds. */
+const MIN_VISIBLE_MAP_HEIGHT = 160;
 
 /** The heights covered by the floating buttons with the banner, and by the collapsed sheet. */
 export interface MapPadding {
@@ -40,6 +40,12 @@ function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
   return [height, ({ nativeEvent }) => setHeight(Math.ceil(nativeEvent.layout.height) || height)];
 }
 
+function computeCollapsedLimit(areaHeight: number, controlsHeight: number): number {
+  const { minimum, maximum } = COLLAPSED_LIMIT_FRACTIONS;
+  const availableHeight = areaHeight - controlsHeight - MIN_VISIBLE_MAP_HEIGHT;
+  return Math.min(Math.max(availableHeight, areaHeight * minimum), areaHeight * maximum);
+}
+
 export function MapSheetLayout({
   renderMap,
   actions,
@@ -57,9 +63,12 @@ export function MapSheetLayout({
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
 
-  const controlsHeight = top + Math.max(buttonRowHeight, touchTarget.minimum + 2 * spacing.sm);
+  const controlsHeight = top + buttonRowHeight;
   const collapsedHeight = Math.round(
-    Math.min(SHEET_HANDLE_HEIGHT + summaryHeight, areaHeight * MAX_COLLAPSED_FRACTION),
+    Math.min(
+      SHEET_HANDLE_HEIGHT + summaryHeight,
+      computeCollapsedLimit(areaHeight, controlsHeight),
+    ),
   );
   const expandedHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, areaHeight - controlsHeight);
   const snapPoints = useMemo(() => {
