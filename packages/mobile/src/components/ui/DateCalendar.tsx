@@ -2,8 +2,8 @@
 
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { createContext, Fragment, useContext, useState } from 'react';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
 
 import {
   addDays,
@@ -11,12 +11,13 @@ import {
   countDaysBetween,
   formatDate,
   formatMonth,
+  getDayOfMonth,
   getMonthStart,
   getWeekStart,
 } from '../../helpers/dates';
 import { formatShortWeekday, WEEKDAYS_FROM_SATURDAY } from '../../helpers/weekdays';
 import { t } from '../../strings';
-import { PALETTES, radius, spacing, touchTarget } from '../../theme';
+import { radius, spacing, touchTarget } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { createThemedStyles } from './createThemedStyles';
@@ -26,7 +27,7 @@ import { getSelectionProps, Touchable } from './Touchable';
 
 /** A range of at most this many days spans at most two months. */
 const MAX_SHORT_RANGE_DAYS = 28;
-const GRID_THEME = { calendarBackground: PALETTES.light.transparent, weekVerticalMargin: 0 };
+const DAYS_PER_WEEK = WEEKDAYS_FROM_SATURDAY.length;
 
 interface DateCalendarProps {
   title?: string;
@@ -38,9 +39,6 @@ interface DateCalendarProps {
   isLocked?: boolean;
 }
 
-// The library memoizes its day cells, so they read the current props from a context.
-const CalendarPropsContext = createContext<DateCalendarProps | null>(null);
-
 function isShortRange(minDate: string, maxDate: string | undefined): boolean {
   return maxDate !== undefined && countDaysBetween(minDate, maxDate) <= MAX_SHORT_RANGE_DAYS;
 }
@@ -49,40 +47,58 @@ function isAfter(date: string, maxDate: string | undefined): boolean {
   return maxDate !== undefined && date > maxDate;
 }
 
-function DayCell({ date }: { date?: DateData }) {
+/** Returns the start of each week that has a day from `firstDate` to `lastDate`. */
+function listWeekStarts(firstDate: string, lastDate: string): string[] {
+  const firstWeekStart = getWeekStart(firstDate);
+  const weekCount = Math.floor(countDaysBetween(firstWeekStart, lastDate) / DAYS_PER_WEEK) + 1;
+  return Array.from({ length: weekCount }, (_, index) =>
+    addDays(firstWeekStart, index * DAYS_PER_WEEK),
+  );
+}
+
+function DayCell({ date, ...props }: DateCalendarProps & { date: string }) {
   const styles = useStyles();
-  const calendarProps = useContext(CalendarPropsContext);
-  if (!date || !calendarProps) {
-    return null;
-  }
-  const { value, onChange, minDate, maxDate, isLocked } = calendarProps;
-  const day = date.dateString;
-  if (
-    isShortRange(minDate, maxDate) &&
-    (day < getWeekStart(minDate) || isAfter(getWeekStart(day), maxDate))
-  ) {
-    return null;
-  }
-  const isSelected = day === value;
-  const isDisabled = isLocked || day < minDate || isAfter(day, maxDate);
+  const isSelected = date === props.value;
+  const isDisabled = props.isLocked || date < props.minDate || isAfter(date, props.maxDate);
   const unselectedColor = isDisabled ? 'textDisabled' : 'text';
   return (
     <Touchable
       {...getSelectionProps(isSelected)}
-      aria-label={formatDate(day, { withWeekday: true })}
+      aria-label={formatDate(date, { withWeekday: true })}
       disabled={isDisabled}
-      onPress={() => onChange(day)}
+      onPress={() => props.onChange(date)}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
       <AppText variant="label" weight="semibold" color={isSelected ? 'onFill' : unselectedColor}>
-        {date.day}
+        {getDayOfMonth(date)}
       </AppText>
     </Touchable>
   );
 }
 
-function EmptyHeader() {
-  return null;
+function MonthGrid({ month, ...props }: DateCalendarProps & { month: string }) {
+  const styles = useStyles();
+  const { minDate, maxDate } = props;
+  const weekStarts = listWeekStarts(month, addDays(addOneMonth(month), -1)).filter(
+    weekStart =>
+      !isShortRange(minDate, maxDate) ||
+      (weekStart >= getWeekStart(minDate) && !isAfter(weekStart, maxDate)),
+  );
+  return (
+    <View>
+      {weekStarts.map(weekStart => (
+        <Row key={weekStart} gap="none">
+          {Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index)).map(
+            date => (
+              <View key={date} style={styles.cell}>
+                {getMonthStart(date) === month && <DayCell {...props} date={date} />}
+              </View>
+            ),
+          )}
+        </Row>
+      ))}
+    </View>
+  );
 }
 
 export function DateCalendar(props: DateCalendarProps) {
@@ -136,28 +152,18 @@ export function DateCalendar(props: DateCalendarProps) {
           </AppText>
         ))}
       </Row>
-      <CalendarPropsContext value={props}>
-        {months.map(month => (
-          <Fragment key={month}>
-            {month !== firstMonth && (
-              <Row justify="flex-end" style={styles.heading}>
-                <AppText variant="caption" color="textSecondary">
-                  {formatMonth(month)}
-                </AppText>
-              </Row>
-            )}
-            <Calendar
-              current={month}
-              firstDay={WEEKDAYS_FROM_SATURDAY[0]}
-              hideExtraDays
-              customHeader={EmptyHeader}
-              dayComponent={DayCell}
-              theme={GRID_THEME}
-              style={styles.grid}
-            />
-          </Fragment>
-        ))}
-      </CalendarPropsContext>
+      {months.map(month => (
+        <Fragment key={month}>
+          {month !== firstMonth && (
+            <Row justify="flex-end" style={styles.heading}>
+              <AppText variant="caption" color="textSecondary">
+                {formatMonth(month)}
+              </AppText>
+            </Row>
+          )}
+          <MonthGrid {...props} month={month} />
+        </Fragment>
+      ))}
     </Card>
   );
 }
@@ -166,7 +172,7 @@ const useStyles = createThemedStyles(colors => ({
   card: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
   heading: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   weekday: { flex: 1 },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  cell: { flex: 1, alignItems: 'center' },
   day: {
     width: touchTarget.minimum,
     height: touchTarget.minimum,
