@@ -13,21 +13,16 @@ import { type FieldProps, PickerField } from './Field';
 import { Sheet } from './Sheet';
 import { TimeWheel } from './TimeWheel';
 
+/** Where the wheel starts while the field is empty. */
+const DEFAULT_TIME = '08:00';
+
 export interface TimeFieldProps extends FieldProps {
   value: string | null | undefined;
   onChange: (time: string) => void;
   minuteStep?: number;
-  /** Where the wheel starts while `value` is empty. */
-  initialTime?: string;
 }
 
-export function TimeField({
-  value,
-  onChange,
-  minuteStep,
-  initialTime = '08:00',
-  ...fieldProps
-}: TimeFieldProps) {
+export function TimeField({ value, onChange, minuteStep, ...fieldProps }: TimeFieldProps) {
   const [draftTime, setDraftTime] = useState<string | null>(null);
   const closeSheet = () => setDraftTime(null);
   // A wheel can report one more scroll after the sheet has closed; that must not reopen it.
@@ -39,7 +34,7 @@ export function TimeField({
         icon={Clock}
         placeholder={t('common.time.select')}
         valueText={value && formatTimeOfDay(value)}
-        onPress={() => setDraftTime(value || initialTime)}
+        onPress={() => setDraftTime(value || DEFAULT_TIME)}
       />
       {draftTime !== null && (
         <Sheet isOpen onClose={closeSheet} title={fieldProps.label} isContentDraggable={false}>

@@ -2,6 +2,7 @@
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { t } from '../../strings';
 import { radius, spacing, touchTarget, typography } from '../../theme';
@@ -122,7 +123,8 @@ export const useInputStyles = createThemedStyles(colors => ({
     textAlign: 'right',
     writingDirection: 'rtl',
   },
-  leftToRight: { writingDirection: 'ltr' },
+  // Android ignores `writingDirection` and orders groups of digits by the view's `direction`.
+  leftToRight: Platform.OS === 'android' ? { direction: 'ltr' } : { writingDirection: 'ltr' },
   multiline: {
     minHeight: 104,
     maxHeight: 200,

@@ -12,24 +12,23 @@ import { Touchable } from './Touchable';
 interface HeroCardProps {
   children: ReactNode;
   onPress?: () => void;
-  label?: string;
 }
 
-export function HeroCard({ children, onPress, label }: HeroCardProps) {
+export function HeroCard({ children, onPress }: HeroCardProps) {
   const styles = useStyles();
   const { colors } = useAppearance();
   const gradientId = useId();
   const card = (
     <View style={styles.card}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={colors.heroStart} />
               <Stop offset="1" stopColor={colors.heroEnd} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={100} height={100} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
       <View style={styles.content}>{children}</View>
@@ -38,11 +37,7 @@ export function HeroCard({ children, onPress, label }: HeroCardProps) {
   if (!onPress) {
     return card;
   }
-  return (
-    <Touchable aria-label={label} onPress={onPress}>
-      {card}
-    </Touchable>
-  );
+  return <Touchable onPress={onPress}>{card}</Touchable>;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -19,7 +19,6 @@ interface PinPickerFrameProps {
   height?: number;
   hint?: string;
   onLocate?: () => unknown;
-  isLocating?: boolean;
 }
 
 export function PinPickerFrame({
@@ -27,7 +26,6 @@ export function PinPickerFrame({
   height,
   hint = t('common.map.pinHint'),
   onLocate,
-  isLocating,
 }: PinPickerFrameProps) {
   const styles = useStyles();
   const { colors } = useAppearance();
@@ -60,7 +58,6 @@ export function PinPickerFrame({
             icon={LocateFixed}
             label={t('common.map.myLocation')}
             variant="floating"
-            isLoading={isLocating}
             onPress={onLocate}
           />
         </View>

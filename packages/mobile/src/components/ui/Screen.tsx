@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { Column, Row } from './Layout';
 import { GoBackControl, ScreenBannerContext, useBottomInset } from './screenChrome';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { usePendingAction } from './usePendingAction';
 
 interface ScreenProps {
@@ -42,6 +43,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshProps = useRefreshProps(onRefresh);
+  const inputScrollProps = useFocusedInputScroll();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottomInset }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -64,6 +66,7 @@ export function Screen({
         {banner}
         {isScrollable ? (
           <ScrollView
+            {...inputScrollProps}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

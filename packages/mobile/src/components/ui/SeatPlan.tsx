@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
-export interface PlanSeat {
+interface PlanSeat {
   number: number;
   status: 'free' | 'held' | 'taken';
 }

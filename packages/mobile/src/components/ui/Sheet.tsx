@@ -8,8 +8,16 @@ import {
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../strings';
@@ -51,30 +59,37 @@ function OpenSheet({
   // The library reads a shared value during render when `topInset` changes, so it stays fixed.
   const [topInset] = useState(insets.top + spacing.lg);
   const navigation = useContext(NavigationContext);
-  const modal = useRef<BottomSheetModal>(null);
+  const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRequest = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    modal.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onCloseRequest();
       return true;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Unmounting alone leaves the portal open when the sheet has not started its animation.
+      modal?.dismiss();
+      // Android would move the focus to an input of the screen and keep the keyboard open.
+      Keyboard.dismiss();
+    };
   }, []);
   useEffect(() => navigation?.addListener('blur', () => onCloseRequest()), [navigation]);
 
   function handleDismiss(): void {
     // The ref is null after unmount, when the owner has already closed this sheet.
-    if (modal.current) {
+    if (modalRef.current) {
       onClose();
     }
   }
 
   return (
     <BottomSheetModal
-      ref={modal}
+      ref={modalRef}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
@@ -83,6 +98,7 @@ function OpenSheet({
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enableContentPanningGesture={isContentDraggable}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -113,6 +129,15 @@ function OpenSheet({
   );
 }
 
+/** A sibling of the navigator, so VoiceOver skips the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -128,6 +153,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   content: { paddingHorizontal: spacing.page },
   title: { flex: 1 },
 });

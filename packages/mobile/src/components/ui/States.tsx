@@ -76,7 +76,7 @@ export function ErrorState({
   );
 }
 
-export function OfflineState({ onRetry }: { onRetry: () => unknown }) {
+function OfflineState({ onRetry }: { onRetry: () => unknown }) {
   return (
     <EmptyState
       {...RETRY_ACTION}

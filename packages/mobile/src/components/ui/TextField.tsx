@@ -1,6 +1,5 @@
 // Text, number and search inputs.
 
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
@@ -15,6 +14,7 @@ import { Field, type FieldProps, useInputStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheetParts';
+import { SheetTextInput } from './SheetTextInput';
 
 const MAX_SEARCH_LENGTH = 60;
 
@@ -44,9 +44,7 @@ export function InputBox({
   const styles = useInputStyles();
   const { colors, scheme } = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = useContext(IsInSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
