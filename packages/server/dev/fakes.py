@@ -21,8 +21,11 @@ class FakeSmsSender:
 
 
 class FakePushSender:
+    def __init__(self) -> None:
+        self.is_failing = SenderFault.objects.filter(name="push").exists()
+
     def send(self, user_id: UUID, notification_type: str, payload: dict[str, Any]) -> None:
-        if SenderFault.objects.filter(name="push").exists():
+        if self.is_failing:
             raise ConnectionError("the push fault is enabled")
         SentPush.objects.create(user_id=user_id, type=notification_type, payload=payload)
 

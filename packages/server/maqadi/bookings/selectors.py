@@ -92,14 +92,16 @@ def filter_open_sessions() -> QuerySet[Payment]:
     return Payment.objects.filter(status=PaymentStatus.CREATED, expires_at__gt=get_current_time())
 
 
-def filter_riding_subscriptions(service_date: date) -> QuerySet[Subscription]:
-    """Return the subscriptions that cover `service_date`.
+def filter_riding_subscriptions(
+    service_date: date, last_date: date | None = None
+) -> QuerySet[Subscription]:
+    """Return the subscriptions that cover `service_date`, or any date from it to `last_date`.
 
     Expired ones count, so the last paid night keeps its trip home after the expiry job.
     """
     return Subscription.objects.filter(
         status__in=(SubscriptionStatus.ACTIVE, SubscriptionStatus.EXPIRED),
-        start_date__lte=service_date,
+        start_date__lte=last_date or service_date,
         end_date__gt=service_date,
     )
 

@@ -1,7 +1,7 @@
 """Alerts for an unacknowledged report: repeated pushes to staff, then the on-call contact."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import timedelta
 from uuid import UUID
 
@@ -27,7 +27,12 @@ ESCALATION_TITLE = "مقعدي: بلاغ طوارئ لم يُستلم"
 logger = logging.getLogger(__name__)
 
 
-def alert_staff(emergency: Emergency) -> None:
+def alert_staff(emergency: Emergency, staff_ids: Iterable[UUID]) -> None:
+    payload = {"emergency_id": str(emergency.id), "person_name": emergency.reporter.full_name}
+    notify_users(staff_ids, NotificationType.EMERGENCY_RAISED, payload)
+
+
+def _alert_staff_again(emergency: Emergency) -> None:
     """Push the report to every active staff member, who each keep one notification for it."""
     staff_ids = set(list_active_staff_ids())
     notifications = Notification.objects.filter(
@@ -37,11 +42,7 @@ def alert_staff(emergency: Emergency) -> None:
         payload__emergency_id=str(emergency.id),
     )
     resend_notifications(notifications)
-    notify_users(
-        staff_ids - set(notifications.values_list("user_id", flat=True)),
-        NotificationType.EMERGENCY_RAISED,
-        {"emergency_id": str(emergency.id), "person_name": emergency.reporter.full_name},
-    )
+    alert_staff(emergency, staff_ids - set(notifications.values_list("user_id", flat=True)))
 
 
 def send_due_alerts() -> None:
@@ -73,7 +74,7 @@ def _repeat_alert(emergency_id: UUID) -> bool:
     elapsed_interval_count = (get_current_time() - emergency.created_at) // ALERT_INTERVAL
     emergency.next_alert_at = emergency.created_at + (elapsed_interval_count + 1) * ALERT_INTERVAL
     emergency.save(update_fields=["next_alert_at"])
-    alert_staff(emergency)
+    _alert_staff_again(emergency)
     return True
 
 

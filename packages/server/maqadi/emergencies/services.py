@@ -11,6 +11,7 @@ from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from maqadi.accounts.models import User
+from maqadi.accounts.selectors import list_active_staff_ids
 from maqadi.common.clock import get_current_time
 from maqadi.common.geometry import Point
 from maqadi.common.topics import Topic
@@ -58,7 +59,7 @@ def report_emergency(
         emergency.accuracy_meters = accuracy_meters
         emergency.save(update_fields=["position_lat", "position_lng", "accuracy_meters"])
     if is_created:
-        alert_staff(emergency)
+        alert_staff(emergency, list_active_staff_ids())
     _publish_emergency_change(emergency)
     return emergency
 

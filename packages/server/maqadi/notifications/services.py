@@ -16,7 +16,7 @@ from maqadi.notifications.models import Notification, NotificationType
 from maqadi.notifications.serializers import NotificationSerializer
 from maqadi.notifications.tasks import send_pushes
 from maqadi.realtime.groups import build_user_group
-from maqadi.realtime.layer import encode_message
+from maqadi.realtime.layer import GroupEvent, encode_message
 from maqadi.realtime.services import publish_events
 
 logger = logging.getLogger(__name__)
@@ -41,6 +41,8 @@ def notify_users(
         )
         for user_id in user_ids
     )
+    if not notifications:
+        return
     notification_ids = [notification.id for notification in notifications]
     # An emergency must not depend on the broker or the worker.
     is_urgent = notification_type == NotificationType.EMERGENCY_RAISED
@@ -58,7 +60,8 @@ def resend_notifications(notifications: QuerySet[Notification]) -> None:
     resent_notifications = Notification.objects.filter(id__in=resent_ids)
     resent_notifications.update(read_at=None, next_push_at=get_current_time())
     transaction.on_commit(partial(send_pushes, resent_ids))
-    _publish_notifications(list(resent_notifications))
+    for notification in resent_notifications:
+        _publish_notifications([notification])
 
 
 def mark_notifications_read(notifications: QuerySet[Notification]) -> None:
@@ -66,16 +69,13 @@ def mark_notifications_read(notifications: QuerySet[Notification]) -> None:
 
 
 def _publish_notifications(notifications: list[Notification]) -> None:
-    bodies = NotificationSerializer(notifications, many=True).data
-    publish_events(
-        [
-            (
-                build_user_group(notification.user_id),
-                {"text": encode_message({"type": "notification", "notification": body})},
-            )
-            for notification, body in zip(notifications, bodies, strict=True)
-        ]
-    )
+    """Publish `notifications`, which differ only in id and user, so one is serialized for all."""
+    body = NotificationSerializer(notifications[0]).data
+    events: list[tuple[str, GroupEvent]] = []
+    for notification in notifications:
+        message = {"type": "notification", "notification": {**body, "id": notification.id}}
+        events.append((build_user_group(notification.user_id), {"text": encode_message(message)}))
+    publish_events(events)
 
 
 def _enqueue_pushes(notification_ids: list[int]) -> None:

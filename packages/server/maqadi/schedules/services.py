@@ -32,14 +32,13 @@ def save_shift(
     rider: User, *, start_time: time, end_time: time, ends_next_day: bool, weekdays: Collection[int]
 ) -> None:
     """Store the shift and overwrite all seven days with it."""
-    Shift.objects.update_or_create(
+    Shift.objects.filter(rider=rider).delete()
+    Shift.objects.create(
         rider=rider,
-        defaults={
-            "start_time": start_time,
-            "end_time": end_time,
-            "ends_next_day": ends_next_day,
-            "weekdays": sorted(weekdays),
-        },
+        start_time=start_time,
+        end_time=end_time,
+        ends_next_day=ends_next_day,
+        weekdays=sorted(weekdays),
     )
     ScheduleDay.objects.filter(rider=rider).delete()
     ScheduleDay.objects.bulk_create(

@@ -103,6 +103,10 @@ class Trip(models.Model):
         return self.direction == Direction.HOME
 
     @property
+    def plate(self) -> str | None:
+        return self.vehicle.plate if self.vehicle else None
+
+    @property
     def handover_point(self) -> Point | None:
         if self.handover_lat is None or self.handover_lng is None:
             return None

@@ -6,6 +6,12 @@ from maqadi.trips.services import generation, lifecycle, traces
 
 @periodic_task(interval_seconds=60)
 def generate_trips() -> None:
+    generation.sync_outdated_lines()
+
+
+@periodic_task(interval_seconds=60 * 60)
+def sync_all_trips() -> None:
+    """Covers the payments that arrived while no worker ran."""
     generation.sync_scheduled_trips()
 
 

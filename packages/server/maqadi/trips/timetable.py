@@ -45,15 +45,6 @@ def exclude_withdrawn_pickups(pickups: Sequence[Pickup]) -> list[Pickup]:
     return [pickup for pickup in pickups if pickup.status not in WITHDRAWN_PICKUP_STATUSES]
 
 
-def set_planned_fields(trip: Trip, pickups: Sequence[Pickup]) -> None:
-    """Set the unstarted trip's planned times and rider count from `pickups`, without saving."""
-    stop_times = [pickup.stop_at for pickup in exclude_withdrawn_pickups(pickups)]
-    trip.rider_count = len(stop_times)
-    trip.planned_start_at, trip.planned_end_at = compute_leg_times(
-        trip.line, trip.service_date, trip.direction, min(stop_times, default=None)
-    )
-
-
 def compute_day_range(city_date: date) -> tuple[datetime, datetime]:
     return combine_city_time(city_date, time.min), combine_city_time(city_date + ONE_DAY, time.min)
 

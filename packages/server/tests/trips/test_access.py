@@ -66,7 +66,7 @@ def test_running_trip_is_found_for_its_rider_and_driver(running, riders):
 def test_driver_list_has_a_fixed_query_count(running, create_client, django_assert_num_queries):
     client = create_client(running.driver)
 
-    with django_assert_num_queries(9):
+    with django_assert_num_queries(7):
         days = client.get("/driver/trips").json()
 
     assert [len(days["today"]), len(days["tomorrow"])] == [2, 2]

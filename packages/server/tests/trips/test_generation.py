@@ -9,8 +9,9 @@ from hypothesis import strategies as st
 from maqadi.common.clock import combine_city_time
 from maqadi.lines.models import Line
 from maqadi.trips.models import Trip
-from maqadi.trips.services.generation import sync_scheduled_trips
+from maqadi.trips.services.generation import sync_outdated_lines, sync_scheduled_trips
 from maqadi.trips.timetable import ONE_DAY, compute_stop_time
+from tests.bookings.factories import PaymentFactory
 from tests.lines.factories import ClosureFactory, DriverFactory, LineFactory
 from tests.trips.factories import create_riding_rider
 
@@ -133,5 +134,27 @@ def test_sync_query_count_does_not_grow_with_lines(outbound, django_assert_max_n
     for line in LineFactory.create_batch(5):
         create_riding_rider(line)
 
-    with django_assert_max_num_queries(17):
+    with django_assert_max_num_queries(12):
         sync_scheduled_trips()
+
+
+def test_periodic_sync_creates_the_next_date_after_midnight(outbound, line, set_time):
+    set_time("2027-01-11T00:01")
+
+    sync_outdated_lines()
+
+    assert line.trips.get(service_date="2027-01-13", direction="home").rider_count == 3
+
+
+def test_periodic_sync_counts_a_rider_who_just_paid(outbound, line):
+    subscription = create_riding_rider(line).subscriptions.get()
+    PaymentFactory(subscription=subscription)
+
+    sync_outdated_lines()
+
+    assert Trip.objects.get(id=outbound.trip.id).rider_count == 4
+
+
+def test_idle_periodic_sync_loads_no_riders(outbound, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        sync_outdated_lines()

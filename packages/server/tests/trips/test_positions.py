@@ -123,7 +123,11 @@ def test_future_recorded_time_does_not_block_later_positions(running, riders, se
     assert running.get_progress(riders[0])["position"]["lat"] == 33.3418
 
 
-def test_position_needs_no_sql(running, django_assert_num_queries):
+def test_position_needs_no_sql_once_the_plan_is_loaded(
+    running, set_time, django_assert_num_queries
+):
+    running.send_position(DISTANT_POINT)
+    set_time("2027-01-10T07:00:05")
     tracker = TripTracker(running.trip.id, running.driver.id)
 
     with django_assert_num_queries(0):
@@ -131,6 +135,7 @@ def test_position_needs_no_sql(running, django_assert_num_queries):
 
 
 def test_tracking_continues_after_redis_loses_its_data(running, riders):
+    running.send_position(DISTANT_POINT)
     get_redis_client().delete(*get_redis_client().keys(build_redis_key("trip", "*")))
 
     running.send_position(DISTANT_POINT)

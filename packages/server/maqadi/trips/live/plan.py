@@ -9,6 +9,7 @@ from typing import NamedTuple, Self
 import polyline
 
 from maqadi.common.geometry import Point
+from maqadi.common.text import extract_first_name
 from maqadi.trips.eta import EstimatorState, TripEstimator
 from maqadi.trips.live.store import LastPosition
 from maqadi.trips.models import Pickup, SegmentTimes, Trip, TripStatus
@@ -96,8 +97,8 @@ def build_trip_plan(trip: Trip, pickups: Sequence[Pickup]) -> TripPlan:
         status=str(trip.status),
         is_home=trip.is_home,
         driver_user_id=str(driver.user_id) if driver and driver.is_assignable else None,
-        driver_first_name=driver.first_name if driver else "",
-        plate=trip.vehicle.plate if trip.vehicle else "",
+        driver_first_name=extract_first_name(driver.display_name) if driver else "",
+        plate=trip.plate or "",
         planned_start_timestamp=trip.planned_start_at.timestamp(),
         planned_end_timestamp=trip.planned_end_at.timestamp(),
         start_timestamp=trip.started_at.timestamp() if trip.started_at else None,

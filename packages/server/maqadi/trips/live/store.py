@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 STALE_AFTER_SECONDS = 90
 LATE_AFTER_SECONDS = 5 * 60
-# Bounds how long a plan can stay outdated after Redis missed its replacement.
+# Bounds how long a plan can stay outdated after Redis missed its deletion.
 PLAN_TTL_SECONDS = 5 * 60
 TRACKING_TTL_SECONDS = 6 * 60 * 60
 MAX_TRACE_BATCH_SIZE = 10_000
@@ -93,6 +93,14 @@ def read_recently_late_trip_ids(timestamp: float) -> list[int]:
 
 def write_plan(trip_id: int, plan_json: str) -> None:
     get_redis_client().set(build_trip_key(trip_id, "plan"), plan_json, ex=PLAN_TTL_SECONDS)
+
+
+def delete_plan(trip_id: int) -> None:
+    """Make the next position rebuild the plan from PostgreSQL."""
+    try:
+        get_redis_client().delete(build_trip_key(trip_id, "plan"))
+    except RedisError:
+        logger.warning("Deleting the plan of trip %d from Redis failed.", trip_id)
 
 
 def write_estimator(trip_id: int, estimator_json: str) -> None:

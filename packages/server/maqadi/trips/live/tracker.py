@@ -44,7 +44,7 @@ class AcceptedPosition:
 
 @transaction.atomic
 def rebuild_trip_plan(trip_id: int) -> TripPlan:
-    """Copy the committed state to Redis. The lock keeps an older plan from replacing a newer."""
+    """Copy the committed state to Redis. The lock orders the write before `delete_plan`."""
     trip = lock_trip(trip_id)
     plan = build_trip_plan(trip, load_trip_pickups(trip))
     store.write_plan(trip_id, plan.encode())

@@ -4,8 +4,10 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from maqadi.accounts.models import Role, User
 from maqadi.bookings.models import Subscription, SubscriptionStatus
+from maqadi.common.clock import get_city_date
 from maqadi.trips.models import ACTIVE_PICKUP_STATUSES, Pickup, Trip, TripStatus
 from maqadi.trips.selectors.pickups import filter_trips
+from maqadi.trips.timetable import ONE_DAY
 
 
 def filter_driver_trips(user: User) -> QuerySet[Trip]:
@@ -19,6 +21,11 @@ def filter_rider_subscriptions(rider: User) -> QuerySet[Subscription]:
     return Subscription.objects.filter(
         rider=rider, status__in=[SubscriptionStatus.ACTIVE, SubscriptionStatus.EXPIRED]
     )
+
+
+def filter_current_subscriptions(rider: User) -> QuerySet[Subscription]:
+    """Return the periods that can have an open trip, which includes last night's ride home."""
+    return filter_rider_subscriptions(rider).filter(end_date__gte=get_city_date() - ONE_DAY)
 
 
 def filter_rider_trips(rider: User) -> QuerySet[Trip]:

@@ -13,7 +13,7 @@ from maqadi.trips.live.messages import TripProgress
 from maqadi.trips.live.progress import load_trip_progress
 from maqadi.trips.models import Pickup, Trip, TripStatus
 from maqadi.trips.selectors.access import filter_driver_trips
-from maqadi.trips.selectors.pickups import load_pickups
+from maqadi.trips.selectors.pickups import LoadedTrip, load_pickups, load_trip_pickups
 from maqadi.trips.timetable import (
     ONE_DAY,
     build_today_filter,
@@ -40,17 +40,24 @@ class DriverDays:
         return str(settings.ON_CALL_PHONE)
 
 
-def build_trip_details(trips: Sequence[Trip], *, include_withdrawn: bool) -> list[TripDetail]:
-    pickups_by_trip = load_pickups(trips)
-    all_pickups = [pickup for pickups in pickups_by_trip.values() for pickup in pickups]
-    prefetch_related_objects(all_pickups, "rider")
+def build_trip_details(
+    loaded_trips: Sequence[LoadedTrip], *, include_withdrawn: bool = False
+) -> list[TripDetail]:
+    all_pickups = [pickup for _, pickups in loaded_trips for pickup in pickups]
+    riders = User.objects.only("full_name", "phone").in_bulk(
+        {pickup.rider_id for pickup in all_pickups}
+    )
+    for pickup in all_pickups:
+        pickup.rider = riders[pickup.rider_id]
     prefetch_related_objects([pickup for pickup in all_pickups if pickup.pk], "events")
-    details = []
-    for trip in trips:
-        pickups = pickups_by_trip[trip.id]
-        listed_pickups = pickups if include_withdrawn else exclude_withdrawn_pickups(pickups)
-        details.append(TripDetail(trip, listed_pickups, load_trip_progress(trip, pickups)))
-    return details
+    return [
+        TripDetail(
+            trip,
+            pickups if include_withdrawn else exclude_withdrawn_pickups(pickups),
+            load_trip_progress(trip, pickups),
+        )
+        for trip, pickups in loaded_trips
+    ]
 
 
 def list_driver_days(user: User) -> DriverDays:
@@ -60,10 +67,12 @@ def list_driver_days(user: User) -> DriverDays:
         build_today_filter()
         | Q(planned_start_at__gte=tomorrow_start, planned_start_at__lt=tomorrow_end)
     )
+    pickups_by_trip = load_pickups(list(trips))
+    loaded_trips = [LoadedTrip(trip, pickups_by_trip[trip.id]) for trip in trips]
     details = sorted(
         (
             detail
-            for detail in build_trip_details(list(trips), include_withdrawn=False)
+            for detail in build_trip_details(loaded_trips)
             if detail.pickups or detail.trip.status == TripStatus.RUNNING
         ),
         key=lambda item: (item.trip.status != TripStatus.RUNNING, item.trip.planned_start_at),
@@ -74,6 +83,6 @@ def list_driver_days(user: User) -> DriverDays:
     )
 
 
-def get_driver_trip(user: User, trip_id: int) -> TripDetail:
+def load_driver_trip(user: User, trip_id: int) -> LoadedTrip:
     trip = get_object_or_404(filter_driver_trips(user), id=trip_id)
-    return build_trip_details([trip], include_withdrawn=False)[0]
+    return LoadedTrip(trip, load_trip_pickups(trip))

@@ -7,13 +7,14 @@ from django.db import models
 from django.db.models import Case, F, Q, QuerySet, Value, When
 
 from maqadi.common.clock import get_current_time
+from maqadi.trips.live.messages import TripProgress
 from maqadi.trips.live.store import (
     LATE_AFTER_SECONDS,
     STALE_AFTER_SECONDS,
     read_last_positions,
     read_recently_late_trip_ids,
 )
-from maqadi.trips.models import Trip, TripStatus
+from maqadi.trips.models import OPEN_TRIP_STATUSES, Trip, TripStatus
 
 # A trip counts as not ended once it has run this much longer than planned.
 NOT_ENDED_MARGIN = timedelta(minutes=30)
@@ -53,6 +54,23 @@ def find_late_trip_ids(now: datetime) -> list[int]:
 def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Any]:
     """Add `exception`: the first TripException that applies, or null."""
     now = get_current_time()
+    return trips.annotate(
+        exception=build_exception_case(find_stale_trip_ids(now), find_late_trip_ids(now))
+    )
+
+
+def find_trip_exception(trip: Trip, progress: TripProgress) -> str | None:
+    if trip.status not in OPEN_TRIP_STATUSES:
+        return None
+    stale_ids = [trip.id] if progress["isStale"] else []
+    late_ids = [trip.id] if progress["isLate"] else []
+    trips = Trip.objects.filter(id=trip.id)
+    exception: str | None = trips.values_list(build_exception_case(stale_ids, late_ids)).get()[0]
+    return exception
+
+
+def build_exception_case(stale_trip_ids: list[int], late_trip_ids: list[int]) -> Case:
+    now = get_current_time()
     is_scheduled, is_running = Q(status=TripStatus.SCHEDULED), Q(status=TripStatus.RUNNING)
     end_deadline = now - NOT_ENDED_MARGIN
     planned_duration = F("planned_end_at") - F("planned_start_at")
@@ -62,8 +80,8 @@ def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Any]:
         & Q(planned_start_at__lt=now - timedelta(seconds=LATE_AFTER_SECONDS)),
         TripException.NOT_ENDED: is_running
         & Q(planned_end_at__lt=end_deadline, started_at__lt=end_deadline - planned_duration),
-        TripException.STALE: Q(id__in=find_stale_trip_ids(now)),
-        TripException.LATE: is_running & Q(id__in=find_late_trip_ids(now)),
+        TripException.STALE: Q(id__in=stale_trip_ids),
+        TripException.LATE: is_running & Q(id__in=late_trip_ids),
     }
     cases = [When(condition, then=Value(name.value)) for name, condition in conditions.items()]
-    return trips.annotate(exception=Case(*cases))
+    return Case(*cases)

@@ -6,13 +6,12 @@ from dataclasses import dataclass
 from django.http import Http404
 
 from maqadi.accounts.models import User
-from maqadi.common.clock import get_city_date
 from maqadi.trips.live.messages import RiderProgress, select_rider_progress
 from maqadi.trips.live.progress import load_trip_progress
 from maqadi.trips.models import Pickup, PickupStatus, Trip, TripStatus
-from maqadi.trips.selectors.access import filter_rider_subscriptions, filter_rider_trips
+from maqadi.trips.selectors.access import filter_current_subscriptions, filter_rider_trips
 from maqadi.trips.selectors.pickups import filter_trips, load_pickups
-from maqadi.trips.timetable import ONE_DAY, build_today_filter
+from maqadi.trips.timetable import build_today_filter
 
 
 @dataclass(frozen=True)
@@ -36,17 +35,13 @@ def build_rider_trips(rider: User, trips: Sequence[Trip]) -> list[RiderTrip]:
 
 def list_rider_trips(rider: User) -> list[RiderTrip]:
     """Return today's trips of `rider`, skipped ones included: running first, then by time."""
-    subscriptions = filter_rider_subscriptions(rider).filter(
-        end_date__gte=get_city_date() - ONE_DAY
-    )
+    subscriptions = filter_current_subscriptions(rider)
     # A rider on board keeps the running trip after leaving the line or moving to another.
     running_pickups = Pickup.objects.filter(rider=rider, trip__status=TripStatus.RUNNING)
     line_ids = subscriptions.values_list("line_id").union(
         running_pickups.values_list("trip__line_id")
     )
-    trips = filter_trips().filter(
-        build_today_filter(), line_id__in=[line_id for (line_id,) in line_ids]
-    )
+    trips = filter_trips().filter(build_today_filter(), line_id__in=line_ids)
     return sorted(
         build_rider_trips(rider, list(trips)),
         key=lambda item: (item.trip.status != TripStatus.RUNNING, item.trip.planned_start_at),

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from maqadi.accounts.models import User
 from maqadi.bookings.models import ScheduleMode
-from maqadi.bookings.selectors import filter_paid_periods
+from maqadi.bookings.selectors import filter_unended_periods
 from maqadi.common.clock import get_city_date
 from maqadi.lines.models import Line
 from maqadi.schedules.models import ScheduleDay, Shift
@@ -38,7 +38,7 @@ class Schedule:
 
 def find_rider_line(rider: User) -> Line | None:
     """Return the line of the rider's current paid period, or else of the next one."""
-    subscription = filter_paid_periods(rider).select_related("line").first()
+    subscription = filter_unended_periods().filter(rider=rider).select_related("line").first()
     return subscription.line if subscription else None
 
 

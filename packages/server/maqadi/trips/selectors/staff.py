@@ -24,8 +24,8 @@ from maqadi.trips.models import (
     TripStatus,
 )
 from maqadi.trips.selectors.driver import TripDetail, build_trip_details
-from maqadi.trips.selectors.exceptions import TripException, annotate_exception
-from maqadi.trips.selectors.pickups import filter_trips
+from maqadi.trips.selectors.exceptions import TripException, annotate_exception, find_trip_exception
+from maqadi.trips.selectors.pickups import LoadedTrip, filter_trips, load_trip_pickups
 from maqadi.trips.timetable import build_today_filter, compute_day_range, is_trip_today
 
 MAX_MAP_TRIP_COUNT = 100
@@ -170,15 +170,19 @@ def filter_other_leg(trip: Trip) -> QuerySet[Trip]:
     ).exclude(id=trip.id)
 
 
-def get_staff_trip(trip_id: int) -> StaffTrip:
+def load_staff_trip(trip_id: int) -> LoadedTrip:
     trip = get_object_or_404(filter_trips(), id=trip_id)
-    (detail,) = build_trip_details([trip], include_withdrawn=True)
-    exceptions = annotate_exception(Trip.objects.filter(id=trip_id)).values_list("exception")
+    return LoadedTrip(trip, load_trip_pickups(trip))
+
+
+def build_staff_trip(loaded_trip: LoadedTrip) -> StaffTrip:
+    (detail,) = build_trip_details([loaded_trip], include_withdrawn=True)
+    trip = detail.trip
     return StaffTrip(
         trip=trip,
         pickups=detail.pickups,
         progress=detail.progress,
-        exception=exceptions.get()[0],
+        exception=find_trip_exception(trip, detail.progress),
         can_reopen=can_reopen_trip(trip),
         other_trip_id=filter_other_leg(trip).values_list("id", flat=True).first(),
     )

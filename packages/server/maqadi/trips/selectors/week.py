@@ -20,6 +20,7 @@ from maqadi.trips.models import (
 from maqadi.trips.selectors.access import filter_rider_subscriptions
 from maqadi.trips.timetable import compute_leg_times, is_operating_date
 
+DIRECTIONS = Direction.values
 CHANGEABLE_PICKUP_STATUSES = (*AWAITING_PICKUP_STATUSES, PickupStatus.SKIPPED)
 
 
@@ -44,12 +45,12 @@ class RideDay:
 
 
 def load_changeable_legs(
-    rider: User, line_ids: set[int], dates: list[date]
+    rider: User, line_ids: set[int], date_range: tuple[date, date]
 ) -> dict[tuple[int, date, str], bool]:
     """Return, for each existing trip, whether `rider` can still skip it or undo a skip."""
     pickup = Pickup.objects.filter(trip=OuterRef("id"), rider=rider)
     rows = (
-        Trip.objects.filter(line_id__in=line_ids, service_date__in=dates)
+        Trip.objects.filter(line_id__in=line_ids, service_date__range=date_range)
         .annotate(pickup_status=Subquery(pickup.values("status")))
         .values_list("line_id", "service_date", "direction", "status", "pickup_status")
     )
@@ -81,14 +82,17 @@ def list_ride_days(rider: User, first_date: date, day_count: int) -> list[RideDa
     if not lines_by_date:
         return [RideDay(service_date, RideDayState.NOT_COVERED) for service_date in dates]
 
+    date_range = (first_date, dates[-1])
     line_ids = {line.id for line in lines_by_date.values()}
     disabled_days = ScheduleDay.objects.filter(rider=rider, is_enabled=False)
     disabled_weekdays = set(disabled_days.values_list("weekday", flat=True))
-    closures = Closure.objects.filter(Q(line_id__in=line_ids) | Q(line=None), date__in=dates)
+    closures = Closure.objects.filter(
+        Q(line_id__in=line_ids) | Q(line=None), date__range=date_range
+    )
     closed_dates = set(closures.values_list("line_id", "date"))
-    skipped_rides = SkippedRide.objects.filter(rider=rider, service_date__in=dates)
+    skipped_rides = SkippedRide.objects.filter(rider=rider, service_date__range=date_range)
     skips = set(skipped_rides.values_list("service_date", "direction"))
-    changeable_legs = load_changeable_legs(rider, line_ids, dates)
+    changeable_legs = load_changeable_legs(rider, line_ids, date_range)
 
     def build_ride_day(service_date: date) -> RideDay:
         line = lines_by_date.get(service_date)
@@ -99,15 +103,15 @@ def list_ride_days(rider: User, first_date: date, day_count: int) -> list[RideDa
             return RideDay(service_date, RideDayState.OFF)
         if {(line.id, service_date), (None, service_date)} & closed_dates:
             return RideDay(service_date, RideDayState.CLOSED)
-        skipped = [item for item in Direction.values if (service_date, item) in skips]
+        skipped = [item for item in DIRECTIONS if (service_date, item) in skips]
         changeable = [
             direction
-            for direction in Direction.values
+            for direction in DIRECTIONS
             if changeable_legs.get(
                 (line.id, service_date, direction), is_leg_upcoming(line, service_date, direction)
             )
         ]
-        state = RideDayState.SKIPPED if skipped == Direction.values else RideDayState.RIDING
+        state = RideDayState.SKIPPED if skipped == DIRECTIONS else RideDayState.RIDING
         return RideDay(service_date, state, skipped, changeable)
 
     return [build_ride_day(service_date) for service_date in dates]

@@ -12,27 +12,18 @@ from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
 from maqadi.realtime.services import publish_change, publish_events, publish_staff_change
 from maqadi.trips.live.broadcast import build_group_event, build_trip_broadcast
-from maqadi.trips.live.plan import TripPlan, build_trip_plan
+from maqadi.trips.live.plan import build_trip_plan
 from maqadi.trips.live.progress import load_plan_progress
-from maqadi.trips.live.tracker import rebuild_trip_plan
+from maqadi.trips.live.store import delete_plan
 from maqadi.trips.models import ACTIVE_PICKUP_STATUSES, Pickup, Trip
 
 
-def publish_plan(plan: TripPlan) -> None:
-    broadcast = build_trip_broadcast(plan, load_plan_progress(plan))
-    publish_events([build_group_event(broadcast)])
-
-
-def publish_committed_plan(trip_id: int) -> None:
-    publish_plan(rebuild_trip_plan(trip_id))
-
-
 def publish_trip_progress(trip: Trip, pickups: Sequence[Pickup]) -> None:
-    """Send the new state to the trip's sockets; a started trip's plan in Redis is replaced."""
+    """Send the locked trip's final state to its sockets, and invalidate its plan in Redis."""
     if trip.started_at:
-        transaction.on_commit(partial(publish_committed_plan, trip.id), robust=True)
-    else:
-        publish_plan(build_trip_plan(trip, pickups))
+        transaction.on_commit(partial(delete_plan, trip.id))
+    plan = build_trip_plan(trip, pickups)
+    publish_events([build_group_event(build_trip_broadcast(plan, load_plan_progress(plan)))])
 
 
 def list_driver_user_ids(trip: Trip) -> list[UUID]:

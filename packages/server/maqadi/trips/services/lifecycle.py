@@ -1,14 +1,12 @@
 """Starting, ending, cancelling and reopening a trip, by a person or by timeout."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from functools import partial
 
 from django.db import transaction
 from django.db.models import F, Q, QuerySet
 
 from maqadi.accounts.models import User
-from maqadi.accounts.services import lock_user
 from maqadi.common.clock import get_current_time
 from maqadi.lines.models import Driver
 from maqadi.notifications.models import NotificationType
@@ -32,19 +30,21 @@ from maqadi.trips.models import (
     TripCancelReason,
     TripStatus,
 )
-from maqadi.trips.selectors.pickups import load_trip_pickups
+from maqadi.trips.selectors.pickups import LoadedTrip, load_trip_pickups
 from maqadi.trips.selectors.staff import can_reopen_trip
+from maqadi.trips.selectors.stops import load_stops
 from maqadi.trips.services.announcements import (
     announce_trip_change,
     list_active_rider_ids,
     list_driver_user_ids,
     notify_about_trip,
 )
+from maqadi.trips.services.events import record_events
 from maqadi.trips.services.generation import apply_line_assignment
-from maqadi.trips.services.locking import lock_driver_trip, lock_trip, lock_trips
-from maqadi.trips.services.riders import reconcile_stored_pickups
+from maqadi.trips.services.locking import lock_driver, lock_driver_trip, lock_trip, lock_trips
+from maqadi.trips.services.riders import reconcile_pickups
 from maqadi.trips.services.traces import save_live_positions
-from maqadi.trips.timetable import TRIP_TIMEOUT, is_trip_today
+from maqadi.trips.timetable import TRIP_TIMEOUT, exclude_withdrawn_pickups, is_trip_today
 
 
 def require_no_running_trip(driver: Driver | None) -> None:
@@ -63,15 +63,15 @@ def require_running_trip(trip: Trip) -> None:
 
 
 @transaction.atomic
-def start_trip(user: User, trip_id: int) -> None:
+def start_trip(user: User, trip_id: int) -> LoadedTrip:
     """Store the pickups and tell the riders. Starting a running trip again changes nothing."""
-    lock_user(user.id)
+    lock_driver(Driver.objects.filter(user=user))
     trip = lock_driver_trip(user, trip_id)
+    pickups = load_trip_pickups(trip)
     if trip.status == TripStatus.RUNNING:
-        return
+        return LoadedTrip(trip, pickups)
     if trip.status != TripStatus.SCHEDULED:
         raise TripNotScheduledError(f"Trip {trip.id} has status {trip.status}.")
-    pickups = load_trip_pickups(trip)
     if not is_trip_today(trip):
         raise TripNotTodayError(f"Trip {trip.id} is planned for {trip.planned_start_at}.")
     if trip.rider_count == 0:
@@ -91,51 +91,43 @@ def start_trip(user: User, trip_id: int) -> None:
         plate=trip.vehicle.plate,
     )
     announce_trip_change(trip, pickups)
+    return LoadedTrip(trip, pickups)
 
 
-def close_trip(trip: Trip, status: TripStatus, pickups: Sequence[Pickup]) -> datetime:
-    """Give `trip` its final `status`, and return its end time."""
+def close_trip(trip: Trip, status: TripStatus, pickups: Sequence[Pickup]) -> None:
+    """Give `trip` its final `status`. Finishing an outbound trip drops off everyone on board."""
     trip.status = status
     trip.finished_at = get_current_time()
     trip.save()
+    if status == TripStatus.FINISHED and not trip.is_home:
+        boarded_pickups = [pickup for pickup in pickups if pickup.status == PickupStatus.BOARDED]
+        record_events(boarded_pickups, PickupEventKind.DROPPED_OFF, trip.finished_at)
     announce_trip_change(trip, pickups)
     if trip.started_at:
         transaction.on_commit(partial(save_live_positions, [trip.id]), robust=True)
-    return trip.finished_at
 
 
-def finish_locked_trip(trip: Trip) -> None:
-    """Drop off everyone on board an outbound trip. Unresolved pickups stay as they are."""
+def finish_locked_trip(trip: Trip) -> LoadedTrip:
+    """Finishing a finished trip changes nothing."""
     pickups = load_trip_pickups(trip)
-    finished_at = close_trip(trip, TripStatus.FINISHED, pickups)
-    if trip.is_home:
-        return
-    boarded_pickups = [pickup for pickup in pickups if pickup.status == PickupStatus.BOARDED]
-    trip.pickups.filter(status=PickupStatus.BOARDED).update(status=PickupStatus.DROPPED_OFF)
-    PickupEvent.objects.bulk_create(
-        PickupEvent(pickup=pickup, kind=PickupEventKind.DROPPED_OFF, at=finished_at)
-        for pickup in boarded_pickups
-    )
-
-
-def finish_running_trip(trip: Trip) -> None:
     if trip.status != TripStatus.FINISHED:
         require_running_trip(trip)
-        finish_locked_trip(trip)
+        close_trip(trip, TripStatus.FINISHED, pickups)
+    return LoadedTrip(trip, pickups)
 
 
 @transaction.atomic
-def end_trip(user: User, trip_id: int) -> None:
-    finish_running_trip(lock_driver_trip(user, trip_id))
+def end_trip(user: User, trip_id: int) -> LoadedTrip:
+    return finish_locked_trip(lock_driver_trip(user, trip_id))
 
 
 @transaction.atomic
-def finish_trip(trip_id: int) -> None:
-    finish_running_trip(lock_trip(trip_id))
+def finish_trip(trip_id: int) -> LoadedTrip:
+    return finish_locked_trip(lock_trip(trip_id))
 
 
 @transaction.atomic
-def cancel_trip(trip_id: int, note: str) -> None:
+def cancel_trip(trip_id: int, note: str) -> LoadedTrip:
     trip = lock_trip(trip_id)
     require_open_trip(trip)
     pickups = load_trip_pickups(trip)
@@ -149,6 +141,7 @@ def cancel_trip(trip_id: int, note: str) -> None:
         text=note,
         date=trip.service_date.isoformat(),
     )
+    return LoadedTrip(trip, pickups)
 
 
 def revert_automatic_dropoffs(trip: Trip) -> None:
@@ -160,19 +153,22 @@ def revert_automatic_dropoffs(trip: Trip) -> None:
 
 
 @transaction.atomic
-def reopen_trip(trip_id: int) -> None:
+def reopen_trip(trip_id: int) -> LoadedTrip:
     """Return today's ended trip to running, or to scheduled if it never started."""
+    lock_driver(Driver.objects.filter(trips=trip_id))
     trip = lock_trip(trip_id)
     if not can_reopen_trip(trip):
         raise TripNotReopenableError(f"Trip {trip.id} is open, closed by date, or not today's.")
     if trip.started_at:
         require_no_running_trip(trip.driver)
-        if not trip.is_home:
+        if trip.status == TripStatus.FINISHED and not trip.is_home:
             revert_automatic_dropoffs(trip)
-        reconcile_stored_pickups(trip, [pickup.rider_id for pickup in trip.pickups.all()])
+        pickups = load_trip_pickups(trip)
+        reconcile_pickups(trip, pickups, load_stops([trip])[trip.id])
+        trip.rider_count = len(exclude_withdrawn_pickups(pickups))
     else:
         apply_line_assignment(trip, trip.line)
-    pickups = load_trip_pickups(trip)
+        pickups = load_trip_pickups(trip)
     trip.status = TripStatus.RUNNING if trip.started_at else TripStatus.SCHEDULED
     trip.reopened_at = get_current_time()
     trip.finished_at = None
@@ -184,6 +180,7 @@ def reopen_trip(trip_id: int) -> None:
         trip,
     )
     announce_trip_change(trip, pickups)
+    return LoadedTrip(trip, pickups)
 
 
 def filter_timed_out_trips() -> QuerySet[Trip]:

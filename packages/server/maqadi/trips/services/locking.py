@@ -1,11 +1,17 @@
-"""Trip row locks. They are taken after any rider and line locks, in id order."""
+"""Trip row locks. They are taken after any user, line and driver locks, in id order."""
 
 from django.db.models import QuerySet
 from django.http import Http404
 
 from maqadi.accounts.models import User
+from maqadi.lines.models import Driver
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors.pickups import filter_trips
+
+
+def lock_driver(drivers: QuerySet[Driver]) -> Driver | None:
+    """Lock the first of `drivers`. Whoever gives a driver a running trip holds this lock."""
+    return drivers.select_for_update(no_key=True, of=["self"]).first()
 
 
 def lock_trips(trips: QuerySet[Trip]) -> list[Trip]:

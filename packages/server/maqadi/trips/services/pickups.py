@@ -1,8 +1,7 @@
 """Marks riders near, arrived, boarded, no-show or dropped off."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -28,16 +27,15 @@ from maqadi.trips.models import (
     Trip,
     TripStatus,
 )
-from maqadi.trips.selectors.pickups import load_trip_pickups
+from maqadi.trips.selectors.pickups import LoadedTrip, load_trip_pickups
 from maqadi.trips.services.announcements import (
     list_driver_user_ids,
     notify_about_trip,
     publish_trip_progress,
 )
+from maqadi.trips.services.events import COUNTDOWN_DURATION, record_events
 from maqadi.trips.services.lifecycle import require_running_trip
 from maqadi.trips.services.locking import lock_driver_trip, lock_trip
-
-COUNTDOWN_DURATION = timedelta(minutes=3)
 
 # The statuses from which each event is possible. An event's value is also the resulting status.
 SOURCE_STATUSES: dict[str, tuple[str, ...]] = {
@@ -51,17 +49,18 @@ SOURCE_STATUSES: dict[str, tuple[str, ...]] = {
 APPROACH_EVENT_KINDS = (PickupEventKind.NEAR, PickupEventKind.ARRIVED)
 
 
-def notify_rider(trip: Trip, pickups: Sequence[Pickup], pickup: Pickup, kind: str) -> None:
-    payload: dict[str, Any] = {"plate": trip.vehicle.plate} if trip.vehicle else {}
-    if kind == PickupEventKind.NEAR:
-        progress = select_rider_progress(load_trip_progress(trip, pickups), pickup.rider_id)
-        payload["eta_minutes"] = progress["etaMinutes"]
-        notify_about_trip([pickup.rider_id], NotificationType.DRIVER_NEAR, trip, **payload)
-    elif kind == PickupEventKind.ARRIVED and pickup.countdown_ends_at:
-        payload["deadline"] = pickup.countdown_ends_at.isoformat()
-        notify_about_trip([pickup.rider_id], NotificationType.DRIVER_ARRIVED, trip, **payload)
-    elif kind == PickupEventKind.NO_SHOW:
-        notify_about_trip([pickup.rider_id], NotificationType.NO_SHOW, trip)
+def notify_near_riders(trip: Trip, pickups: Sequence[Pickup], rider_ids: Collection[UUID]) -> None:
+    """After an undone skip the vehicle approaches again, but "near" is sent only once."""
+    earlier_events = PickupEvent.objects.filter(pickup__trip=trip, kind=PickupEventKind.NEAR)
+    notified_ids = set(earlier_events.values_list("pickup__rider_id", flat=True))
+    progress = load_trip_progress(trip, pickups)
+    rider_ids_by_eta = defaultdict(list)
+    for rider_id in set(rider_ids) - notified_ids:
+        rider_ids_by_eta[select_rider_progress(progress, rider_id)["etaMinutes"]].append(rider_id)
+    for eta_minutes, user_ids in rider_ids_by_eta.items():
+        notify_about_trip(
+            user_ids, NotificationType.DRIVER_NEAR, trip, plate=trip.plate, eta_minutes=eta_minutes
+        )
 
 
 def apply_event(
@@ -74,21 +73,21 @@ def apply_event(
         for pickup in pickups
         if pickup.rider_id in rider_ids and pickup.status in SOURCE_STATUSES[kind]
     ]
-    for pickup in changed_pickups:
-        pickup.status = kind
-        if kind == PickupEventKind.ARRIVED:
-            pickup.countdown_ends_at = now + COUNTDOWN_DURATION
-        pickup.save(update_fields=["status", "countdown_ends_at"])
-        _, is_first = PickupEvent.objects.update_or_create(
-            pickup=pickup, kind=kind, defaults={"at": now}
+    changed_ids = [pickup.rider_id for pickup in changed_pickups]
+    if not changed_ids:
+        return
+    if kind == PickupEventKind.NEAR:
+        notify_near_riders(trip, pickups, changed_ids)
+    elif kind == PickupEventKind.ARRIVED:
+        deadline = (now + COUNTDOWN_DURATION).isoformat()
+        notify_about_trip(
+            changed_ids, NotificationType.DRIVER_ARRIVED, trip, plate=trip.plate, deadline=deadline
         )
-        # After an undone skip the vehicle approaches again, but "near" is sent only once.
-        if is_first or kind != PickupEventKind.NEAR:
-            notify_rider(trip, pickups, pickup, kind)
-    if changed_pickups:
-        publish_trip_progress(trip, pickups)
-        user_ids = [pickup.rider_id for pickup in changed_pickups] + list_driver_user_ids(trip)
-        publish_change(user_ids, Topic.TRIPS)
+    elif kind == PickupEventKind.NO_SHOW:
+        notify_about_trip(changed_ids, NotificationType.NO_SHOW, trip)
+    record_events(changed_pickups, kind, now)
+    publish_trip_progress(trip, pickups)
+    publish_change(changed_ids + list_driver_user_ids(trip), Topic.TRIPS)
 
 
 def validate_event(pickup: Pickup, kind: str) -> None:
@@ -109,7 +108,7 @@ def validate_event(pickup: Pickup, kind: str) -> None:
 
 
 @transaction.atomic
-def mark_pickup(user: User, trip_id: int, rider_id: UUID, kind: str) -> None:
+def mark_pickup(user: User, trip_id: int, rider_id: UUID, kind: str) -> LoadedTrip:
     trip = lock_driver_trip(user, trip_id)
     require_running_trip(trip)
     pickups = load_trip_pickups(trip)
@@ -122,6 +121,7 @@ def mark_pickup(user: User, trip_id: int, rider_id: UUID, kind: str) -> None:
         trip.save(update_fields=["handover_lat", "handover_lng"])
     is_for_everyone = trip.is_home and kind in APPROACH_EVENT_KINDS
     apply_event(trip, pickups, pickups_by_rider if is_for_everyone else [rider_id], kind)
+    return LoadedTrip(trip, pickups)
 
 
 @transaction.atomic

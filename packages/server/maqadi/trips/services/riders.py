@@ -1,7 +1,6 @@
 """Applies a change in one rider's schedule or subscription to the open trips."""
 
-from collections.abc import Collection, Iterable
-from uuid import UUID
+from collections.abc import Iterable
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -19,52 +18,64 @@ from maqadi.trips.models import (
     Trip,
     TripStatus,
 )
-from maqadi.trips.selectors.pickups import compute_pickups, load_pickups
+from maqadi.trips.selectors.pickups import build_pickups, load_trip_pickups, sort_pickups
+from maqadi.trips.selectors.stops import RiderStop, load_stops, set_planned_fields
 from maqadi.trips.services.announcements import list_driver_user_ids, publish_trip_progress
+from maqadi.trips.services.generation import PLANNED_FIELDS, read_fields, save_synced_trips
 from maqadi.trips.services.locking import lock_trips
-from maqadi.trips.timetable import exclude_withdrawn_pickups
+from maqadi.trips.timetable import exclude_withdrawn_pickups, is_trip_today
 
 
-def reconcile_stored_pickups(trip: Trip, rider_ids: Collection[UUID]) -> None:
-    """Withdraw or restore the pickups of `rider_ids`; a resolved pickup is never changed."""
-    (computed_pickups,) = compute_pickups([trip])
-    expected_pickups = {
-        pickup.rider_id: pickup for pickup in exclude_withdrawn_pickups(computed_pickups)
-    }
-    subscriptions = filter_riding_subscriptions(trip.service_date).filter(line_id=trip.line_id)
-    subscriber_ids = set(subscriptions.values_list("rider_id", flat=True))
-    stored_pickups = {pickup.rider_id: pickup for pickup in trip.pickups.all()}
-    for rider_id in rider_ids:
-        pickup = stored_pickups.get(rider_id)
-        if pickup is None:
-            if rider_id in expected_pickups:
-                expected_pickups[rider_id].save()
-        elif rider_id in expected_pickups:
+def reconcile_pickups(trip: Trip, pickups: Iterable[Pickup], stops: Iterable[RiderStop]) -> None:
+    """Withdraw or restore the stored `pickups` to match `stops`; a resolved one never changes."""
+    riding_ids = {stop.rider_id for stop in stops if not stop.is_skipped}
+    subscriptions = filter_riding_subscriptions(trip.service_date)
+    for pickup in pickups:
+        if pickup.rider_id in riding_ids:
             if pickup.status in WITHDRAWN_PICKUP_STATUSES:
                 pickup.status = PickupStatus.WAITING
                 pickup.save(update_fields=["status"])
         elif pickup.status in (*AWAITING_PICKUP_STATUSES, PickupStatus.SKIPPED):
-            is_subscriber = rider_id in subscriber_ids
+            is_subscriber = subscriptions.filter(line=trip.line, rider=pickup.rider_id).exists()
             pickup.status = PickupStatus.SKIPPED if is_subscriber else PickupStatus.LEFT
             pickup.countdown_ends_at = None
             pickup.save(update_fields=["status", "countdown_ends_at"])
-    trip.rider_count = trip.pickups.exclude(status__in=WITHDRAWN_PICKUP_STATUSES).count()
-    trip.save(update_fields=["rider_count"])
+
+
+def refresh_running_trip(trip: Trip, rider: User, stops: Iterable[RiderStop]) -> None:
+    pickups = load_trip_pickups(trip)
+    own_stops = [stop for stop in stops if stop.rider_id == rider.id and not stop.is_skipped]
+    if own_pickups := [pickup for pickup in pickups if pickup.rider_id == rider.id]:
+        reconcile_pickups(trip, own_pickups, own_stops)
+    else:
+        new_pickups = Pickup.objects.bulk_create(build_pickups(trip, own_stops))
+        pickups = sort_pickups(trip, pickups + new_pickups)
+    trip.rider_count = len(exclude_withdrawn_pickups(pickups))
+    publish_trip_progress(trip, pickups)
 
 
 def filter_open_trips(line_ids: Iterable[int]) -> QuerySet[Trip]:
-    return Trip.objects.filter(line_id__in=list(line_ids), status__in=OPEN_TRIP_STATUSES)
+    return Trip.objects.filter(line_id__in=line_ids, status__in=OPEN_TRIP_STATUSES)
 
 
 def refresh_rider_trips(rider: User, trips: list[Trip]) -> None:
     """Bring the locked `trips` in step with the rider's current schedule and subscriptions."""
+    stops_by_trip = load_stops(trips)
+    changed_trips = []
     for trip in trips:
-        if trip.status == TripStatus.RUNNING:
-            reconcile_stored_pickups(trip, [rider.id])
-    pickups_by_trip = load_pickups(trips)
-    Trip.objects.bulk_update(trips, ["planned_start_at", "planned_end_at", "rider_count"])
-    for trip in trips:
-        publish_trip_progress(trip, pickups_by_trip[trip.id])
+        stops = stops_by_trip[trip.id]
+        previous_values = read_fields(trip, PLANNED_FIELDS)
+        if trip.started_at:
+            refresh_running_trip(trip, rider, stops)
+        else:
+            set_planned_fields(trip, stops)
+        is_changed = read_fields(trip, PLANNED_FIELDS) != previous_values
+        if is_changed:
+            changed_trips.append(trip)
+        # A moved stop changes only the order of pickups, which matters on the day of the trip.
+        if not trip.started_at and (is_changed or is_trip_today(trip)):
+            publish_trip_progress(trip, build_pickups(trip, stops))
+    save_synced_trips(changed_trips)
     driver_ids = {user_id for trip in trips for user_id in list_driver_user_ids(trip)}
     publish_change([rider.id, *driver_ids], Topic.SCHEDULE, Topic.TRIPS)
     publish_staff_change(Topic.TRIPS)

@@ -7,29 +7,24 @@ from django.db import transaction
 
 from maqadi.accounts.models import User
 from maqadi.accounts.services import lock_user
-from maqadi.common.clock import get_city_date
 from maqadi.common.ride_times import validate_ride_times
 from maqadi.common.topics import Topic
 from maqadi.realtime.services import publish_staff_change
 from maqadi.schedules import services as schedules
 from maqadi.trips.errors import DayNotOperatingError, RideNotChangeableError, ScheduleMissingError
 from maqadi.trips.models import Trip
-from maqadi.trips.selectors.access import filter_rider_subscriptions
+from maqadi.trips.selectors.access import filter_current_subscriptions
 from maqadi.trips.selectors.schedule import find_rider_line
 from maqadi.trips.selectors.week import list_ride_days
 from maqadi.trips.services.locking import lock_trips
 from maqadi.trips.services.riders import filter_open_trips, refresh_rider_trips
-from maqadi.trips.timetable import ONE_DAY
 
 
-def lock_schedule(rider: User, service_date: date | None = None) -> list[Trip]:
-    """Lock the rider, then the open trips that the change can affect, and return those."""
+def lock_schedule(rider: User, **trip_lookups: object) -> list[Trip]:
+    """Lock the rider, then their lines' open trips that match `trip_lookups`; return those."""
     lock_user(rider.id)
-    subscriptions = filter_rider_subscriptions(rider).filter(
-        end_date__gte=get_city_date() - ONE_DAY
-    )
-    trips = filter_open_trips(subscriptions.values_list("line_id", flat=True))
-    return lock_trips(trips.filter(service_date=service_date) if service_date else trips)
+    line_ids = filter_current_subscriptions(rider).values_list("line_id", flat=True)
+    return lock_trips(filter_open_trips(line_ids).filter(**trip_lookups))
 
 
 def require_operating_days(rider: User, weekdays: Collection[int], field: str) -> None:
@@ -52,7 +47,8 @@ def update_schedule_day(
     return_time: time,
     ends_next_day: bool,
 ) -> None:
-    trips = lock_schedule(rider)
+    # Django numbers Sunday as 1.
+    trips = lock_schedule(rider, service_date__week_day=weekday + 1)
     require_operating_days(rider, [weekday] if is_enabled else [], "is_enabled")
     validate_ride_times(arrival_time, return_time, ends_next_day)
     schedules.save_schedule_day(
@@ -96,7 +92,7 @@ def require_changeable_rides(rider: User, service_date: date, directions: Collec
 
 @transaction.atomic
 def skip_rides(rider: User, service_date: date, directions: Collection[str]) -> None:
-    trips = lock_schedule(rider, service_date)
+    trips = lock_schedule(rider, service_date=service_date)
     require_changeable_rides(rider, service_date, directions)
     schedules.add_skipped_rides(rider, service_date, directions)
     refresh_rider_trips(rider, trips)
@@ -104,7 +100,7 @@ def skip_rides(rider: User, service_date: date, directions: Collection[str]) -> 
 
 @transaction.atomic
 def undo_skipped_rides(rider: User, service_date: date, directions: Collection[str]) -> None:
-    trips = lock_schedule(rider, service_date)
+    trips = lock_schedule(rider, service_date=service_date)
     require_changeable_rides(rider, service_date, directions)
     schedules.remove_skipped_rides(rider, service_date, directions)
     refresh_rider_trips(rider, trips)

@@ -13,8 +13,8 @@ from maqadi.trips.errors import (
     SubstituteUnavailableError,
 )
 from maqadi.trips.live.progress import load_trip_progress
-from maqadi.trips.models import OPEN_TRIP_STATUSES, Trip, TripStatus
-from maqadi.trips.selectors.pickups import load_trip_pickups
+from maqadi.trips.models import OPEN_TRIP_STATUSES, Pickup, Trip, TripStatus
+from maqadi.trips.selectors.pickups import LoadedTrip, load_pickups
 from maqadi.trips.selectors.staff import filter_other_leg
 from maqadi.trips.services.announcements import (
     announce_trip_change,
@@ -23,7 +23,7 @@ from maqadi.trips.services.announcements import (
     notify_about_trip,
 )
 from maqadi.trips.services.lifecycle import require_open_trip
-from maqadi.trips.services.locking import lock_trips
+from maqadi.trips.services.locking import lock_driver, lock_trips
 
 
 def require_free_substitutes(trip: Trip, driver: Driver, vehicle: Vehicle) -> None:
@@ -44,11 +44,12 @@ def require_free_substitutes(trip: Trip, driver: Driver, vehicle: Vehicle) -> No
         )
 
 
-def substitute_locked_trip(trip: Trip, driver: Driver, vehicle: Vehicle) -> None:
+def substitute_locked_trip(
+    trip: Trip, pickups: list[Pickup], driver: Driver, vehicle: Vehicle
+) -> None:
     require_open_trip(trip)
     if (trip.driver, trip.vehicle) == (driver, vehicle):
         return
-    pickups = load_trip_pickups(trip)
     rider_ids = list_active_rider_ids(pickups)
     if vehicle.seat_count < len(rider_ids):
         raise SubstituteTooSmallError(
@@ -59,7 +60,7 @@ def substitute_locked_trip(trip: Trip, driver: Driver, vehicle: Vehicle) -> None
 
     publish_change(list_driver_user_ids(trip), Topic.TRIPS)
     if driver != trip.driver:
-        if position := load_trip_progress(trip, pickups)["position"]:
+        if position := trip.started_at and load_trip_progress(trip, pickups)["position"]:
             trip.handover_lat, trip.handover_lng = position["lat"], position["lng"]
         notify_about_trip(
             [driver.user_id],
@@ -85,10 +86,10 @@ def substitute_locked_trip(trip: Trip, driver: Driver, vehicle: Vehicle) -> None
 @transaction.atomic
 def substitute_trip(
     trip: Trip, *, driver_id: int, vehicle_id: int, includes_other_trip: bool
-) -> None:
+) -> LoadedTrip:
     """Assign the driver and vehicle. Pickups, share links and the last position are kept."""
     # These locks serialize two substitutions that choose the same driver or vehicle.
-    driver = Driver.objects.select_for_update(no_key=True).filter(id=driver_id).first()
+    driver = lock_driver(Driver.objects.filter(id=driver_id))
     vehicle = Vehicle.objects.select_for_update(no_key=True).filter(id=vehicle_id).first()
     if not (driver and driver.is_assignable):
         raise SubstituteUnavailableError(
@@ -100,5 +101,8 @@ def substitute_trip(
     trips = Trip.objects.filter(id=trip.id)
     if includes_other_trip:
         trips |= filter_other_leg(trip)
-    for locked_trip in lock_trips(trips):
-        substitute_locked_trip(locked_trip, driver, vehicle)
+    locked_trips = {locked_trip.id: locked_trip for locked_trip in lock_trips(trips)}
+    pickups_by_trip = load_pickups(list(locked_trips.values()))
+    for trip_id, locked_trip in locked_trips.items():
+        substitute_locked_trip(locked_trip, pickups_by_trip[trip_id], driver, vehicle)
+    return LoadedTrip(locked_trips[trip.id], pickups_by_trip[trip.id])

@@ -13,7 +13,8 @@ from maqadi.accounts.views import RoleView
 from maqadi.common.topics import Topic
 from maqadi.trips.live.tracker import PositionReport
 from maqadi.trips.selectors.access import filter_driver_trips
-from maqadi.trips.selectors.driver import get_driver_trip, list_driver_days
+from maqadi.trips.selectors.driver import build_trip_details, list_driver_days, load_driver_trip
+from maqadi.trips.selectors.pickups import LoadedTrip
 from maqadi.trips.serializers.driver import (
     DriverDaysSerializer,
     DriverTripSerializer,
@@ -27,8 +28,9 @@ from maqadi.trips.services.pickups import mark_pickup, record_position
 class BaseDriverView(RoleView):
     allowed_roles = (Role.DRIVER,)
 
-    def respond_with_trip(self, trip_id: int) -> Response:
-        return Response(DriverTripSerializer(get_driver_trip(self.user, trip_id)).data)
+    def respond_with_trip(self, loaded_trip: LoadedTrip) -> Response:
+        (detail,) = build_trip_details([loaded_trip])
+        return Response(DriverTripSerializer(detail).data)
 
 
 class DriverTripListView(BaseDriverView):
@@ -42,7 +44,7 @@ class DriverTripListView(BaseDriverView):
 class DriverTripView(BaseDriverView):
     @extend_schema(operation_id="getDriverTrip", tags=[Topic.TRIPS], responses=DriverTripSerializer)
     def get(self, request: Request, trip_id: int) -> Response:
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(load_driver_trip(self.user, trip_id))
 
 
 class StartTripView(BaseDriverView):
@@ -50,8 +52,7 @@ class StartTripView(BaseDriverView):
         operation_id="startTrip", tags=[Topic.TRIPS], request=None, responses=DriverTripSerializer
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        start_trip(self.user, trip_id)
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(start_trip(self.user, trip_id))
 
 
 class EndTripView(BaseDriverView):
@@ -59,8 +60,7 @@ class EndTripView(BaseDriverView):
         operation_id="endTrip", tags=[Topic.TRIPS], request=None, responses=DriverTripSerializer
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        end_trip(self.user, trip_id)
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(end_trip(self.user, trip_id))
 
 
 class PickupView(BaseDriverView):
@@ -71,8 +71,9 @@ class PickupView(BaseDriverView):
         responses=DriverTripSerializer,
     )
     def post(self, request: Request, trip_id: int, rider_id: UUID) -> Response:
-        mark_pickup(self.user, trip_id, rider_id, self.parse_body(PickupMarkSerializer)["kind"])
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(
+            mark_pickup(self.user, trip_id, rider_id, self.parse_body(PickupMarkSerializer)["kind"])
+        )
 
 
 class PositionView(BaseDriverView):
@@ -84,7 +85,8 @@ class PositionView(BaseDriverView):
         responses={204: None},
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        require_running_trip(get_object_or_404(filter_driver_trips(self.user), id=trip_id))
+        trips = filter_driver_trips(self.user).select_related(None)
+        require_running_trip(get_object_or_404(trips, id=trip_id))
         report = PositionReport(**self.parse_body(PositionReportSerializer))
         record_position(self.user, trip_id, report)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -11,6 +11,7 @@ from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, sl
 from maqadi.common.topics import Topic
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors import staff
+from maqadi.trips.selectors.pickups import LoadedTrip
 from maqadi.trips.serializers.staff import (
     StaffTripRowSerializer,
     StaffTripSerializer,
@@ -26,8 +27,8 @@ from maqadi.trips.services.substitution import substitute_trip
 class BaseStaffView(RoleView):
     allowed_roles = (Role.STAFF,)
 
-    def respond_with_trip(self, trip_id: int) -> Response:
-        return Response(StaffTripSerializer(staff.get_staff_trip(trip_id)).data)
+    def respond_with_trip(self, loaded_trip: LoadedTrip) -> Response:
+        return Response(StaffTripSerializer(staff.build_staff_trip(loaded_trip)).data)
 
 
 class TripListView(BaseStaffView):
@@ -67,7 +68,7 @@ class TripMapView(BaseStaffView):
 class TripView(BaseStaffView):
     @extend_schema(operation_id="getStaffTrip", tags=[Topic.TRIPS], responses=StaffTripSerializer)
     def get(self, request: Request, trip_id: int) -> Response:
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(staff.load_staff_trip(trip_id))
 
 
 class CancelTripView(BaseStaffView):
@@ -78,8 +79,9 @@ class CancelTripView(BaseStaffView):
         responses=StaffTripSerializer,
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        cancel_trip(trip_id, self.parse_body(TripCancellationSerializer)["note"])
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(
+            cancel_trip(trip_id, self.parse_body(TripCancellationSerializer)["note"])
+        )
 
 
 class FinishTripView(BaseStaffView):
@@ -87,8 +89,7 @@ class FinishTripView(BaseStaffView):
         operation_id="finishTrip", tags=[Topic.TRIPS], request=None, responses=StaffTripSerializer
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        finish_trip(trip_id)
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(finish_trip(trip_id))
 
 
 class ReopenTripView(BaseStaffView):
@@ -96,8 +97,7 @@ class ReopenTripView(BaseStaffView):
         operation_id="reopenTrip", tags=[Topic.TRIPS], request=None, responses=StaffTripSerializer
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        reopen_trip(trip_id)
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(reopen_trip(trip_id))
 
 
 class SubstitutionView(BaseStaffView):
@@ -109,5 +109,6 @@ class SubstitutionView(BaseStaffView):
     )
     def post(self, request: Request, trip_id: int) -> Response:
         trip = get_object_or_404(Trip, id=trip_id)
-        substitute_trip(trip, **self.parse_body(TripSubstitutionSerializer))
-        return self.respond_with_trip(trip_id)
+        return self.respond_with_trip(
+            substitute_trip(trip, **self.parse_body(TripSubstitutionSerializer))
+        )
