@@ -35,6 +35,15 @@ paths:
       operationId: signOut
       description: A view for the roles in `allowed_roles`. Staff writes name their
         user in the history.
+      parameters:
+      - in: query
+        name: delaySeconds
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+        description: Time since the user signed out on the phone, such as offline.
       tags:
       - account
       security:

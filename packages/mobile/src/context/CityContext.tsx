@@ -1,5 +1,4 @@
 // Provides the city's settings and today's date, and keeps the server's clock offset fresh.
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { getCityDate } from '../helpers/cityTime';
@@ -9,6 +8,7 @@ import {
   loadCitySettings,
   type CitySettings,
 } from '../services/citySettings';
+import { subscribeToResume } from '../services/connectivity';
 import { useDevice } from './DeviceContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -26,21 +26,17 @@ function useCitySettings(): CitySettings | null {
   const [settings, setSettings] = useState<CitySettings | null>(null);
 
   useEffect(() => {
-    async function refreshSettings(isActive: boolean): Promise<void> {
-      const fetchedSettings = isActive ? await fetchCitySettings(storage) : null;
+    async function refreshSettings(): Promise<void> {
+      const fetchedSettings = await fetchCitySettings(storage);
       if (fetchedSettings) {
         setSettings(fetchedSettings);
       }
     }
     void loadCitySettings(storage).then(storedSettings => {
       setSettings(storedSettings);
-      return refreshSettings(true);
+      return refreshSettings();
     });
-    const subscriptions = [
-      onlineManager.subscribe(refreshSettings),
-      focusManager.subscribe(refreshSettings),
-    ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return subscribeToResume(() => void refreshSettings());
   }, [storage]);
 
   return settings;

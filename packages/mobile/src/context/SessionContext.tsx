@@ -11,6 +11,7 @@ import {
 } from 'react';
 
 import type { User } from '../api';
+import { subscribeToResume } from '../services/connectivity';
 import { setRequestToken, subscribeToTokenRefusal } from '../services/httpClient';
 import { createQueryClient } from '../services/queryClient';
 import { createPersistOptions } from '../services/queryPersistence';
@@ -21,14 +22,15 @@ import {
   saveSessionUser,
   type StoredSession,
 } from '../services/sessionStore';
+import { sendPendingSignOut } from '../services/signOutSender';
 import { useDevice } from './DeviceContext';
 import { useRequiredContext } from './useRequiredContext';
 
-export type SessionEndReason = 'signed_out' | 'revoked' | 'deleted';
+type SessionEndReason = 'signed_out' | 'revoked' | 'deleted';
 
 interface Session extends StoredSession {
   updateUser: (user: User) => void;
-  /** Forgets the token and the cached data on this device. It calls no endpoint. */
+  /** Drops the session and its cached data on this device. It calls no endpoint. */
   endSession: (reason: SessionEndReason) => void;
 }
 
@@ -50,17 +52,12 @@ interface SignedInProviderProps extends PropsWithChildren {
 function SignedInProvider({ storedSession, onEnd, children }: SignedInProviderProps) {
   const device = useDevice();
   const { token } = storedSession;
-  const [user, setUser] = useState(storedSession.user);
+  const [user, updateUser] = useState(storedSession.user);
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(device.storage, user.id));
 
-  const updateUser = useCallback(
-    (updatedUser: User) => {
-      setUser(updatedUser);
-      void saveSessionUser(device, updatedUser);
-    },
-    [device],
-  );
+  // In an effect, so that a response that arrives after sign-out cannot store the account again.
+  useEffect(() => void saveSessionUser(device, user), [device, user]);
 
   const endSession = useCallback(
     (reason: SessionEndReason) => {
@@ -75,7 +72,7 @@ function SignedInProvider({ storedSession, onEnd, children }: SignedInProviderPr
 
   const session = useMemo(
     () => ({ token, user, updateUser, endSession }),
-    [token, user, updateUser, endSession],
+    [token, user, endSession],
   );
   return (
     <SessionContext value={session}>
@@ -87,7 +84,16 @@ function SignedInProvider({ storedSession, onEnd, children }: SignedInProviderPr
 }
 
 function SignedOutProvider({ children }: PropsWithChildren) {
+  const device = useDevice();
   const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    // A keychain that cannot be read leaves the sign-out pending.
+    const sendSignOut = () => void sendPendingSignOut(device).catch(() => undefined);
+    sendSignOut();
+    return subscribeToResume(sendSignOut);
+  }, [device]);
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
@@ -110,9 +116,12 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const handleEnd = useCallback(
     (reason: SessionEndReason) => {
       applySession(null);
-      // Signing out also closes the socket as revoked, in either order; the user's own action wins.
+      // Deleting the account also closes the socket as revoked, in either order; the deletion wins.
       setEndReason(previous => (reason === 'revoked' ? (previous ?? reason) : reason));
-      void clearSession(device);
+      // After a sign-out, `sendPendingSignOut` clears the token.
+      if (reason !== 'signed_out') {
+        void clearSession(device);
+      }
       void device.notifications.cancelAll();
     },
     [device, applySession],

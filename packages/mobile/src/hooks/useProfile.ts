@@ -4,15 +4,16 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { signOut } from '../api';
 import {
   getProfileOptions,
   getProfileQueryKey,
   updateProfileMutation,
 } from '../api/@tanstack/react-query.gen';
+import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { createProfileSchema, type ProfileValues } from '../helpers/profileSchema';
 import { showFormError } from '../services/errorMessages';
+import { recordSignOut } from '../services/sessionStore';
 
 /** Keeps the session's account equal to the server's. */
 export function useProfileSync(): void {
@@ -46,11 +47,9 @@ export function useProfileForm(onSaved?: () => void) {
   return { form, isRider, submit, isSaving: mutation.isPending };
 }
 
-/** The device forgets the session even when the server cannot be told: phones are shared. */
+/** Needs no network, because phones are shared. The server is told once the session has ended. */
 export function useSignOut(): () => Promise<void> {
+  const device = useDevice();
   const { endSession } = useSession();
-  return async () => {
-    await signOut({ throwOnError: false });
-    endSession('signed_out');
-  };
+  return () => recordSignOut(device).finally(() => endSession('signed_out'));
 }

@@ -1,5 +1,5 @@
 // Tracks whether the server can be reached, and mirrors the result into React Query's onlineManager.
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { getCityConfig } from '../api';
 import { REACHABILITY_PROBE_INTERVAL_MS, REACHABILITY_PROBE_TIMEOUT_MS } from '../config/timeouts';
@@ -61,4 +61,12 @@ export function startConnectivityMonitor(network: NetworkAdapter): () => void {
     hasNetwork = true;
     setServerReachable(true);
   };
+}
+
+/** Calls `listener` when the server or the foreground returns. Returns the unsubscribe function. */
+export function subscribeToResume(listener: () => void): () => void {
+  const subscriptions = [onlineManager, focusManager].map(manager =>
+    manager.subscribe(isActive => isActive && listener()),
+  );
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

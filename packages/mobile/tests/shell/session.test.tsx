@@ -1,6 +1,8 @@
 // Restoring and ending a session, and what each ending leaves on the device.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { REACHABILITY_PROBE_INTERVAL_MS } from '../../src/config/timeouts';
+import { saveSession } from '../../src/services/sessionStore';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { ErrorResponse } from '../support/fakeServer';
 import { FakeSocket } from '../support/fakeSocket';
@@ -77,13 +79,61 @@ test('sign-out revokes the token on the server', async () => {
 
   await signOut();
 
-  expect(server.listRequests('POST /auth/sign-out')).toHaveLength(1);
+  expect(server.listRequests('POST /auth/sign-out')).toMatchObject([
+    { authorization: `Token ${TOKEN}`, query: { delaySeconds: '0' } },
+  ]);
 });
 
-test('sign-out works without a connection', async () => {
-  const { adapters } = await renderApp({ isServerReachable: false });
+describe('a sign-out without a connection', () => {
+  const routes = { 'POST /auth/sign-out': {} };
 
-  await signOut();
+  async function signOutOffline() {
+    const app = await renderApp({ isServerReachable: false, routes });
+    await signOut();
+    await advanceTime(0);
+    return app;
+  }
 
-  expect(await adapters.keychain.getToken()).toBeNull();
+  test('lasts through a restart', async () => {
+    const { adapters } = await signOutOffline();
+    screen.unmount();
+
+    await renderApp({ user: null, adapters, isServerReachable: false });
+
+    expect(await screen.findByText('أرسل الرمز')).toBeOnTheScreen();
+  });
+
+  test('revokes the token when the network returns', async () => {
+    const { adapters, server } = await signOutOffline();
+
+    server.isReachable = true;
+    await advanceTime(REACHABILITY_PROBE_INTERVAL_MS);
+
+    expect(server.listRequests('POST /auth/sign-out')).toHaveLength(1);
+    expect(await adapters.keychain.getToken()).toBeNull();
+  });
+
+  test('is sent with its delay at the next start', async () => {
+    const { adapters } = await signOutOffline();
+    screen.unmount();
+    await advanceTime(60_000);
+
+    const { server } = await renderApp({ user: null, adapters, routes });
+    await advanceTime(0);
+
+    expect(server.listRequests('POST /auth/sign-out')).toMatchObject([
+      { authorization: `Token ${TOKEN}`, query: { delaySeconds: '60' } },
+    ]);
+  });
+
+  test('keeps the token of a sign-in that happens while it is sent', async () => {
+    const { adapters, server } = await signOutOffline();
+    server.routes['POST /auth/sign-out'] = () =>
+      saveSession(adapters, { token: 'next-token', user: buildUser({ id: 'next-id' }) });
+
+    server.isReachable = true;
+    await advanceTime(REACHABILITY_PROBE_INTERVAL_MS);
+
+    expect(await adapters.keychain.getToken()).toBe('next-token');
+  });
 });

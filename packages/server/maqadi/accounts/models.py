@@ -41,6 +41,8 @@ class User(AbstractBaseUser):
     rider_type = models.CharField(choices=RiderType, null=True)  # noqa: DJ001
     push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True)
     is_active = models.BooleanField(default=True)
+    # The latest sign-in on any phone.
+    signed_in_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=get_current_time)
 
     USERNAME_FIELD = "id"

@@ -127,6 +127,8 @@ def _issue_token(phone: str) -> Token:
     user, _ = User.objects.get_or_create(phone=phone)
     if not user.is_active:
         raise AccountDeactivatedError(f"user {user.id} is deactivated")
+    user.signed_in_at = get_current_time()
+    user.save(update_fields=["signed_in_at"])
     token, _ = Token.objects.get_or_create(user=user)
     return token
 

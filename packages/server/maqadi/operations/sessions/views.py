@@ -7,7 +7,8 @@ from rest_framework.response import Response
 
 from maqadi.accounts.views import ALL_ROLES, RoleView
 from maqadi.common.topics import Topic
-from maqadi.operations.sessions.services import revoke_session
+from maqadi.operations.sessions.serializers import SignOutQuerySerializer
+from maqadi.operations.sessions.services import sign_out_user
 
 
 class SignOutView(RoleView):
@@ -15,8 +16,12 @@ class SignOutView(RoleView):
     requires_profile = False
 
     @extend_schema(
-        operation_id="signOut", tags=[Topic.ACCOUNT], request=None, responses={204: None}
+        operation_id="signOut",
+        tags=[Topic.ACCOUNT],
+        parameters=[SignOutQuerySerializer],
+        request=None,
+        responses={204: None},
     )
     def post(self, request: Request) -> Response:
-        revoke_session(self.user)
+        sign_out_user(self.user, **self.parse_query(SignOutQuerySerializer))
         return Response(status=status.HTTP_204_NO_CONTENT)
