@@ -5,13 +5,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import User from 'lucide-react-native/icons/user';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { appendBadgeCount, formatBadgeCount } from '../components/ui';
 import { useAppearance } from '../context/AppearanceContext';
 import { t } from '../strings';
 import { spacing, typography } from '../theme';
 
 const TAB_BAR_HEIGHT = 64;
 const TAB_ICON_SIZE = 23;
-const MAX_BADGE_COUNT = 99;
 
 /** Screens draw their own header. */
 export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
@@ -43,12 +43,10 @@ export function buildTabOptions(
   TabIcon: LucideIcon,
   badgeCount = 0,
 ): BottomTabNavigationOptions {
-  const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
   return {
     title,
-    tabBarAccessibilityLabel:
-      badgeCount > 0 ? t('common.labelWithValue', { label: title, value: badge }) : title,
-    tabBarBadge: badgeCount > 0 ? badge : undefined,
+    tabBarAccessibilityLabel: appendBadgeCount(title, badgeCount),
+    tabBarBadge: badgeCount > 0 ? formatBadgeCount(badgeCount) : undefined,
     tabBarIcon: ({ color }) => <TabIcon color={color} size={TAB_ICON_SIZE} strokeWidth={1.9} />,
   };
 }

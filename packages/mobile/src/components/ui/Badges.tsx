@@ -3,6 +3,7 @@
 import { View } from 'react-native';
 
 import { useAppearance } from '../../context/AppearanceContext';
+import { isolateLeftToRight } from '../../helpers/text';
 import { t } from '../../strings';
 import { radius, spacing, type Tone, TONE_COLORS } from '../../theme';
 import { AppText } from './AppText';
@@ -34,6 +35,10 @@ export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps) {
   );
 }
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? isolateLeftToRight(`${MAX_BADGE_COUNT}+`) : String(count);
+}
+
 export function CountBadge({ count }: { count: number }) {
   const styles = useStyles();
   if (count <= 0) {
@@ -42,7 +47,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <View style={styles.badge}>
       <AppText variant="micro" weight="bold" color="onFill" isCentered>
-        {count > MAX_BADGE_COUNT ? `+${MAX_BADGE_COUNT}` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

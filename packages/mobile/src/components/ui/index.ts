@@ -2,7 +2,7 @@
 
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
-export { CountBadge, StatusPill } from './Badges';
+export { appendBadgeCount, CountBadge, formatBadgeCount, StatusPill } from './Badges';
 export { Button } from './Button';
 export { Card, ListCard } from './Card';
 export { ChoiceChips, type Option, RadioCards, SegmentedControl } from './Choices';
