@@ -14,7 +14,7 @@ from rest_framework.test import APIClient
 from maqadi.common.redis import build_redis_key, get_redis_client
 from maqadi.config.base_settings import build_channel_layers
 from maqadi.config.routing import websocket_application
-from tests.accounts.factories import create_token
+from tests.accounts.factories import StaffFactory, create_token
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -57,6 +57,16 @@ def create_client():
         return client
 
     return create_api_client
+
+
+@pytest.fixture
+def staff(db):
+    return StaffFactory()
+
+
+@pytest.fixture
+def staff_client(create_client, staff):
+    return create_client(staff)
 
 
 @pytest.fixture

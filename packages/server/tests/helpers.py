@@ -10,6 +10,10 @@ from dev.models import SentPush
 SOCKET_TIMEOUT_SECONDS = 10
 
 
+def list_notification_types(user):
+    return list(user.notifications.order_by("id").values_list("type", flat=True))
+
+
 def list_push_types(user):
     """Return the types pushed to `user`. Pushes follow a commit: use `transaction=True`."""
     pushes = SentPush.objects.filter(user_id=user.id).order_by("id")

@@ -1,15 +1,15 @@
 """Ranks the lines with free seats by how well they fit a request."""
 
-import heapq
 from dataclasses import dataclass
 from datetime import time
-from typing import NamedTuple
+from math import cos, radians
 
-from django.db.models import Prefetch
+from django.db.models import F, FloatField, Func, IntegerField, Prefetch
+from django.db.models.functions import Abs, Cast, ExtractHour, ExtractMinute, Sqrt
 
 from maqadi.accounts.search import build_text_filter
 from maqadi.bookings.models import SeatRequest
-from maqadi.common.geometry import Point, compute_distance_meters
+from maqadi.common.geometry import EARTH_RADIUS_METERS, Point, compute_distance_meters
 from maqadi.lines.models import Line
 from maqadi.lines.selectors import filter_lines_with_free_seats, filter_offered_seats
 from maqadi.lines.times import MINUTES_PER_DAY, compute_minute_difference, convert_to_minutes
@@ -24,26 +24,14 @@ TRAVEL_METERS_PER_MINUTE = 300
 ARRIVAL_MARGIN_MINUTES = 15
 
 
-class LineFit(NamedTuple):
+@dataclass(frozen=True)
+class LineCandidate:
+    line: Line
     start_distance_meters: int
     destination_distance_meters: int
     # The line's time minus the requested time; negative when the line is earlier.
     arrival_difference_minutes: int
     return_difference_minutes: int
-
-    def compute_cost(self) -> int:
-        minutes = abs(self.arrival_difference_minutes) + abs(self.return_difference_minutes)
-        return (
-            self.start_distance_meters
-            + DESTINATION_WEIGHT * self.destination_distance_meters
-            + METERS_PER_MINUTE * minutes
-        )
-
-
-@dataclass(frozen=True)
-class LineCandidate:
-    line: Line
-    fit: LineFit
     suggested_pickup_time: time
 
 
@@ -56,42 +44,48 @@ def suggest_pickup_time(pickup_point: Point, line: Line) -> time:
 
 def rank_lines(request: SeatRequest, search: str = "") -> list[LineCandidate]:
     """Return the best MAX_CANDIDATE_COUNT active lines that have a free seat, best first."""
-    fits = _compute_fits(request, search)
-    best_ids = heapq.nsmallest(
-        MAX_CANDIDATE_COUNT, fits, key=lambda line_id: (fits[line_id].compute_cost(), line_id)
+    cost = (
+        _build_distance("start", request.start_point)
+        + DESTINATION_WEIGHT * _build_distance("destination", request.destination_point)
+        + METERS_PER_MINUTE * _build_minute_gap("arrival_time", request.arrival_time)
+        + METERS_PER_MINUTE * _build_minute_gap("return_time", request.return_time)
     )
-    seats = Prefetch("seats", filter_offered_seats())
-    lines = Line.objects.prefetch_related(seats).in_bulk(best_ids)
-    return [
-        LineCandidate(
-            lines[line_id], fits[line_id], suggest_pickup_time(request.start_point, lines[line_id])
-        )
-        for line_id in best_ids
-    ]
+    lines = (
+        filter_lines_with_free_seats()
+        .filter(build_text_filter("search_text", search))
+        .prefetch_related(Prefetch("seats", filter_offered_seats()))
+        .order_by(cost, "id")
+    )
+    return [_build_candidate(request, line) for line in lines[:MAX_CANDIDATE_COUNT]]
 
 
-def _compute_fits(request: SeatRequest, search: str) -> dict[int, LineFit]:
-    lines = filter_lines_with_free_seats().filter(build_text_filter("search_text", search))
-    rows = lines.values(
-        "id",
-        "start_lat",
-        "start_lng",
-        "destination_lat",
-        "destination_lng",
-        "arrival_time",
-        "return_time",
-    )
+def _build_distance(prefix: str, point: Point) -> Func:
+    """Return the metres from `point` to the line's pin, on a plane, which suffices in a city."""
+    meters_per_degree = radians(EARTH_RADIUS_METERS)
+    north = (F(f"{prefix}_lat") - point.lat) * meters_per_degree
+    east = (F(f"{prefix}_lng") - point.lng) * (meters_per_degree * cos(radians(point.lat)))
+    return Sqrt(north**2 + east**2, output_field=FloatField())
+
+
+def _build_minute_gap(field_name: str, reference: time) -> Func:
+    """Return the absolute value of `compute_minute_difference` for the line's `field_name`."""
+    minutes = Cast(ExtractHour(field_name) * 60 + ExtractMinute(field_name), IntegerField())
+    half_day = MINUTES_PER_DAY // 2
+    offset = MINUTES_PER_DAY + half_day - convert_to_minutes(reference)
+    return Abs((minutes + offset) % MINUTES_PER_DAY - half_day)
+
+
+def _build_candidate(request: SeatRequest, line: Line) -> LineCandidate:
     start, destination = request.start_point, request.destination_point
-    return {
-        row["id"]: LineFit(
-            round(compute_distance_meters(start, Point(row["start_lat"], row["start_lng"]))),
-            round(
-                compute_distance_meters(
-                    destination, Point(row["destination_lat"], row["destination_lng"])
-                )
-            ),
-            compute_minute_difference(row["arrival_time"], request.arrival_time),
-            compute_minute_difference(row["return_time"], request.return_time),
-        )
-        for row in rows
-    }
+    return LineCandidate(
+        line=line,
+        start_distance_meters=round(compute_distance_meters(start, line.start_point)),
+        destination_distance_meters=round(
+            compute_distance_meters(destination, line.destination_point)
+        ),
+        arrival_difference_minutes=compute_minute_difference(
+            line.arrival_time, request.arrival_time
+        ),
+        return_difference_minutes=compute_minute_difference(line.return_time, request.return_time),
+        suggested_pickup_time=suggest_pickup_time(start, line),
+    )

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from maqadi.ratings.errors import PhotoInvalidError, PhotoTooLargeError, PhotoTooManyPixelsError
 
@@ -14,6 +14,16 @@ PHOTO_EDGE_PIXELS = 1600
 THUMBNAIL_EDGE_PIXELS = 320
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
+# `ImageOps.exif_transpose` also rewrites the EXIF block, which raises for any mistyped tag.
+ORIENTATION_TRANSPOSES = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -44,17 +54,20 @@ def _decode_image(content: bytes) -> Image.Image:
                 raise Image.DecompressionBombError
             # A large JPEG decodes at a fraction of its size, which saves most of the memory.
             source.draft("RGB", (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS))
-            image = ImageOps.exif_transpose(source).convert("RGBA")
+            image = source.convert("RGBA")
+            orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError as error:
         raise PhotoTooManyPixelsError(
             f"photo exceeds {MAX_PHOTO_PIXEL_COUNT} pixels.", field="photo"
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise PhotoInvalidError(
             f"photo is not a complete image in one of {ACCEPTED_FORMATS}.", field="photo"
         ) from error
     image.thumbnail((PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS))
-    # A new canvas inherits no EXIF, XMP or comment, and gives transparent areas a white ground.
+    if orientation in ORIENTATION_TRANSPOSES:
+        image = image.transpose(ORIENTATION_TRANSPOSES[orientation])
+    # A new canvas inherits no EXIF, XMP or comment, and makes transparent areas white.
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image)
     return canvas

@@ -1,3 +1,5 @@
+"""The command that creates the first staff account."""
+
 import pytest
 from django.core.management import CommandError, call_command
 

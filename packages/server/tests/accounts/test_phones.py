@@ -1,3 +1,5 @@
+"""Parsing of phone numbers."""
+
 import contextlib
 
 import pytest

@@ -1,3 +1,5 @@
+"""The user's own profile and push token."""
+
 import pytest
 
 from tests.accounts.factories import RiderFactory

@@ -1,3 +1,5 @@
+"""Sending and verifying sign-in codes."""
+
 import pytest
 
 from dev.fakes import find_last_code, set_sender_fault

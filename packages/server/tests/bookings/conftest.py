@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.accounts.factories import RiderFactory, StaffFactory
-from tests.bookings.steps import assign, pay, submit
+from tests.accounts.factories import RiderFactory
+from tests.bookings.steps import assign, pay, run_booking_jobs, submit
 from tests.lines.factories import LineFactory
 
 
@@ -18,11 +18,6 @@ def rider(db):
 
 
 @pytest.fixture
-def staff(db):
-    return StaffFactory()
-
-
-@pytest.fixture
 def line(db):
     return LineFactory()
 
@@ -30,11 +25,6 @@ def line(db):
 @pytest.fixture
 def rider_client(create_client, rider):
     return create_client(rider)
-
-
-@pytest.fixture
-def staff_client(create_client, staff):
-    return create_client(staff)
 
 
 @pytest.fixture
@@ -47,3 +37,18 @@ def held_request(rider, line):
 def subscription(held_request):
     """Seat 4, paid from 10 January until 10 February."""
     return pay(held_request)
+
+
+@pytest.fixture
+def run_jobs_at(set_time):
+    def run_jobs(*times):
+        for now in times:
+            set_time(now)
+            run_booking_jobs()
+
+    return run_jobs
+
+
+@pytest.fixture
+def seat_request(rider):
+    return submit(rider)

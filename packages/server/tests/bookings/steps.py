@@ -2,13 +2,13 @@
 
 from datetime import time
 
+from maqadi.bookings import tasks
 from maqadi.bookings.gateway import GatewayResult
-from maqadi.bookings.services import endings, holds, reminders, results
+from maqadi.bookings.services import results
 from maqadi.bookings.services.checkout import prepare_payment, start_payment
 from maqadi.bookings.services.requests import RequestDetails, submit_request
 from maqadi.bookings.services.review import SeatAssignment, assign_seat
 from maqadi.common.geometry import Point
-from maqadi.notifications.models import Notification
 
 DETAILS = RequestDetails(
     start=Point(33.3150, 44.3450),
@@ -49,17 +49,10 @@ def pay(request, start_date=None):
 
 
 def run_booking_jobs():
-    results.expire_gateway_sessions()
-    holds.release_expired_holds()
-    holds.send_hold_reminders()
-    endings.expire_subscriptions()
-    reminders.send_renewal_reminders()
+    tasks.enforce_payment_deadlines()
+    tasks.expire_subscriptions()
+    tasks.send_renewal_reminders()
 
 
 def reload(instance):
     return type(instance).objects.get(pk=instance.pk)
-
-
-def list_notification_types(user):
-    notifications = Notification.objects.filter(user=user).order_by("id")
-    return list(notifications.values_list("type", flat=True))

@@ -140,14 +140,18 @@ def test_another_riders_payment_is_not_found(rider_client):
     assert rider_client.get(f"/payments/{PaymentFactory().id}").status_code == 404
 
 
-def test_receipts_are_own_succeeded_payments_in_two_queries(
-    held_request, rider_client, django_assert_num_queries
-):
+def test_receipts_are_own_succeeded_payments(held_request, rider_client):
     deliver_result(open_session(held_request), is_successful=False)
     payment = deliver_result(open_session(held_request, date(2027, 1, 12)))
     PaymentFactory()
 
-    with django_assert_num_queries(2):
-        rows = rider_client.get("/payments").json()["results"]
+    rows = rider_client.get("/payments").json()["results"]
 
     assert [(row["id"], row["startDate"]) for row in rows] == [(payment.id, "2027-01-12")]
+
+
+def test_receipts_take_two_queries(subscription, rider_client, django_assert_num_queries):
+    PaymentFactory.create_batch(2, subscription=subscription, refund_reason="period_already_paid")
+
+    with django_assert_num_queries(2):
+        rider_client.get("/payments")

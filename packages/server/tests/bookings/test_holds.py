@@ -3,44 +3,35 @@
 import pytest
 
 from maqadi.bookings.errors import HoldExpiredError
-from maqadi.bookings.tasks import enforce_payment_deadlines
-from tests.bookings.steps import assign, list_notification_types, open_session, pay, reload
+from tests.bookings.steps import assign, open_session, pay, reload
+from tests.helpers import list_notification_types
 
 
-@pytest.fixture
-def run_job_at(set_time):
-    def run_job(now):
-        set_time(now)
-        enforce_payment_deadlines()
-
-    return run_job
-
-
-def test_no_reminder_before_the_last_24_hours(held_request, rider, run_job_at):
-    run_job_at("2027-01-12T08:59")
+def test_no_reminder_before_the_last_24_hours(held_request, rider, run_jobs_at):
+    run_jobs_at("2027-01-12T08:59")
 
     assert list_notification_types(rider) == ["seat_assigned"]
 
 
-def test_reminder_is_sent_once(held_request, rider, run_job_at):
-    run_job_at("2027-01-12T09:00")
-    run_job_at("2027-01-12T09:01")
+def test_reminder_is_sent_once(held_request, rider, run_jobs_at):
+    run_jobs_at("2027-01-12T09:00")
+    run_jobs_at("2027-01-12T09:01")
 
     assert list_notification_types(rider) == ["seat_assigned", "hold_expiring"]
 
 
-def test_hold_lasts_until_its_deadline(held_request, run_job_at):
-    run_job_at("2027-01-13T08:59")
+def test_hold_lasts_until_its_deadline(held_request, run_jobs_at):
+    run_jobs_at("2027-01-13T08:59")
 
     assert reload(held_request.seat).status == "held"
 
 
-def test_abandoned_session_does_not_keep_the_seat(held_request, rider, set_time, run_job_at):
+def test_abandoned_session_does_not_keep_the_seat(held_request, rider, set_time, run_jobs_at):
     set_time("2027-01-10T09:05")
     payment = open_session(held_request)
 
-    run_job_at("2027-01-13T09:01")
-    run_job_at("2027-01-13T09:02")
+    run_jobs_at("2027-01-13T09:01")
+    run_jobs_at("2027-01-13T09:02")
 
     assert reload(payment).status == "expired"
     assert reload(payment.subscription).status == "cancelled"
@@ -49,14 +40,14 @@ def test_abandoned_session_does_not_keep_the_seat(held_request, rider, set_time,
     assert list_notification_types(rider) == ["seat_assigned", "hold_expired"]
 
 
-def test_open_session_defers_the_release_until_it_expires(held_request, set_time, run_job_at):
+def test_open_session_defers_the_release_until_it_expires(held_request, set_time, run_jobs_at):
     set_time("2027-01-13T08:55")
     open_session(held_request)
 
-    run_job_at("2027-01-13T09:09")
+    run_jobs_at("2027-01-13T09:09")
     assert reload(held_request.seat).status == "held"
 
-    run_job_at("2027-01-13T09:10")
+    run_jobs_at("2027-01-13T09:10")
     assert reload(held_request.seat).status == "free"
 
 
@@ -75,9 +66,9 @@ def test_no_session_starts_after_the_deadline(held_request, set_time):
         open_session(held_request)
 
 
-def test_released_request_can_be_assigned_and_paid(held_request, line, run_job_at):
+def test_released_request_can_be_assigned_and_paid(held_request, line, run_jobs_at):
     open_session(held_request)
-    run_job_at("2027-01-13T09:00")
+    run_jobs_at("2027-01-13T09:00")
 
     subscription = pay(assign(held_request, line, seat_number=7))
 

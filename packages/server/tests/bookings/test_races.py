@@ -11,7 +11,12 @@ from maqadi.bookings.models import Payment, SeatRequest
 from maqadi.bookings.services.holds import release_expired_holds
 from maqadi.bookings.services.requests import cancel_request
 from maqadi.common.errors import ApiError
+from maqadi.lines.models import Seat
 from maqadi.notifications.models import Notification
+from maqadi.operations.account_deletion.services import delete_account
+from maqadi.operations.leaving.services import leave_line
+from maqadi.operations.line_setup.services import set_line_active
+from maqadi.operations.seating.services import move_rider
 from tests.bookings.factories import SeatRequestFactory
 from tests.bookings.steps import assign, deliver_result, open_session, reload, submit
 from tests.helpers import list_push_types, run_concurrently
@@ -103,3 +108,25 @@ def test_payment_during_a_release_is_applied_or_flagged(held_request, set_time, 
     assert outcome in [("active", "taken", False, True), ("cancelled", "free", True, False)]
     assert (reload(held_request).status == "active") is not bool(payment.refund_reason)
     assert not (outcome[3] and Notification.objects.filter(type="hold_expired").exists())
+
+
+def test_move_during_leaving_keeps_no_seat(subscription, line):
+    move = partial(move_rider, subscription.request, line_id=line.id, seat_number=5)
+
+    run_race(move, partial(leave_line, subscription))
+
+    assert not Seat.objects.exclude(rider=None).exists()
+
+
+def test_assignment_and_deactivation_exclude_each_other(rider, line):
+    deactivate = partial(set_line_active, line.id, is_active=False)
+
+    assert run_race(partial(assign, submit(rider), line), deactivate) == [200, 409]
+
+
+def test_payment_during_a_deletion_is_recorded_and_keeps_no_seat(held_request, rider):
+    payment = open_session(held_request)
+
+    run_race(partial(deliver_result, payment), partial(delete_account, rider))
+
+    assert (reload(payment).status, reload(held_request.seat).status) == ("succeeded", "free")

@@ -132,15 +132,19 @@ def test_another_riders_request_is_not_found(rider_client, method, suffix):
     assert getattr(rider_client, method)(f"/requests/{request.id}{suffix}").status_code == 404
 
 
-def test_list_holds_own_requests_newest_first_in_two_queries(
-    rider, rider_client, django_assert_num_queries
-):
+def test_list_holds_own_requests_newest_first(rider, rider_client):
     closed_requests = SeatRequestFactory.create_batch(3, rider=rider, status="cancelled")
     open_request = AssignedRequestFactory(rider=rider)
     SeatRequestFactory()
 
-    with django_assert_num_queries(2):
-        rows = rider_client.get("/requests").json()["results"]
+    rows = rider_client.get("/requests").json()["results"]
 
     expected = [open_request, *reversed(closed_requests)]
     assert [row["id"] for row in rows] == [request.id for request in expected]
+
+
+def test_list_takes_two_queries(rider, rider_client, django_assert_num_queries):
+    AssignedRequestFactory.create_batch(3, rider=rider, status="active")
+
+    with django_assert_num_queries(2):
+        rider_client.get("/requests")

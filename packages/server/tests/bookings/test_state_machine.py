@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db import transaction
@@ -26,6 +27,7 @@ from maqadi.common.clock import get_city_date
 from maqadi.common.errors import ApiError
 from maqadi.lines.models import Seat
 from maqadi.operations.leaving.services import leave_line
+from maqadi.operations.seating.services import move_rider
 from tests.accounts.factories import RiderFactory
 from tests.bookings import steps
 from tests.lines.factories import LineFactory
@@ -115,6 +117,12 @@ class BookingMachine(RuleBasedStateMachine):
             with suppress(ApiError):
                 leave_line(subscription)
                 self.left_request_ids.add(subscription.request_id)
+
+    @rule(rider_index=rider_indexes, seat_number=seat_numbers)
+    def move(self, rider_index, seat_number):
+        self.apply_to_latest_request(
+            rider_index, partial(move_rider, line_id=self.line.id, seat_number=seat_number)
+        )
 
     @rule(duration=durations, runs_jobs=st.booleans())
     def advance_time(self, duration, runs_jobs):

@@ -10,13 +10,13 @@ from maqadi.bookings.services.requests import cancel_request
 from tests.accounts.factories import RiderFactory
 from tests.bookings.steps import (
     assign,
-    list_notification_types,
     open_session,
     pay,
     reload,
     run_booking_jobs,
     submit,
 )
+from tests.helpers import list_notification_types
 
 
 @pytest.fixture

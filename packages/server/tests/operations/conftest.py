@@ -9,8 +9,3 @@ from tests.accounts.factories import StaffFactory
 def staff(db, set_time):
     set_time("2027-01-10T06:00")
     return StaffFactory()
-
-
-@pytest.fixture
-def staff_client(staff, create_client):
-    return create_client(staff)

@@ -1,6 +1,5 @@
 """Request bodies and readers that the operations tests share."""
 
-from maqadi.notifications.models import Notification
 from tests.lines.factories import DriverFactory, VehicleFactory
 
 
@@ -37,9 +36,3 @@ def get_error(response):
 
 def list_values(response, key):
     return [row[key] for row in response.json()["results"]]
-
-
-def list_notification_types(user):
-    return list(
-        Notification.objects.filter(user=user).order_by("id").values_list("type", flat=True)
-    )

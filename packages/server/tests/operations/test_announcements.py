@@ -2,7 +2,8 @@
 
 from tests.accounts.factories import RiderFactory
 from tests.bookings.factories import AssignedRequestFactory, SubscriptionFactory
-from tests.operations.helpers import list_notification_types, list_values
+from tests.helpers import list_notification_types
+from tests.operations.helpers import list_values
 
 
 def announce(client, line_id):

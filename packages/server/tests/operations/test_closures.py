@@ -5,8 +5,9 @@ import pytest
 from maqadi.notifications.models import Notification
 from maqadi.trips.models import Trip
 from tests.bookings.factories import SubscriptionFactory
+from tests.helpers import list_notification_types
 from tests.lines.factories import ClosureFactory, LineFactory
-from tests.operations.helpers import get_error, list_notification_types, list_values
+from tests.operations.helpers import get_error, list_values
 
 pytestmark = pytest.mark.usefixtures("staff")
 

@@ -9,13 +9,12 @@ from maqadi.trips.models import Trip, TripStatus
 from tests.accounts.factories import StaffFactory
 from tests.bookings import steps
 from tests.bookings.factories import AssignedRequestFactory, SubscriptionFactory
-from tests.helpers import run_concurrently
+from tests.helpers import list_notification_types, run_concurrently
 from tests.lines.factories import DriverFactory, LineFactory, VehicleFactory
 from tests.operations.helpers import (
     build_line_body,
     edit_line,
     get_error,
-    list_notification_types,
     list_values,
     set_active,
 )

@@ -2,7 +2,8 @@
 
 from tests.accounts.factories import StaffFactory
 from tests.bookings.factories import PaymentFactory
-from tests.operations.helpers import list_notification_types, list_values
+from tests.helpers import list_notification_types
+from tests.operations.helpers import list_values
 
 
 def settle_refund(client, payment):

@@ -47,13 +47,25 @@ def test_directory_omits_staff_and_deleted_accounts(staff_client):
     assert list_values(staff_client.get("/staff/riders"), "id") == []
 
 
-def test_rider_record_holds_only_that_riders_bookings(staff_client):
-    payment, _ = PaymentFactory.create_batch(2)
-    subscription = payment.subscription
-    path = f"/staff/riders/{subscription.rider_id}"
+@pytest.fixture
+def payment(staff):
+    """The payment of one of two riders."""
+    return PaymentFactory.create_batch(2)[0]
 
-    assert [period["id"] for period in staff_client.get(path).json()["periods"]] == [
-        subscription.id
-    ]
-    assert list_values(staff_client.get(f"{path}/requests"), "id") == [subscription.request_id]
-    assert list_values(staff_client.get(f"{path}/payments"), "id") == [payment.id]
+
+def test_rider_record_holds_that_riders_periods(staff_client, payment):
+    rider = staff_client.get(f"/staff/riders/{payment.subscription.rider_id}").json()
+
+    assert [period["id"] for period in rider["periods"]] == [payment.subscription_id]
+
+
+def test_request_list_holds_that_riders_requests(staff_client, payment):
+    response = staff_client.get(f"/staff/riders/{payment.subscription.rider_id}/requests")
+
+    assert list_values(response, "id") == [payment.subscription.request_id]
+
+
+def test_payment_list_holds_that_riders_payments(staff_client, payment):
+    response = staff_client.get(f"/staff/riders/{payment.subscription.rider_id}/payments")
+
+    assert list_values(response, "id") == [payment.id]

@@ -11,9 +11,9 @@ from maqadi.trips.services.generation import sync_scheduled_trips
 from tests.accounts.factories import StaffFactory
 from tests.bookings import steps
 from tests.bookings.factories import AssignedRequestFactory, SeatRequestFactory
-from tests.helpers import run_concurrently
+from tests.helpers import list_notification_types, run_concurrently
 from tests.lines.factories import LineFactory
-from tests.operations.helpers import get_error, list_notification_types
+from tests.operations.helpers import get_error
 
 PICKUP = {"pickup": {"lat": 33.32, "lng": 44.35}, "pickupTime": "07:05", "pickupNote": "الصيدلية"}
 

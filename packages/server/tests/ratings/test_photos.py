@@ -1,15 +1,19 @@
 """Validation and re-encoding of rating photos."""
 
+from contextlib import suppress
 from io import BytesIO
+from itertools import product
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from maqadi.ratings.errors import PhotoInvalidError, PhotoTooLargeError, PhotoTooManyPixelsError
 from maqadi.ratings.photos import MAX_PHOTO_BYTES, encode_photo
 from tests.ratings.factories import build_image_file
+
+EXIF_HEADER_LENGTH = 14
 
 
 def open_encoded_photo(upload):
@@ -39,11 +43,50 @@ def test_transparent_area_becomes_white():
     assert photo.getpixel((0, 0)) == (255, 255, 255)
 
 
-def test_orientation_is_applied():
+def build_exif(orientation):
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Orientation] = orientation
+    exif[ExifTags.Base.XResolution] = 72.0
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
+    return exif.tobytes()
+
+
+def find_brightest_corner(image):
+    corners = product((0, image.width - 1), (0, image.height - 1))
+    return max(corners, key=image.getpixel)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_orientation_is_applied(orientation):
+    image, upload = Image.new("RGB", (64, 48)), BytesIO()
+    image.paste("white", (0, 0, 16, 16))
+    image.save(upload, "JPEG", exif=build_exif(orientation))
+    expected_image = ImageOps.exif_transpose(Image.open(upload))
+    upload.seek(0)
+
+    photo = open_encoded_photo(upload)
+
+    assert photo.size == expected_image.size
+    assert find_brightest_corner(photo) == find_brightest_corner(expected_image)
+
+
+def test_mistyped_exif_tag_does_not_prevent_the_orientation():
+    # The tag id of XResolution, whose value is a fraction, becomes that of an integer tag.
+    exif = build_exif(6).replace(b"\x01\x1a", b"\x01\x07")
 
     assert open_encoded_photo(build_image_file((64, 48), exif=exif)).size == (48, 64)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@given(index=st.integers(EXIF_HEADER_LENGTH, len(build_exif(6)) - 1), value=st.integers(0, 12))
+def test_corrupt_exif_gives_a_photo_or_photo_invalid(image_format, index, value):
+    exif = bytearray(build_exif(6))
+    exif[index] = value
+
+    with suppress(PhotoInvalidError):
+        photo = open_encoded_photo(build_image_file(image_format=image_format, exif=bytes(exif)))
+        assert sorted(photo.size) == [48, 64]
 
 
 def test_metadata_is_removed():

@@ -11,11 +11,6 @@ from tests.support.factories import create_thread, send_message
 pytestmark = pytest.mark.django_db
 
 
-@pytest.fixture
-def staff_client(create_client):
-    return create_client(StaffFactory())
-
-
 def list_thread_ids(client, **query):
     return [row["id"] for row in client.get("/staff/support/threads", query).json()["results"]]
 

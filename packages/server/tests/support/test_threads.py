@@ -140,16 +140,24 @@ def test_thread_of_another_rider_is_not_found(create_client, method, suffix):
     assert response.status_code == 404
 
 
-def test_thread_list_holds_own_threads_in_two_queries(create_client, django_assert_num_queries):
+def test_thread_list_holds_own_threads_newest_first(create_client):
     rider = RiderFactory()
     own_ids = [create_thread(rider).id for _ in range(3)]
     create_thread()
+
+    rows = create_client(rider).get("/support/threads").json()["results"]
+
+    assert [row["id"] for row in rows] == own_ids[::-1]
+
+
+def test_thread_list_uses_two_queries(create_client, django_assert_num_queries):
+    rider = RiderFactory()
+    for _ in range(3):
+        create_thread(rider)
     client = create_client(rider)
 
     with django_assert_num_queries(2):
-        rows = client.get("/support/threads").json()["results"]
-
-    assert [row["id"] for row in rows] == own_ids[::-1]
+        client.get("/support/threads")
 
 
 def test_message_list_uses_three_queries(create_client, django_assert_num_queries):

@@ -45,13 +45,13 @@ class StaffSeatRequestSerializer(SeatRequestSerializer):
 class LineCandidateSerializer(serializers.Serializer[Any]):
     line = LineSummarySerializer()
     seats = SeatSerializer(source="line.seats", many=True)
-    start_distance_meters = serializers.IntegerField(source="fit.start_distance_meters")
-    destination_distance_meters = serializers.IntegerField(source="fit.destination_distance_meters")
+    start_distance_meters = serializers.IntegerField()
+    destination_distance_meters = serializers.IntegerField()
     arrival_difference_minutes = serializers.IntegerField(
-        source="fit.arrival_difference_minutes", help_text="Negative when the line is earlier."
+        help_text="Negative when the line is earlier."
     )
     return_difference_minutes = serializers.IntegerField(
-        source="fit.return_difference_minutes", help_text="Negative when the line is earlier."
+        help_text="Negative when the line is earlier."
     )
     suggested_pickup_time = TimeOfDayField()
 

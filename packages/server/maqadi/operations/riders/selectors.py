@@ -1,6 +1,6 @@
 """The staff's directory of riders."""
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import F, Prefetch, QuerySet
 
 from maqadi.accounts.models import Role, User
 from maqadi.accounts.search import build_user_filter
@@ -9,7 +9,7 @@ from maqadi.lines.models import Seat
 
 def filter_riders(search: str = "") -> QuerySet[User]:
     """Return riders by name, with their seats. Deleted and nameless accounts are left out."""
-    seats = Seat.objects.select_related("line").order_by("-status", "id")
+    seats = Seat.objects.annotate(line_name=F("line__name")).order_by("-status", "id")
     return (
         User.objects.filter(build_user_filter(search), role=Role.RIDER)
         .exclude(full_name="")

@@ -13,7 +13,7 @@ from maqadi.lines.serializers import SeatSerializer
 
 
 class RiderSeatSerializer(SeatSerializer):
-    line_name = serializers.CharField(source="line.name")
+    line_name = serializers.CharField()
 
 
 class RiderSummarySerializer(RequestRiderSerializer):
