@@ -5,6 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from maqadi.accounts.models import Role, User
+from maqadi.common.clock import get_current_time
 from maqadi.common.fields import BoundedTextField, FiniteFloatField, PointField, WholeNumberField
 from maqadi.emergencies.models import CLOSING_NOTE_MAX_LENGTH, Emergency, EmergencyStatus
 from maqadi.emergencies.selectors import EmergencySummary
@@ -23,6 +24,16 @@ class NewEmergencySerializer(serializers.Serializer[Any]):
     accuracy_meters = FiniteFloatField(
         min_value=0, max_value=MAX_ACCURACY_METERS, required=False, allow_null=True
     )
+
+    def to_internal_value(self, data: Any) -> Any:
+        """Ignore invalid details: the phone would send a refused report again unchanged."""
+        try:
+            return super().to_internal_value(data)
+        except serializers.ValidationError as error:
+            if not isinstance(data, dict) or "id" in error.detail:
+                raise
+            valid_data = {name: data[name] for name in data if name not in error.detail}
+            return super().to_internal_value({"reported_at": get_current_time(), **valid_data})
 
 
 class EmergencyClosingSerializer(serializers.Serializer[Any]):

@@ -107,7 +107,8 @@ def erase_reporter_details(reporter: User) -> None:
 
 def _find_trip(reporter: User, trip_id: int | None) -> Trip | None:
     """Return the reporter's trip. A stale or foreign `trip_id` is ignored, never refused."""
-    named_trip = filter_user_trips(reporter).filter(id=trip_id).first() if trip_id else None
+    trips = filter_user_trips(reporter).select_related(None)
+    named_trip = trips.filter(id=trip_id).first() if trip_id else None
     return named_trip or find_running_trip(reporter)
 
 

@@ -17,7 +17,7 @@ from maqadi.trips.live.broadcast import (
     load_trip_broadcast,
 )
 from maqadi.trips.live.messages import RiderProgress, TripBroadcast, TripProgress
-from maqadi.trips.live.tracker import PositionReport, TripTracker
+from maqadi.trips.live.tracker import PositionReport, TripTracker, rebuild_trip_plan
 from maqadi.trips.models import OPEN_TRIP_STATUSES, PickupStatus
 from maqadi.trips.serializers.progress import PositionReportSerializer
 from maqadi.trips.services.pickups import mark_riders_near
@@ -48,6 +48,9 @@ class TripConsumer(UserConsumer):
         # A broadcast that arrived meanwhile may be newer than the snapshot.
         if not self.has_sent_progress:
             await self.forward_broadcast(snapshot)
+        if self.tracker and not self.is_closed:
+            # A Redis outage closes every socket, and may have lost the deletion of the plan.
+            await run_database_call(rebuild_trip_plan, self.trip_id)
 
     async def handle_group_event(self, event: GroupEvent) -> None:
         if "data" in event:

@@ -45,33 +45,44 @@ def exclude_withdrawn_pickups(pickups: Sequence[Pickup]) -> list[Pickup]:
     return [pickup for pickup in pickups if pickup.status not in WITHDRAWN_PICKUP_STATUSES]
 
 
+def get_trip_sort_key(trip: Trip) -> tuple[bool, datetime]:
+    """Sort running trips first, then by planned start."""
+    return trip.status != TripStatus.RUNNING, trip.planned_start_at
+
+
 def compute_day_range(city_date: date) -> tuple[datetime, datetime]:
     return combine_city_time(city_date, time.min), combine_city_time(city_date + ONE_DAY, time.min)
+
+
+def build_day_filter(city_date: date) -> Q:
+    day_start, day_end = compute_day_range(city_date)
+    return Q(planned_start_at__gte=day_start, planned_start_at__lt=day_end)
 
 
 def is_trip_today(trip: Trip) -> bool:
     """The in-memory form of `build_today_filter`."""
     now = get_current_time()
     day_start, day_end = compute_day_range(get_city_date())
+    is_scheduled = trip.status == TripStatus.SCHEDULED
     return (
         trip.status == TripStatus.RUNNING
         or day_start <= trip.planned_start_at < day_end
         or (
-            trip.status == TripStatus.SCHEDULED
+            (trip.finished_at >= day_start if trip.finished_at else is_scheduled)
             and now - TRIP_TIMEOUT <= trip.planned_start_at <= now + EARLY_START_MARGIN
         )
     )
 
 
 def build_today_filter() -> Q:
-    """Match trips that run, are planned to start today, or can start now around midnight."""
+    """Match trips that run or are planned today, and around midnight those due or just ended."""
     now = get_current_time()
-    day_start, day_end = compute_day_range(get_city_date())
+    today = get_city_date()
     return (
         Q(status=TripStatus.RUNNING)
-        | Q(planned_start_at__gte=day_start, planned_start_at__lt=day_end)
+        | build_day_filter(today)
         | Q(
-            status=TripStatus.SCHEDULED,
+            Q(status=TripStatus.SCHEDULED) | Q(finished_at__gte=combine_city_time(today, time.min)),
             planned_start_at__range=(now - TRIP_TIMEOUT, now + EARLY_START_MARGIN),
         )
     )

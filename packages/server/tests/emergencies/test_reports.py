@@ -79,6 +79,23 @@ def test_report_time_from_a_wrong_clock_is_replaced(create_client, set_time, rep
     assert report["reportedAt"] == report["createdAt"]
 
 
+@pytest.mark.parametrize(
+    "invalid_field",
+    [
+        {"accuracyMeters": -1},
+        {"tripId": "undefined"},
+        {"reportedAt": "Invalid Date"},
+        {"position": {"lat": None, "lng": 44.3}},
+    ],
+)
+def test_invalid_detail_does_not_refuse_the_report(create_client, invalid_field):
+    response = create_client(RiderFactory()).post(
+        "/emergencies", build_report_body(**invalid_field)
+    )
+
+    assert response.json()["status"] == "open"
+
+
 def test_driver_is_not_told_of_a_rider_report(create_client, pickup):
     driver_user = pickup.trip.driver.user
 

@@ -16,6 +16,13 @@ def list_notification_types(user):
     return list(notifications.values_list("type", flat=True))
 
 
+def drive_south(trip_client, set_time, start_lat, step_count):
+    """Send a position every 10 s, each about 110 m south of the previous one."""
+    for index in range(step_count):
+        set_time(f"2027-01-10T07:{10 + index // 6}:{index % 6}0")
+        trip_client.send_position((start_lat - index * 0.001, 44.3450))
+
+
 class TripClient:
     """Runs each write's commit callbacks, so that tests need no real transaction."""
 

@@ -1,8 +1,7 @@
-"""Positions: filtering, near detection, ETA, lateness, staleness and their storage."""
+"""Positions: filtering, near detection, ETA, lateness, staleness and Redis faults."""
 
 from unittest import mock
 
-import polyline
 import pytest
 from redis import ConnectionError as RedisConnectionError
 from redis import Redis
@@ -10,18 +9,10 @@ from redis import Redis
 from maqadi.common.redis import build_redis_key, get_redis_client
 from maqadi.notifications.models import Notification
 from maqadi.trips.live.tracker import PositionReport, TripTracker
-from maqadi.trips.models import SegmentTimes, TraceChunk
 from maqadi.trips.selectors.traces import list_trace_points
 from maqadi.trips.services import traces
 from tests.helpers import list_push_types
-from tests.trips.support import DISTANT_POINT, FIRST_STOP, SECOND_STOP, THIRD_STOP
-
-
-def drive_south(trip_client, set_time, start_lat, step_count):
-    """Send a position every 10 s, each about 110 m south of the previous one."""
-    for index in range(step_count):
-        set_time(f"2027-01-10T07:{10 + index // 6}:{index % 6}0")
-        trip_client.send_position((start_lat - index * 0.001, 44.3450))
+from tests.trips.support import DISTANT_POINT, FIRST_STOP, THIRD_STOP, drive_south
 
 
 def test_out_of_order_position_is_dropped_and_near_is_pushed_once(running, riders, set_time):
@@ -123,6 +114,19 @@ def test_future_recorded_time_does_not_block_later_positions(running, riders, se
     assert running.get_progress(riders[0])["position"]["lat"] == 33.3418
 
 
+@pytest.mark.parametrize(("now", "expected_lat"), [("00:05", DISTANT_POINT[0]), ("00:30", 33.3418)])
+@pytest.mark.parametrize("recorded_at", ["2027-01-10T03:00:00Z", "0001-01-02T00:00:00Z"])
+def test_tracking_restarts_after_the_phone_clock_is_set_back(
+    running, riders, set_time, recorded_at, now, expected_lat
+):
+    running.send_position(DISTANT_POINT)
+    set_time(f"2027-01-10T07:{now}")
+
+    running.send_position((33.3418, 44.3450), recordedAt=recorded_at)
+
+    assert running.get_progress(riders[0])["position"]["lat"] == expected_lat
+
+
 def test_position_needs_no_sql_once_the_plan_is_loaded(
     running, set_time, django_assert_num_queries
 ):
@@ -151,45 +155,3 @@ def test_saved_position_is_shown_while_redis_is_down(running, riders):
         progress = running.get_progress(riders[0])
 
     assert progress["position"]["lat"] == DISTANT_POINT[0]
-
-
-def test_finished_trip_teaches_its_routes_segment_times(running, line, set_time):
-    line.route_to_dest = polyline.encode([DISTANT_POINT, FIRST_STOP, SECOND_STOP])
-    line.save()
-    drive_south(running, set_time, DISTANT_POINT[0], 12)
-    running.end()
-
-    traces.process_ended_traces()
-
-    segment_times = SegmentTimes.objects.get(line=line, direction="to_dest")
-    assert segment_times.seconds[10] == pytest.approx(25 / 11.1, rel=0.05)
-
-
-def test_changed_route_is_learned_again(line):
-    SegmentTimes.objects.create(line=line, direction="home", route_shape="old", seconds=[1.0])
-
-    traces.process_ended_traces()
-
-    assert SegmentTimes.objects.get().seconds == []
-
-
-def test_chunks_are_merged_after_the_trip(running, set_time):
-    running.send_position(DISTANT_POINT)
-    traces.save_running_trip_positions()
-    drive_south(running, set_time, DISTANT_POINT[0], 2)
-    running.end()
-
-    traces.process_ended_traces()
-
-    assert len(TraceChunk.objects.get().positions) == 3
-
-
-@pytest.mark.parametrize(("date", "is_kept"), [("2027-02-08", True), ("2027-02-10", False)])
-def test_trace_is_kept_for_thirty_days(running, set_time, date, is_kept):
-    running.send_position(DISTANT_POINT)
-    running.end()
-    set_time(f"{date}T07:00")
-
-    traces.purge_old_traces()
-
-    assert TraceChunk.objects.exists() is is_kept

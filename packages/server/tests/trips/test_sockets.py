@@ -1,7 +1,10 @@
 """The trip socket: who receives what, and when it closes."""
 
+from unittest import mock
+
 import pytest
 from asgiref.sync import sync_to_async
+from redis import Redis, RedisError
 
 from maqadi.operations.leaving.services import end_all_bookings
 from maqadi.realtime.groups import CloseCode
@@ -80,6 +83,21 @@ async def test_user_of_another_line_receives_nothing(open_trip_socket, create_us
     first_output = await socket.receive_output(SOCKET_TIMEOUT_SECONDS)
 
     assert (first_output["type"], first_output["code"]) == ("websocket.close", 4403)
+
+
+async def test_reconnect_discards_a_plan_that_redis_failed_to_delete(
+    running, riders, open_trip_socket, set_time
+):
+    await sync_to_async(running.send_position)(DISTANT_POINT)
+    with mock.patch.object(Redis, "delete", side_effect=RedisError):
+        await sync_to_async(running.skip)(riders[0])
+    set_time("2027-01-10T07:00:05")
+    rider_socket = await open_trip_socket(riders[0])
+    driver_socket = await open_trip_socket(running.driver)
+
+    await driver_socket.send_json_to(build_position(running, DISTANT_POINT))
+
+    assert (await receive_progress(rider_socket))["position"] is None
 
 
 async def test_rider_cannot_send_a_position(running, riders, open_trip_socket):

@@ -25,6 +25,10 @@ from maqadi.trips.selectors.pickups import load_trip_pickups
 from maqadi.trips.services.locking import lock_trip
 
 NEAR_DISTANCE_METERS = 1000
+# A position recorded this long before the previous one, after this much silence, is not out of
+# order: the phone's clock was set back.
+CLOCK_SETBACK_SECONDS = 60
+CLOCK_SETBACK_SILENCE_SECONDS = 30
 
 
 @dataclass(frozen=True)
@@ -77,6 +81,18 @@ class TripTracker:
             self.source_json = (plan_json, estimator_json)
         return self.decoded
 
+    def is_clock_set_back(
+        self, estimator: TripEstimator, recorded_timestamp: float, current_timestamp: float
+    ) -> bool:
+        previous = estimator.last_position
+        if previous is None or previous.timestamp - recorded_timestamp < CLOCK_SETBACK_SECONDS:
+            return False
+        accepted = store.read_live_values(self.trip_id).last_position
+        return (
+            accepted is None
+            or current_timestamp - accepted.timestamp >= CLOCK_SETBACK_SILENCE_SECONDS
+        )
+
     def add_position(self, report: PositionReport) -> AcceptedPosition | None:
         """Filter and store `report`. Return None when it is dropped or the sender may not send."""
         plan, estimator = self.load_state()
@@ -85,6 +101,9 @@ class TripTracker:
         now = get_current_time()
         # A clock that runs ahead must not make every later position look out of order.
         recorded_timestamp = min(report.recorded_at or now, now).timestamp()
+        if self.is_clock_set_back(estimator, recorded_timestamp, now.timestamp()):
+            estimator = plan.build_estimator(None)
+            self.decoded = (plan, estimator)
         point = Point(report.lat, report.lng)
         is_accepted = estimator.add_position(Position(point, recorded_timestamp, report.accuracy))
         estimator_json = json.dumps([plan.signature, estimator.export_state()])

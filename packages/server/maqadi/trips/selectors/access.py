@@ -47,7 +47,7 @@ def filter_user_trips(user: User) -> QuerySet[Trip]:
 
 def find_running_trip(user: User) -> Trip | None:
     """Return the running trip that `user` drives, awaits or rides."""
-    trips = filter_trips().filter(status=TripStatus.RUNNING).order_by("-started_at")
+    trips = Trip.objects.filter(status=TripStatus.RUNNING).order_by("-started_at")
     if user.role == Role.DRIVER:
         return trips.filter(driver__user=user).first()
     return trips.filter(pickups__rider=user, pickups__status__in=ACTIVE_PICKUP_STATUSES).first()

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from django.conf import settings
-from django.db.models import Q, prefetch_related_objects
+from django.db.models import prefetch_related_objects
 from django.shortcuts import get_object_or_404
 
 from maqadi.accounts.models import User
@@ -16,9 +16,10 @@ from maqadi.trips.selectors.access import filter_driver_trips
 from maqadi.trips.selectors.pickups import LoadedTrip, load_pickups, load_trip_pickups
 from maqadi.trips.timetable import (
     ONE_DAY,
+    build_day_filter,
     build_today_filter,
-    compute_day_range,
     exclude_withdrawn_pickups,
+    get_trip_sort_key,
     is_trip_today,
 )
 
@@ -62,10 +63,8 @@ def build_trip_details(
 
 def list_driver_days(user: User) -> DriverDays:
     """Return the driver's trips that have riders or are running: running first, then by time."""
-    tomorrow_start, tomorrow_end = compute_day_range(get_city_date() + ONE_DAY)
     trips = filter_driver_trips(user).filter(
-        build_today_filter()
-        | Q(planned_start_at__gte=tomorrow_start, planned_start_at__lt=tomorrow_end)
+        build_today_filter() | build_day_filter(get_city_date() + ONE_DAY)
     )
     pickups_by_trip = load_pickups(list(trips))
     loaded_trips = [LoadedTrip(trip, pickups_by_trip[trip.id]) for trip in trips]
@@ -75,7 +74,7 @@ def list_driver_days(user: User) -> DriverDays:
             for detail in build_trip_details(loaded_trips)
             if detail.pickups or detail.trip.status == TripStatus.RUNNING
         ),
-        key=lambda item: (item.trip.status != TripStatus.RUNNING, item.trip.planned_start_at),
+        key=lambda detail: get_trip_sort_key(detail.trip),
     )
     return DriverDays(
         today=[detail for detail in details if is_trip_today(detail.trip)],

@@ -11,7 +11,7 @@ from maqadi.trips.live.progress import load_trip_progress
 from maqadi.trips.models import Pickup, PickupStatus, Trip, TripStatus
 from maqadi.trips.selectors.access import filter_current_subscriptions, filter_rider_trips
 from maqadi.trips.selectors.pickups import filter_trips, load_pickups
-from maqadi.trips.timetable import build_today_filter
+from maqadi.trips.timetable import build_today_filter, get_trip_sort_key
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,7 @@ def list_rider_trips(rider: User) -> list[RiderTrip]:
     trips = filter_trips().filter(build_today_filter(), line_id__in=line_ids)
     return sorted(
         build_rider_trips(rider, list(trips)),
-        key=lambda item: (item.trip.status != TripStatus.RUNNING, item.trip.planned_start_at),
+        key=lambda rider_trip: get_trip_sort_key(rider_trip.trip),
     )
 
 

@@ -8,7 +8,7 @@ from maqadi.accounts.search import SearchQuerySerializer
 from maqadi.common.fields import BoundedTextField, PointField, WholeNumberField
 from maqadi.lines.models import MAX_REASON_LENGTH
 from maqadi.trips.selectors.exceptions import TripException
-from maqadi.trips.selectors.staff import TripFilter
+from maqadi.trips.selectors.today import TripFilter
 from maqadi.trips.serializers.base import TripSummarySerializer
 from maqadi.trips.serializers.driver import DriverTripSerializer
 

@@ -10,7 +10,7 @@ from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, slice_page
 from maqadi.common.topics import Topic
 from maqadi.trips.models import Trip
-from maqadi.trips.selectors import staff
+from maqadi.trips.selectors import staff, today
 from maqadi.trips.selectors.pickups import LoadedTrip
 from maqadi.trips.serializers.staff import (
     StaffTripRowSerializer,
@@ -40,9 +40,9 @@ class TripListView(BaseStaffView):
     )
     def get(self, request: Request) -> Response:
         query = self.parse_query(TripFilterQuerySerializer)
-        keys = staff.list_today_keys(query.pop("filter"), **query)
+        keys = today.list_today_keys(query.pop("filter"), **query)
         page_keys, next_offset = slice_page(keys, **self.parse_query(PageQuerySerializer))
-        results = StaffTripRowSerializer(staff.load_trip_rows(page_keys), many=True).data
+        results = StaffTripRowSerializer(today.load_trip_rows(page_keys), many=True).data
         return Response({"results": results, "next_offset": next_offset})
 
 
@@ -51,18 +51,18 @@ class TripCountsView(BaseStaffView):
         operation_id="getStaffTripCounts", tags=[Topic.TRIPS], responses=TripCountsSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(TripCountsSerializer(staff.count_today_trips()).data)
+        return Response(TripCountsSerializer(today.count_today_trips()).data)
 
 
 class TripMapView(BaseStaffView):
     @extend_schema(
         operation_id="listMapTrips",
-        description=f"At most {staff.MAX_MAP_TRIP_COUNT} running trips, exceptions first.",
+        description=f"At most {today.MAX_MAP_TRIP_COUNT} running trips, exceptions first.",
         tags=[Topic.TRIPS],
         responses=StaffTripRowSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        return Response(StaffTripRowSerializer(staff.list_map_rows(), many=True).data)
+        return Response(StaffTripRowSerializer(today.list_map_rows(), many=True).data)
 
 
 class TripView(BaseStaffView):
