@@ -107,7 +107,7 @@ test("Call and Navigate use the next rider's phone and pickup", async ({ openApp
   const [{ phone, point }] = (await startNextTrip(server)).pickups;
   const driver = await openApp('driver', { position: null });
   await getButton(driver, 'اتصال').click();
-  await getButton(driver, 'الملاحة').click();
+  await getButton(driver, 'الاتجاهات').click();
 
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain(phone);
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'openNavigation'))).toContain(
@@ -192,4 +192,14 @@ test("tomorrow's pickups and phone numbers open offline after a restart", async 
   await getButton(driver, 'اتصال').click();
 
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain(phone);
+});
+
+test('the driver calls the operations team without a connection', async ({ openApp }) => {
+  const driver = await openApp('driver');
+  await expect(getButton(driver, 'ابدأ الرحلة')).toBeVisible();
+  await updateDevice(driver, { network: 'offline' });
+
+  await getButton(driver, 'اتصل بالعمليات').click();
+
+  expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain('+9647700000099');
 });

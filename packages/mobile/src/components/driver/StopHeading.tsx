@@ -7,6 +7,8 @@ import { AppText, Column, Row } from '../ui';
 // Longer titles, and any title on a narrow screen, use a smaller size to stay beside the controls.
 const MAX_LARGE_TITLE_LENGTH = 12;
 const MIN_LARGE_TITLE_WIDTH = 360;
+// A longer title takes the full width, and the note takes its position beside the controls.
+const MAX_INLINE_TITLE_LENGTH = 16;
 
 interface StopHeadingProps {
   eyebrow?: string;
@@ -24,19 +26,29 @@ export function StopHeading({ eyebrow, title, note, children }: StopHeadingProps
       {note}
     </AppText>
   );
+  const isStacked = title.length > MAX_INLINE_TITLE_LENGTH;
+  const titleText = (
+    <AppText
+      role="heading"
+      variant={isLarge ? 'display' : 'title'}
+      numberOfLines={isStacked ? 2 : 3}
+    >
+      {title}
+    </AppText>
+  );
+  const isNoteBelow = isNarrow && !isStacked;
   return (
     <Column gap="none">
       {!!eyebrow && <AppText color="textSecondary">{eyebrow}</AppText>}
+      {isStacked && titleText}
       <Row gap="sm">
         <Column flex={1} gap="none">
-          <AppText role="heading" variant={isLarge ? 'display' : 'title'} numberOfLines={3}>
-            {title}
-          </AppText>
-          {!isNarrow && noteText}
+          {!isStacked && titleText}
+          {!isNoteBelow && noteText}
         </Column>
         {children}
       </Row>
-      {isNarrow && noteText}
+      {isNoteBelow && noteText}
     </Column>
   );
 }

@@ -28,6 +28,7 @@ import type { DriverScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 import { spacing } from '../../theme';
 import { NotificationsButton } from '../shared/NotificationsButton';
+import { CallOperationsButton } from './CallOperationsButton';
 import { PickupSheet } from './PickupSheet';
 import { StartTripButton } from './StartTripButton';
 import { PermissionNotice } from './TrackingStatus';
@@ -111,7 +112,12 @@ export function DriverTodayScreen({ navigation }: DriverScreenProps<'DriverToday
     <Screen
       eyebrow={formatDate(today, { withWeekday: true })}
       title={t('driver.today.greeting', { name: user.firstName })}
-      headerAction={<NotificationsButton />}
+      headerAction={
+        <Row gap="sm">
+          <CallOperationsButton isIconOnly />
+          <NotificationsButton />
+        </Row>
+      }
       footer={footer}
       onRefresh={query.refetch}
     >

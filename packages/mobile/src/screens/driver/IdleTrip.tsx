@@ -15,6 +15,7 @@ import { formatCityDateTime, formatCityTime, getCityDate } from '../../helpers/c
 import { joinDetails } from '../../helpers/text';
 import { getServerTime } from '../../services/citySettings';
 import { t } from '../../strings';
+import { CallOperationsButton } from './CallOperationsButton';
 import { PickupSheet } from './PickupSheet';
 import { StartTripButton } from './StartTripButton';
 import { TripLayout } from './TripLayout';
@@ -67,6 +68,7 @@ export function IdleTrip({ trip, onEmergency }: { trip: DriverTrip; onEmergency:
           title={formatTripTitle(trip)}
         />
         <TripOutcome trip={trip} />
+        {trip.status !== 'scheduled' && <CallOperationsButton />}
         {canStart && (
           <Row>
             <StartTripButton trip={trip} />

@@ -25,7 +25,7 @@ interface PickupSheetProps {
 
 export function PickupSheet({ trip, riderId, marker, onClose }: PickupSheetProps) {
   const { timeZone } = useCity();
-  const dialNumber = useDialer();
+  const openDialer = useDialer();
   const openNavigation = useNavigationApp();
   const pickup = trip.pickups.find(candidate => candidate.riderId === riderId);
   if (!pickup) {
@@ -63,7 +63,7 @@ export function PickupSheet({ trip, riderId, marker, onClose }: PickupSheetProps
             variant="tinted"
             size="driver"
             flex={1}
-            onPress={() => dialNumber(pickup.phone)}
+            onPress={() => openDialer(pickup.phone)}
           />
         )}
         <Button

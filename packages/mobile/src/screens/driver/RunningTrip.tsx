@@ -1,14 +1,17 @@
 // A running trip: the current step, the other riders and End trip.
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 
 import type { DriverTrip, TripPickup } from '../../api';
+import { DriverAlert } from '../../components/driver/DriverAlert';
 import { formatTripProgress } from '../../components/driver/TripCards';
-import { AppText, Button, Notice, Row } from '../../components/ui';
+import { AppText, Button, Row } from '../../components/ui';
 import { useTrackingState } from '../../context/TripTrackingContext';
 import { findNextStep, listOtherPickups, listStepPickups } from '../../helpers/driverTrips';
 import { usePickupMarker } from '../../hooks/useDriverTrips';
 import { useNavigationApp } from '../../hooks/useNavigationApp';
 import { t } from '../../strings';
+import { CallOperationsButton } from './CallOperationsButton';
 import { EndTripSheet } from './EndTripSheet';
 import { PickupSheet } from './PickupSheet';
 import { StepPanel } from './StepPanel';
@@ -52,7 +55,12 @@ export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
         step={step}
         pickups={listOtherPickups(trip, step)}
         passedRiderIds={passedRiderIds}
-        listFooter={endButton}
+        listFooter={
+          <>
+            <CallOperationsButton />
+            {endButton}
+          </>
+        }
         onSelectRider={setSelectedRiderId}
         onEmergency={onEmergency}
       >
@@ -64,11 +72,12 @@ export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
         </Row>
         <PermissionNotice />
         {handoverPoint && (
-          <Notice
+          <DriverAlert
+            tone="accent"
+            icon={Navigation}
             title={t('driver.trip.handoverTitle')}
-            message={t('driver.trip.handoverMessage')}
             actionLabel={t('driver.trip.handoverAction')}
-            onAction={() => openNavigation(handoverPoint)}
+            onPress={() => openNavigation(handoverPoint)}
           />
         )}
         <StepPanel

@@ -52,7 +52,7 @@ function StopControl({ point, pickup }: { point: GeoPoint; pickup?: TripPickup }
 
 function RiderStep({ trip, marker, pickup }: StepProps & { pickup: TripPickup }) {
   const { timeZone } = useCity();
-  const dialNumber = useDialer();
+  const openDialer = useDialer();
   const eyebrow =
     trip.direction === 'home'
       ? t('driver.steps.dropoff')
@@ -71,7 +71,7 @@ function RiderStep({ trip, marker, pickup }: StepProps & { pickup: TripPickup })
           icon={Phone}
           label={t('driver.actions.call')}
           size="driver"
-          onPress={() => dialNumber(pickup.phone)}
+          onPress={() => openDialer(pickup.phone)}
         />
         <StopControl point={getStopPoint(trip, pickup)} pickup={pickup} />
       </StopHeading>

@@ -4,7 +4,8 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Notice, Row, StatusPill } from '../../components/ui';
+import { DriverAlert } from '../../components/driver/DriverAlert';
+import { Row, StatusPill } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
 import { useTrackingFeed, useTrackingState } from '../../context/TripTrackingContext';
 import { formatMinutes } from '../../helpers/durations';
@@ -65,13 +66,12 @@ export function PermissionNotice() {
   const { locationStatus } = useTrackingState();
   return (
     locationStatus === 'denied' && (
-      <Notice
+      <DriverAlert
         tone="danger"
         icon={MapPinOff}
         title={t('driver.permission.runningTitle')}
-        message={t('driver.permission.runningMessage')}
-        actionLabel={t('driver.permission.openSettings')}
-        onAction={() => void links.openSettings()}
+        actionLabel={t('driver.permission.runningAction')}
+        onPress={() => void links.openSettings()}
       />
     )
   );
