@@ -42,13 +42,13 @@ test('a driver who is busy at that time is refused beside the field', async ({ o
 test('a line whose driver is deactivated asks for a replacement', async ({ openApp }) => {
   const page = await openApp('staff');
   await openLine(page);
-  await getButton(page, 'حيدر كريم').click();
+  await getButton(page, /^حيدر كريم/).click();
   await getButton(page, 'أوقف السائق').click();
   await submitSheet(page, 'أوقف السائق');
   await getButton(page, 'أعد تفعيل السائق').waitFor();
   await goBack(page);
 
-  await expect(getButton(page, 'أسند بديلاً')).toBeVisible();
+  await expect(getButton(page, 'عيّن بديلاً')).toBeVisible();
 });
 
 test('a route is drawn by tapping the map', async ({ openApp }) => {
@@ -137,7 +137,7 @@ test("adding a rider's number makes that account staff", async ({ openApp }) => 
 
 test('a settled refund moves to the settled list', async ({ openApp }) => {
   const page = await openApp('staff');
-  await openMenuItem(page, 'المبالغ المستردة');
+  await openMenuItem(page, 'إعادة المبالغ');
   await getButton(page, 'سجّل الإعادة').click();
   await submitSheet(page, 'نعم، أُعيد المبلغ');
   await expect(getHeading(page, 'لا مبالغ تنتظر الإعادة')).toBeVisible();

@@ -39,9 +39,9 @@ test('a new installation', async ({ openApp, server }) => {
   await captureText(page, 'riders-empty', 'لا ركاب بعد');
   await goBack(page);
   await openMenuItem(page, 'السائقون والمركبات');
-  await captureText(page, 'drivers-empty', 'لا سائقين بعد');
+  await captureText(page, 'drivers-empty', 'لم تضف سائقاً بعد');
   await page.getByRole('radio', { name: 'المركبات' }).click();
-  await captureText(page, 'vehicles-empty', 'لا مركبات بعد');
+  await captureText(page, 'vehicles-empty', 'لم تضف مركبة بعد');
   await goBack(page);
   await openMenuItem(page, 'الخطوط والمقاعد');
   await getButton(page, 'أضف مركبة').click();
@@ -147,7 +147,7 @@ test('drivers and vehicles', async ({ openApp }) => {
   await submitSheet(page, 'أوقف السائق');
   await captureText(page, 'driver', 'تم الإيقاف', true);
   await getButton(page, 'المنصور').click();
-  await captureText(page, 'line-needs-driver', 'أسند بديلاً');
+  await captureText(page, 'line-needs-driver', 'عيّن بديلاً');
   await goBack(page);
   await goBack(page);
   await page.getByRole('radio', { name: 'المركبات' }).click();
@@ -205,7 +205,7 @@ test('riders', async ({ openApp }) => {
 
 test('refunds and staff accounts', async ({ openApp }) => {
   const page = await openApp('staff');
-  await openMenuItem(page, 'المبالغ المستردة');
+  await openMenuItem(page, 'إعادة المبالغ');
   await captureText(page, 'refunds', 'مرجع البوابة');
   await getButton(page, 'سجّل الإعادة').click();
   await captureText(page, 'refund-confirmation', 'هل أُعيد المبلغ؟');
@@ -237,7 +237,7 @@ test('a list and a record while loading and after an error', async ({ openApp, c
   await openMenuItem(page, 'الركاب');
   await capture(page, 'list-loading');
   await goBack(page);
-  await openMenuItem(page, 'المبالغ المستردة');
+  await openMenuItem(page, 'إعادة المبالغ');
   await captureText(page, 'list-error', 'تعذّر التحميل');
   await goBack(page);
   await openMenuItem(page, 'الخطوط والمقاعد');

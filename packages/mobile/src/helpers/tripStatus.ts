@@ -10,7 +10,8 @@ import type {
 } from '../api';
 import { t } from '../strings';
 import type { Tone } from '../theme';
-import { formatCityTime } from './cityTime';
+import { formatCityTime, getCityDate } from './cityTime';
+import { formatRelativeDate } from './dates';
 import { formatMinutes } from './durations';
 import { joinDetails } from './text';
 
@@ -73,6 +74,12 @@ export function formatTripProgress(row: StaffTripRow, timeZone: string): string 
   return row.status === 'finished' && row.finishedAt
     ? t('today.details.finishedAt', formatAt(row.finishedAt))
     : t('today.details.plannedAt', formatAt(row.plannedStartAt));
+}
+
+/** Null for a trip that is planned for `today`. */
+export function formatTripDay(row: StaffTripRow, today: string, timeZone: string): string | null {
+  const date = getCityDate(row.plannedStartAt, timeZone);
+  return date === today ? null : formatRelativeDate(date, today);
 }
 
 export function formatTripDetail(row: StaffTripRow, timeZone: string): string {

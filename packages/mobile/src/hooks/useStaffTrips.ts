@@ -18,6 +18,7 @@ import { useSocket } from '../context/useSocket';
 import { isTripOpen, type TripFilter } from '../helpers/tripStatus';
 import type { MutationCallbacks } from './mutationCallbacks';
 import { usePagedList } from './usePagedList';
+import { useSearchQuery } from './useSearchQuery';
 
 // A trip becomes overdue, late or stale without any write, so no change message announces it.
 const LIST_POLL_INTERVAL_MS = 15_000;
@@ -38,11 +39,20 @@ export function useFirstStaffTrips(filter: TripFilter, limit: number) {
   });
 }
 
-export function useStaffTrips(filter: TripFilter) {
-  return usePagedList(
-    listStaffTripsOptions({ query: { filter } }),
-    usePolling(LIST_POLL_INTERVAL_MS),
-  );
+export function useStaffTrips(filter: TripFilter, searchText: string) {
+  const search = useSearchQuery(searchText);
+  return usePagedList(listStaffTripsOptions({ query: { filter, search } }), {
+    ...usePolling(LIST_POLL_INTERVAL_MS),
+    keepsPreviousRows: true,
+  });
+}
+
+/** The line's trips of today and tomorrow. */
+export function useLineTrips(lineId: number) {
+  return useQuery({
+    ...listStaffTripsOptions({ query: { lineId, includesTomorrow: true } }),
+    ...usePolling(LIST_POLL_INTERVAL_MS),
+  });
 }
 
 export function useMapTrips() {

@@ -17,6 +17,7 @@ import { EditProfileScreen } from '../screens/shared/EditProfileScreen';
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { EmergencyAlertBar } from '../screens/staff/EmergencyAlertBar';
 import { AnnouncementScreen } from '../screens/staff/AnnouncementScreen';
+import { ClosedEmergenciesScreen } from '../screens/staff/ClosedEmergenciesScreen';
 import { ClosuresScreen } from '../screens/staff/ClosuresScreen';
 import { DriverFormScreen } from '../screens/staff/DriverFormScreen';
 import { EmergenciesScreen } from '../screens/staff/EmergenciesScreen';
@@ -91,6 +92,7 @@ export function StaffNavigator() {
         <Stack.Screen name="StaffTrip" component={StaffTripScreen} />
         <Stack.Screen name="TripsMap" component={TripsMapScreen} />
         <Stack.Screen name="TripSubstitution" component={TripSubstitutionScreen} />
+        <Stack.Screen name="ClosedEmergencies" component={ClosedEmergenciesScreen} />
         <Stack.Screen name="EmergencyDetail" component={EmergencyDetailScreen} />
         <Stack.Screen name="StaffSupportThread" component={StaffSupportThreadScreen} />
         <Stack.Screen name="Ratings" component={RatingsScreen} />

@@ -11,6 +11,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { TripFilter } from '../helpers/tripStatus';
+import type { LineFilter } from '../hooks/useLines';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -78,10 +79,11 @@ export type StaffStackParams = SharedStackParams & {
   StaffTrip: { tripId: number };
   TripsMap: undefined;
   TripSubstitution: { tripId: number };
+  ClosedEmergencies: undefined;
   EmergencyDetail: { emergencyId: string };
   StaffSupportThread: { threadId: number };
   Ratings: { lineId?: number; driverId?: number } | undefined;
-  Lines: undefined;
+  Lines: { subset: LineFilter } | undefined;
   LineDetail: { lineId: number };
   LineForm: { lineId?: number } | undefined;
   LineRoute: { lineId: number; direction: 'to_dest' | 'home' };

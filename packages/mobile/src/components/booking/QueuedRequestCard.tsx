@@ -4,7 +4,8 @@ import { formatRequestRoute } from '../../helpers/requestProgress';
 import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
-import { AppText, Avatar, Card, Column, Row, StatusPill } from '../ui';
+import { PillHeading } from '../management/PillHeading';
+import { AppText, Avatar, Card, Row, StatusPill } from '../ui';
 import { useDateTimeFormatter } from './useDateTimeFormatter';
 
 function QueueStatus({ request }: { request: StaffSeatRequest }) {
@@ -31,13 +32,11 @@ export function QueuedRequestCard({ request, onPress }: QueuedRequestCardProps) 
     <Card gap="sm" onPress={onPress}>
       <Row>
         <Avatar name={rider.fullName} />
-        <Column flex={1} gap="none">
-          <AppText variant="heading">{rider.fullName}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatDateTime(request.createdAt)}
-          </AppText>
-        </Column>
-        <QueueStatus request={request} />
+        <PillHeading
+          title={rider.fullName}
+          detail={formatDateTime(request.createdAt)}
+          pill={<QueueStatus request={request} />}
+        />
       </Row>
       <AppText variant="caption">
         {joinDetails(

@@ -4,18 +4,21 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
+import UserRound from 'lucide-react-native/icons/user-round';
 
 import type { Point, StaffEmergency } from '../../api';
 import { formatDistance } from '../../helpers/numbers';
 import { formatPhone, isolateLeftToRight, joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
-import { DetailRow, IconButton, ListCard, Plate } from '../ui';
+import { Column, DetailRow, IconButton, ListCard, ListRow, Plate, Row } from '../ui';
 
 interface EmergencyDetailsProps {
   emergency: StaffEmergency;
   onCall: (phone: string) => void;
   onOpenPosition: (position: Point) => void;
   onOpenTrip: (tripId: number) => void;
+  onOpenRider: (riderId: string) => void;
+  onOpenDriver: (driverId: number) => void;
 }
 
 export function EmergencyDetails({
@@ -23,7 +26,10 @@ export function EmergencyDetails({
   onCall,
   onOpenPosition,
   onOpenTrip,
+  onOpenRider,
+  onOpenDriver,
 }: EmergencyDetailsProps) {
+  const isRider = reporter.role === 'rider';
   return (
     <ListCard>
       {!!reporter.phone && (
@@ -52,19 +58,25 @@ export function EmergencyDetails({
         value={trip?.lineName ?? t('emergencies.staff.noTrip')}
         onPress={trip ? () => onOpenTrip(trip.id) : undefined}
       />
-      {driver && reporter.role === 'rider' && (
-        <DetailRow
-          icon={IdCard}
-          label={t('emergencies.staff.driverNotTold')}
-          value={driver.displayName}
-          trailing={
+      {driver && (
+        <Row gap="sm">
+          <Column flex={1}>
+            <DetailRow
+              icon={IdCard}
+              label={t(isRider ? 'emergencies.staff.driverNotTold' : 'fleet.drivers.label')}
+              value={driver.displayName}
+              hasChevron={!isRider}
+              onPress={() => onOpenDriver(driver.id)}
+            />
+          </Column>
+          {isRider && (
             <IconButton
               icon={Phone}
               label={t('emergencies.staff.callDriver')}
               onPress={() => onCall(driver.phone)}
             />
-          }
-        />
+          )}
+        </Row>
       )}
       {vehicle && (
         <DetailRow
@@ -72,6 +84,13 @@ export function EmergencyDetails({
           label={joinDetails(t('emergencies.staff.vehicle'), vehicle.colour)}
           value={vehicle.model}
           trailing={<Plate plate={vehicle.plate} />}
+        />
+      )}
+      {isRider && !!reporter.phone && (
+        <ListRow
+          icon={UserRound}
+          title={t('riders.detail.title')}
+          onPress={() => onOpenRider(reporter.id)}
         />
       )}
     </ListCard>

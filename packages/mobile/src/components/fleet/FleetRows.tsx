@@ -33,7 +33,7 @@ export function DriverRow({ driver, onPress }: DriverRowProps) {
       leading={<Avatar name={driver.displayName} />}
       title={driver.displayName}
       subtitle={driver.lines ? describeLines(driver.lines) : null}
-      trailing={<DriverStatusPill driver={driver} />}
+      trailing={!(driver.isActive && driver.isVerified) && <DriverStatusPill driver={driver} />}
       onPress={onPress}
     />
   );

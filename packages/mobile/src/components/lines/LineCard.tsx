@@ -6,16 +6,17 @@ import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatWeekdays } from '../../helpers/weekdays';
 import { t } from '../../strings';
-import { AppText, Card, Column, ListRow, ProgressBar, Row, StatusPill } from '../ui';
+import { PillHeading } from '../management/PillHeading';
+import { AppText, Card, Column, ProgressBar, Row, StatusPill } from '../ui';
 
 export function LineCard({ line, onPress }: { line: StaffLine; onPress: () => void }) {
   const { occupiedSeatCount: occupied, capacity } = line;
   return (
     <Card onPress={onPress}>
-      <ListRow
+      <PillHeading
         title={line.name}
-        subtitle={joinDetails(formatRideTimes(line), formatWeekdays(line.operatingDays))}
-        trailing={<LineStatusPill line={line} />}
+        detail={joinDetails(formatRideTimes(line), formatWeekdays(line.operatingDays))}
+        pill={<LineStatusPill line={line} />}
       />
       <ProgressBar progress={occupied / capacity} label={t('lines.occupancyLabel')} />
       <Row>

@@ -60,9 +60,10 @@ interface RatingCardProps {
   rating: StaffRating;
   now: number;
   timeZone: string;
+  onOpenRider: () => void;
 }
 
-export function RatingCard({ rating, now, timeZone }: RatingCardProps) {
+export function RatingCard({ rating, now, timeZone, onOpenRider }: RatingCardProps) {
   const starTotal = RATING_CRITERIA.reduce((total, criterion) => total + rating[criterion], 0);
   return (
     <Card gap="sm">
@@ -70,6 +71,7 @@ export function RatingCard({ rating, now, timeZone }: RatingCardProps) {
         title={rating.riderName || t('ratings.staff.deletedRider')}
         subtitle={joinDetails(rating.lineName, rating.driverName)}
         trailing={<StarScore score={starTotal / RATING_CRITERIA.length} />}
+        onPress={rating.riderName ? onOpenRider : undefined}
       />
       {(rating.comment !== '' || rating.hasPhoto) && (
         <Row align="flex-start" justify="space-between">

@@ -2,25 +2,26 @@
 
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import Phone from 'lucide-react-native/icons/phone';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import type { PickupProgress, PickupStatus, StaffTrip, TripPickup } from '../../api';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useCity } from '../../context/CityContext';
 import { formatCityTime } from '../../helpers/cityTime';
 import { joinDetails } from '../../helpers/text';
 import { isPickupUnresolved, isTripOpen } from '../../helpers/tripStatus';
 import { t } from '../../strings';
 import { radius, spacing, type Tone, TONE_COLORS } from '../../theme';
+import { CallButton } from '../management/CallButton';
 import {
   AppText,
   Column,
   createThemedStyles,
   Icon,
-  IconButton,
   type IconComponent,
   Row,
+  Touchable,
 } from '../ui';
 
 const NODES: Record<PickupStatus, { tone: Tone; icon?: IconComponent }> = {
@@ -71,11 +72,11 @@ function formatEvents(pickup: TripPickup, timeZone: string): string[] {
 
 interface PickupTimelineProps {
   trip: StaffTrip;
-  timeZone: string;
-  onCall: (phone: string) => void;
+  onOpenRider: (riderId: string) => void;
 }
 
-export function PickupTimeline({ trip, timeZone, onCall }: PickupTimelineProps) {
+export function PickupTimeline({ trip, onOpenRider }: PickupTimelineProps) {
+  const { timeZone } = useCity();
   const styles = useStyles();
   const { colors } = useAppearance();
   return (
@@ -103,7 +104,11 @@ export function PickupTimeline({ trip, timeZone, onCall }: PickupTimelineProps) 
               </View>
               {!isLast && <View style={styles.connector} />}
             </Column>
-            <Column flex={1} gap="none" style={!isLast && styles.spacedText}>
+            <Touchable
+              disabled={!pickup.phone}
+              onPress={() => onOpenRider(pickup.riderId)}
+              style={[styles.text, !isLast && styles.spacedText]}
+            >
               <AppText variant="label">{pickup.fullName}</AppText>
               <AppText variant="caption" color="textSecondary">
                 {joinDetails(
@@ -117,14 +122,9 @@ export function PickupTimeline({ trip, timeZone, onCall }: PickupTimelineProps) 
                   {history}
                 </AppText>
               )}
-            </Column>
+            </Touchable>
             <View>
-              <IconButton
-                icon={Phone}
-                label={t('today.trip.callPerson', { name: pickup.fullName })}
-                variant="plain"
-                onPress={() => onCall(pickup.phone)}
-              />
+              <CallButton name={pickup.fullName} phone={pickup.phone} variant="plain" />
             </View>
           </Row>
         );
@@ -142,5 +142,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.full,
   },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
+  text: { flex: 1 },
   spacedText: { paddingBottom: spacing.lg },
 }));

@@ -1,34 +1,34 @@
 // One trip in staff's lists: its line, one fact and its status.
 
 import type { StaffTripRow } from '../../api';
-import { describeTripStatus, formatTripDetail } from '../../helpers/tripStatus';
-import { AppText, Column, Row, StatusPill, Touchable } from '../ui';
-import { StyleSheet } from 'react-native';
-import { touchTarget } from '../../theme';
+import { useCity } from '../../context/CityContext';
+import { joinDetails } from '../../helpers/text';
+import {
+  describeTripStatus,
+  formatTripDay,
+  formatTripDetail,
+  formatTripProgress,
+} from '../../helpers/tripStatus';
+import { t } from '../../strings';
+import { PillHeading } from '../management/PillHeading';
+import { StatusPill, Touchable } from '../ui';
 
 interface TripRowProps {
   row: StaffTripRow;
-  timeZone: string;
+  /** True on the line's own screen, where the direction and the day are the title. */
+  isLineNameHidden?: boolean;
   onPress?: () => void;
 }
 
-export function TripRow({ row, timeZone, onPress }: TripRowProps) {
-  // The pill wraps under the text on a narrow screen instead of squeezing the line's name.
-  const content = (
-    <Row gap="xs" justify="space-between" isWrapping style={styles.row}>
-      <Column gap="none" style={styles.text}>
-        <AppText variant="label">{row.lineName}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatTripDetail(row, timeZone)}
-        </AppText>
-      </Column>
-      <StatusPill {...describeTripStatus(row)} />
-    </Row>
-  );
+export function TripRow({ row, isLineNameHidden, onPress }: TripRowProps) {
+  const { today, timeZone } = useCity();
+  const day = formatTripDay(row, today, timeZone);
+  const texts = isLineNameHidden
+    ? {
+        title: joinDetails(t(`driver.directions.${row.direction}`), day ?? t('common.time.today')),
+        detail: joinDetails(row.driverName, formatTripProgress(row, timeZone)),
+      }
+    : { title: row.lineName, detail: joinDetails(day, formatTripDetail(row, timeZone)) };
+  const content = <PillHeading {...texts} pill={<StatusPill {...describeTripStatus(row)} />} />;
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: touchTarget.minimum },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
-});

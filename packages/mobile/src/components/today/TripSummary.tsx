@@ -1,44 +1,39 @@
 // The top of staff's trip sheet: the line, the status, what to do about it, and who drives.
 
-import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet } from 'react-native';
 
 import type { StaffTrip, StaffTripRow } from '../../api';
+import { useCity } from '../../context/CityContext';
 import { joinDetails } from '../../helpers/text';
-import { describeTripStatus, EXCEPTION_TONES, formatTripProgress } from '../../helpers/tripStatus';
-import { t } from '../../strings';
 import {
-  AppText,
-  Avatar,
-  Column,
-  Divider,
-  IconButton,
-  Notice,
-  Plate,
-  Row,
-  StatusPill,
-} from '../ui';
+  describeTripStatus,
+  EXCEPTION_TONES,
+  formatTripDay,
+  formatTripProgress,
+} from '../../helpers/tripStatus';
+import { t } from '../../strings';
+import { CallButton } from '../management/CallButton';
+import { AppText, Avatar, Column, Divider, Notice, Plate, Row, StatusPill, Touchable } from '../ui';
 
 interface TripSummaryProps {
   trip: StaffTrip;
   row: StaffTripRow;
-  timeZone: string;
-  onCall: (phone: string) => void;
+  onOpenDriver: (driverId: number) => void;
 }
 
-function TripCrew({ trip, onCall }: Pick<TripSummaryProps, 'trip' | 'onCall'>) {
+function TripCrew({ trip, onOpenDriver }: Omit<TripSummaryProps, 'row'>) {
   const { driver, vehicle } = trip;
-  const phone = driver?.phone;
-  return (
+  const content = (
     <Row>
       {driver && <Avatar name={driver.displayName} />}
       <Row flex={1} gap="xs" justify="space-between" isWrapping>
-        <Column gap="none">
+        <Column gap="none" style={styles.names}>
           <AppText variant="label" weight="semibold">
             {driver?.displayName ?? t('today.trip.noDriver')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(
-              trip.isSubstituted ? t('today.trip.substitute') : null,
+              trip.isSubstituted && t('today.trip.substitute'),
               vehicle?.model,
               vehicle?.colour,
             )}
@@ -46,25 +41,30 @@ function TripCrew({ trip, onCall }: Pick<TripSummaryProps, 'trip' | 'onCall'>) {
         </Column>
         {vehicle && <Plate plate={vehicle.plate} />}
       </Row>
-      {!!phone && (
-        <IconButton
-          icon={Phone}
-          label={t('today.trip.callPerson', { name: driver.displayName })}
-          onPress={() => onCall(phone)}
-        />
-      )}
     </Row>
+  );
+  return driver ? (
+    <Row>
+      <Touchable onPress={() => onOpenDriver(driver.id)} style={styles.driver}>
+        {content}
+      </Touchable>
+      <CallButton name={driver.displayName} phone={driver.phone} />
+    </Row>
+  ) : (
+    content
   );
 }
 
-export function TripSummary({ trip, row, timeZone, onCall }: TripSummaryProps) {
+export function TripSummary({ trip, row, onOpenDriver }: TripSummaryProps) {
+  const { today, timeZone } = useCity();
   return (
     <>
       <Column gap="xs">
         <Row gap="xs" justify="space-between" isWrapping>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(
-              t(`liveTrip.directions.${trip.direction}`),
+              t(`driver.directions.${trip.direction}`),
+              formatTripDay(row, today, timeZone),
               formatTripProgress(row, timeZone),
             )}
           </AppText>
@@ -88,7 +88,9 @@ export function TripSummary({ trip, row, timeZone, onCall }: TripSummaryProps) {
         />
       )}
       <Divider />
-      <TripCrew trip={trip} onCall={onCall} />
+      <TripCrew trip={trip} onOpenDriver={onOpenDriver} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ driver: { flex: 1 }, names: { flexShrink: 1 } });

@@ -1,7 +1,6 @@
-// The live map and list of reports that are not closed, and the archive of closed ones.
+// The live map and list of reports that are not closed.
 import Archive from 'lucide-react-native/icons/archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useEffect, useState } from 'react';
 
 import type { StaffEmergency } from '../../api';
 import { EmergencyCard } from '../../components/emergencies/EmergencyCard';
@@ -9,55 +8,18 @@ import { EmergencyMap } from '../../components/emergencies/EmergencyMap';
 import {
   AppText,
   Button,
-  EmptyState,
   ListRow,
   ListSkeleton,
   MapSheetLayout,
-  PaginatedList,
   QueryState,
   Row,
-  Screen,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { useClosedEmergencies, useUnclosedEmergencies } from '../../hooks/useEmergencies';
+import { useUnclosedEmergencies } from '../../hooks/useEmergencies';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 import { EmergencyActions } from './EmergencyActions';
-
-interface ListProps {
-  onOpen: (emergencyId: string) => void;
-  onSwitchList: () => void;
-}
-
-function ClosedEmergencies({ onOpen, onSwitchList }: ListProps) {
-  const query = useClosedEmergencies();
-  const { timeZone } = useCity();
-  const now = useServerTime();
-  return (
-    <Screen title={t('emergencies.staff.closedList')} onBack={onSwitchList} isScrollable={false}>
-      <PaginatedList
-        query={query}
-        getKey={emergency => emergency.id}
-        renderItem={emergency => (
-          <EmergencyCard
-            emergency={emergency}
-            now={now}
-            timeZone={timeZone}
-            onPress={() => onOpen(emergency.id)}
-          />
-        )}
-        empty={
-          <EmptyState
-            illustration="shield"
-            title={t('emergencies.staff.closedEmptyTitle')}
-            message={t('emergencies.staff.closedEmptyMessage')}
-          />
-        }
-      />
-    </Screen>
-  );
-}
 
 function LiveEmergencyCard({
   emergency,
@@ -79,20 +41,22 @@ function LiveEmergencyCard({
   );
 }
 
-function UnclosedEmergencies({ onOpen, onSwitchList }: ListProps) {
+export function EmergenciesScreen({ navigation }: StaffScreenProps<'Emergencies'>) {
+  const openEmergency = (emergencyId: string) =>
+    navigation.navigate('EmergencyDetail', { emergencyId });
   const query = useUnclosedEmergencies();
   const emergencies = query.data?.pages.flatMap(page => page.results) ?? [];
   const cards = emergencies.map(emergency => (
     <LiveEmergencyCard
       key={emergency.id}
       emergency={emergency}
-      onPress={() => onOpen(emergency.id)}
+      onPress={() => openEmergency(emergency.id)}
     />
   ));
   return (
     <MapSheetLayout
       renderMap={padding => (
-        <EmergencyMap emergencies={emergencies} padding={padding} onMarkerPress={onOpen} />
+        <EmergencyMap emergencies={emergencies} padding={padding} onMarkerPress={openEmergency} />
       )}
       summary={
         <>
@@ -105,7 +69,7 @@ function UnclosedEmergencies({ onOpen, onSwitchList }: ListProps) {
               icon={Archive}
               variant="secondary"
               size="small"
-              onPress={onSwitchList}
+              onPress={() => navigation.navigate('ClosedEmergencies')}
             />
           </Row>
           <QueryState query={query} skeleton={<ListSkeleton rowCount={1} />}>
@@ -131,19 +95,6 @@ function UnclosedEmergencies({ onOpen, onSwitchList }: ListProps) {
           )}
         </>
       }
-    />
-  );
-}
-
-export function EmergenciesScreen({ navigation }: StaffScreenProps<'Emergencies'>) {
-  const [showsClosed, setShowsClosed] = useState(false);
-  // The tab always opens on the live list.
-  useEffect(() => navigation.addListener('tabPress', () => setShowsClosed(false)), [navigation]);
-  const List = showsClosed ? ClosedEmergencies : UnclosedEmergencies;
-  return (
-    <List
-      onOpen={emergencyId => navigation.navigate('EmergencyDetail', { emergencyId })}
-      onSwitchList={() => setShowsClosed(!showsClosed)}
     />
   );
 }

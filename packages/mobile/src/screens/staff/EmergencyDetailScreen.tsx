@@ -76,6 +76,8 @@ export function EmergencyDetailScreen({ navigation, route }: StaffScreenProps<'E
               onCall={openDialer}
               onOpenPosition={position => void links.openNavigation(position).catch(showErrorToast)}
               onOpenTrip={tripId => navigation.navigate('StaffTrip', { tripId })}
+              onOpenRider={riderId => navigation.navigate('RiderDetail', { riderId })}
+              onOpenDriver={driverId => navigation.navigate('DriverForm', { driverId })}
             />
             {emergency.status !== 'open' && (
               <ChangeHistory subject="emergency" recordId={emergency.id} />

@@ -1,4 +1,4 @@
-// One line for staff: its seats and riders, assignment, routes, history and deactivation.
+// One line for staff: its trips, seats and riders, assignment, routes, history and deactivation.
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -30,6 +30,7 @@ import { useLineSeats } from '../../hooks/useSeating';
 import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { ERROR_TEXTS, t } from '../../strings';
 import { LineSeats } from './management/LineSeats';
+import { LineTrips } from './management/LineTrips';
 
 const DIRECTIONS = ['to_dest', 'home'] as const;
 
@@ -67,6 +68,7 @@ export function LineDetailScreen({ navigation, route }: StaffScreenProps<'LineDe
               onPress={() => navigation.navigate('Ratings', { lineId })}
             />
           </Row>
+          <LineTrips lineId={lineId} />
           <LineSeats line={line} query={seatsQuery} />
           <SectionTitle title={t('lines.form.assignment')} />
           <ListCard>

@@ -2,23 +2,21 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import type { LineCounts } from '../../api';
 import { LineCard } from '../../components/lines/LineCard';
 import { NoSearchResults } from '../../components/management/NoSearchResults';
 import {
   Button,
-  Card,
   CountTile,
   EmptyState,
   PaginatedList,
   Row,
   Screen,
   SearchField,
-  Stepper,
 } from '../../components/ui';
 import { type LineFilter, useLineCounts, useLines } from '../../hooks/useLines';
 import type { StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
+import { SetupGuide } from './management/SetupGuide';
 
 const SUBSET_COUNT_KEYS = [
   ['active', 'activeCount'],
@@ -27,8 +25,8 @@ const SUBSET_COUNT_KEYS = [
   ['inactive', 'inactiveCount'],
 ] as const;
 
-export function LinesScreen({ navigation }: StaffScreenProps<'Lines'>) {
-  const [subset, setSubset] = useState<LineFilter>('active');
+export function LinesScreen({ navigation, route }: StaffScreenProps<'Lines'>) {
+  const [subset, setSubset] = useState<LineFilter>(route.params?.subset ?? 'active');
   const [searchText, setSearchText] = useState('');
   const { data: counts } = useLineCounts();
   const lines = useLines(searchText, subset);
@@ -90,56 +88,6 @@ export function LinesScreen({ navigation }: StaffScreenProps<'Lines'>) {
           )
         }
       />
-    </Screen>
-  );
-}
-
-interface SetupGuideProps {
-  counts: LineCounts;
-  onOpenForm: (routeName: 'VehicleForm' | 'DriverForm' | 'LineForm' | 'Fleet') => void;
-}
-
-function SetupGuide({ counts, onOpenForm }: SetupGuideProps) {
-  const lineStep = { name: 'line', routeName: 'LineForm', isDone: false } as const;
-  const steps = [
-    { name: 'vehicle', routeName: 'VehicleForm', isDone: counts.assignableVehicleCount > 0 },
-    { name: 'driver', routeName: 'DriverForm', isDone: counts.assignableDriverCount > 0 },
-    lineStep,
-  ] as const;
-  const currentStep = steps.find(step => !step.isDone) ?? lineStep;
-  return (
-    <Screen
-      title={t('lines.title')}
-      footer={
-        <>
-          <Button
-            label={t(`lines.setup.${currentStep.name}.title`)}
-            icon={Plus}
-            onPress={() => onOpenForm(currentStep.routeName)}
-          />
-          <Button
-            label={t('fleet.title')}
-            variant="plain"
-            size="small"
-            onPress={() => onOpenForm('Fleet')}
-          />
-        </>
-      }
-    >
-      <EmptyState
-        illustration="route"
-        title={t('lines.setup.title')}
-        message={t('lines.setup.message')}
-      />
-      <Card>
-        <Stepper
-          steps={steps.map(step => ({
-            title: t(`lines.setup.${step.name}.title`),
-            detail: t(`lines.setup.${step.name}.detail`),
-            state: step === currentStep ? 'current' : step.isDone ? 'done' : 'upcoming',
-          }))}
-        />
-      </Card>
     </Screen>
   );
 }

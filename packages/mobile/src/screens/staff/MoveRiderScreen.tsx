@@ -1,4 +1,5 @@
 // Moves a paid rider to another seat or line; the subscription's dates are kept.
+import { useNavigation } from '@react-navigation/native';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
@@ -22,7 +23,7 @@ import { useAssignmentDraft } from '../../hooks/useAssignmentDraft';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useStaffRequest } from '../../hooks/useRequestReview';
 import { useMoveRider } from '../../hooks/useSeating';
-import type { StaffScreenProps } from '../../navigation/parameters';
+import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 import { AssignmentForm } from './requestReview/AssignmentForm';
 
@@ -35,6 +36,7 @@ export function MoveRiderScreen({ route }: StaffScreenProps<'MoveRider'>) {
 }
 
 function MoveForm({ request }: { request: StaffSeatRequest }) {
+  const navigation = useNavigation<StaffNavigation>();
   const { rider, assignment } = request;
   const draft = useAssignmentDraft(request);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -95,6 +97,8 @@ function MoveForm({ request }: { request: StaffSeatRequest }) {
             illustration="seat"
             title={t('riders.move.noLinesTitle')}
             message={t('riders.move.noLinesMessage')}
+            actionLabel={t('lines.title')}
+            onAction={() => navigation.navigate('Lines')}
           />
         }
       />

@@ -1,4 +1,5 @@
 // Ratings for staff: the latest ones, averages per line and driver, or those of one line or driver.
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { AveragesCard, RatingCard, RatingGroupCard } from '../../components/ratings/RatingCards';
@@ -19,7 +20,7 @@ import {
   useRatings,
 } from '../../hooks/useRatings';
 import { useServerTime } from '../../hooks/useServerTime';
-import type { StaffScreenProps } from '../../navigation/parameters';
+import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 
 type RatingsView = RatingGrouping | 'latest';
@@ -38,6 +39,7 @@ const EMPTY_STATE = (
 );
 
 function RatingList({ filter, viewControl }: { filter: RatingFilter; viewControl?: ReactNode }) {
+  const navigation = useNavigation<StaffNavigation>();
   const query = useRatings(filter);
   const averages = useRatingAverages(filter).data;
   const { timeZone } = useCity();
@@ -59,7 +61,14 @@ function RatingList({ filter, viewControl }: { filter: RatingFilter; viewControl
             {averages && averages.ratingCount > 0 && <AveragesCard averages={averages} />}
           </>
         }
-        renderItem={rating => <RatingCard rating={rating} now={now} timeZone={timeZone} />}
+        renderItem={rating => (
+          <RatingCard
+            rating={rating}
+            now={now}
+            timeZone={timeZone}
+            onOpenRider={() => navigation.navigate('RiderDetail', { riderId: rating.riderId })}
+          />
+        )}
         empty={EMPTY_STATE}
       />
     </Screen>

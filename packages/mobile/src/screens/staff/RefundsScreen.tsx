@@ -1,4 +1,5 @@
 // The payments that are flagged for a refund, and marking them settled.
+import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState } from 'react';
@@ -27,6 +28,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { formatMoney } from '../../helpers/numbers';
 import { isolateLeftToRight, joinDetails } from '../../helpers/text';
 import { useRefunds, useSettleRefund } from '../../hooks/useRefunds';
+import type { StaffNavigation } from '../../navigation/parameters';
 import { t } from '../../strings';
 
 const TAB_OPTIONS = [
@@ -72,6 +74,7 @@ export function RefundsScreen() {
 
 function RefundCard({ refund, onAction }: { refund: Refund; onAction: () => void }) {
   const formatDateTime = useDateTimeFormatter();
+  const navigation = useNavigation<StaffNavigation>();
   const { clipboard } = useDevice();
 
   function copyReference(): void {
@@ -81,7 +84,11 @@ function RefundCard({ refund, onAction }: { refund: Refund; onAction: () => void
 
   return (
     <Card>
-      <PersonRow name={refund.rider.fullName} phone={refund.rider.phone} />
+      <PersonRow
+        name={refund.rider.fullName}
+        phone={refund.rider.phone}
+        onPress={() => navigation.navigate('RiderDetail', { riderId: refund.rider.id })}
+      />
       {refund.refundReason && (
         <Notice
           tone={refund.refundSettledAt ? 'neutral' : 'warning'}

@@ -1,5 +1,7 @@
 // Staff review one request: they assign a seat and a pickup, leave a note or reject it.
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
 import { useEffect, useState } from 'react';
 
 import type { StaffSeatRequest } from '../../api';
@@ -58,8 +60,8 @@ interface ReviewProps {
 }
 
 function Review({ request, navigation }: ReviewProps) {
-  const { rider } = request;
-  const isWaiting = isRequestOpen(request) && !request.assignment;
+  const { rider, assignment } = request;
+  const isWaiting = isRequestOpen(request) && !assignment;
   const draft = useAssignmentDraft(request);
   const guard = useUnsavedChangesGuard(isWaiting && draft.hasTypedText);
   const [openSheet, setOpenSheet] = useState<ReviewSheetName | null>(null);
@@ -74,6 +76,7 @@ function Review({ request, navigation }: ReviewProps) {
     onSuccess: () => finishReview(t('requests.review.assigned')),
   });
   const { body } = draft;
+  const hasNoLine = draft.candidatesQuery.isSuccess && !draft.candidate;
 
   return (
     <Screen
@@ -92,7 +95,16 @@ function Review({ request, navigation }: ReviewProps) {
           <>
             {isWaiting && <PickupSummary draft={draft} />}
             <Row>
-              {isWaiting && (
+              {isWaiting && hasNoLine && (
+                <Button
+                  flex={2}
+                  variant="tinted"
+                  icon={Plus}
+                  label={t('lines.add')}
+                  onPress={() => navigation.navigate('LineForm')}
+                />
+              )}
+              {isWaiting && !hasNoLine && (
                 <Button
                   flex={2}
                   label={
@@ -118,11 +130,12 @@ function Review({ request, navigation }: ReviewProps) {
     >
       <ListRow
         leading={<Avatar name={rider.fullName} />}
-        title={joinDetails(
-          rider.fullName,
+        title={rider.fullName}
+        subtitle={joinDetails(
           rider.riderType && t(`account.riderTypes.${rider.riderType}`),
+          formatRequestRoute(request),
+          formatRideTimes(request),
         )}
-        subtitle={joinDetails(formatRequestRoute(request), formatRideTimes(request))}
         onPress={() => navigation.navigate('RiderDetail', { riderId: rider.id })}
       />
       <StatusNotice request={request} />
@@ -150,6 +163,14 @@ function Review({ request, navigation }: ReviewProps) {
         </AssignmentForm>
       ) : (
         <RequestFacts request={request} />
+      )}
+      {assignment && (
+        <Button
+          variant="secondary"
+          icon={Route}
+          label={t('riders.detail.line')}
+          onPress={() => navigation.navigate('LineDetail', { lineId: assignment.line.id })}
+        />
       )}
       <ReviewSheets
         requestId={request.id}

@@ -1,45 +1,26 @@
-// One rider for staff: contact, paid periods, requests and payments.
+// One rider for staff: contact, paid periods, requests, payments and support threads.
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Route from 'lucide-react-native/icons/route';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 
-import type { PaidPeriod, Payment, RiderDetail } from '../../api';
-import { ReceiptCard, ReceiptStatus } from '../../components/booking/Receipts';
-import { RequestCard } from '../../components/booking/RequestCard';
+import type { PaidPeriod, RiderDetail } from '../../api';
 import { SubscriptionCard } from '../../components/booking/SubscriptionCard';
-import { useDateTimeFormatter } from '../../components/booking/useDateTimeFormatter';
 import { PersonRow } from '../../components/management/PersonRow';
 import { QueryScreen } from '../../components/management/QueryScreen';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  ListRow,
-  Notice,
-  PaginatedList,
-  Row,
-  Screen,
-  SegmentedControl,
-  Sheet,
-  StatusPill,
-} from '../../components/ui';
+import { Button, Column, Notice, Row, Screen, SegmentedControl } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { formatMoney } from '../../helpers/numbers';
-import { useRider, useRiderPayments, useRiderRequests } from '../../hooks/useRiders';
+import { useRider } from '../../hooks/useRiders';
 import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
+import { PaymentList, RequestList, ThreadList } from './management/RiderRecords';
 
-const TABS = ['requests', 'payments'] as const;
+const TABS = ['requests', 'payments', 'threads'] as const;
 const TAB_OPTIONS = TABS.map(value => ({ value, label: t(`riders.detail.${value}`) }));
-const UNPAID_TONES = { created: 'accent', failed: 'danger', expired: 'neutral' } as const;
+const RECORD_LISTS = { requests: RequestList, payments: PaymentList, threads: ThreadList };
 
 export function RiderDetailScreen({ route }: StaffScreenProps<'RiderDetail'>) {
   const { riderId } = route.params;
   const [tab, setTab] = useState<(typeof TABS)[number]>('requests');
-  const RecordList = tab === 'requests' ? RequestList : PaymentList;
+  const RecordList = RECORD_LISTS[tab];
   return (
     <QueryScreen title={t('riders.detail.title')} query={useRider(riderId)}>
       {rider => (
@@ -94,7 +75,6 @@ function PeriodCard({ period }: { period: PaidPeriod }) {
           flex={1}
           size="small"
           variant="tinted"
-          icon={ArrowLeftRight}
           label={t('riders.detail.move')}
           onPress={() => navigation.navigate('MoveRider', { requestId: period.requestId })}
         />
@@ -102,74 +82,10 @@ function PeriodCard({ period }: { period: PaidPeriod }) {
           flex={1}
           size="small"
           variant="secondary"
-          icon={Route}
           label={t('riders.detail.line')}
           onPress={() => navigation.push('LineDetail', { lineId: period.line.id })}
         />
       </Row>
     </Column>
-  );
-}
-
-interface RecordListProps {
-  riderId: string;
-  header: ReactNode;
-}
-
-function RequestList({ riderId, header }: RecordListProps) {
-  const navigation = useNavigation<StaffNavigation>();
-  return (
-    <PaginatedList
-      query={useRiderRequests(riderId)}
-      header={header}
-      getKey={request => request.id}
-      empty={<EmptyState illustration="requests" title={t('riders.detail.noRequests')} />}
-      renderItem={request => (
-        <RequestCard
-          request={request}
-          onPress={() => navigation.push('RequestReview', { requestId: request.id })}
-        />
-      )}
-    />
-  );
-}
-
-function PaymentList({ riderId, header }: RecordListProps) {
-  const formatDateTime = useDateTimeFormatter();
-  const [selectedPayment, setSelectedPayment] = useState<Payment | null>(null);
-  return (
-    <>
-      <PaginatedList
-        query={useRiderPayments(riderId)}
-        header={header}
-        getKey={payment => payment.id}
-        empty={<EmptyState illustration="payment" title={t('riders.detail.noPayments')} />}
-        renderItem={payment => (
-          <Card onPress={() => setSelectedPayment(payment)}>
-            <ListRow
-              icon={ReceiptText}
-              title={formatMoney(payment.amountIqd)}
-              subtitle={formatDateTime(payment.createdAt)}
-              trailing={<PaymentStatusPill payment={payment} />}
-            />
-          </Card>
-        )}
-      />
-      {selectedPayment && (
-        <Sheet isOpen onClose={() => setSelectedPayment(null)} title={t('riders.detail.payment')}>
-          <PaymentStatusPill payment={selectedPayment} />
-          <ReceiptCard payment={selectedPayment} />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-function PaymentStatusPill({ payment }: { payment: Payment }) {
-  const { status } = payment;
-  return status === 'succeeded' ? (
-    <ReceiptStatus payment={payment} />
-  ) : (
-    <StatusPill label={t(`riders.paymentStatuses.${status}`)} tone={UNPAID_TONES[status]} />
   );
 }

@@ -1,40 +1,35 @@
 // One trip for staff: the live map under a sheet with its status, driver and pickup timeline.
 
+import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState } from 'react';
 
 import type { StaffTrip } from '../../api';
+import { QueryScreen } from '../../components/management/QueryScreen';
 import { PickupTimeline } from '../../components/today/PickupTimeline';
 import { buildStopMarkers, buildVehicleMarkers } from '../../components/today/tripMarkers';
 import { TripSummary } from '../../components/today/TripSummary';
 import {
   AppText,
-  CardSkeleton,
   IconButton,
   MapSheetLayout,
   ProgressBar,
-  QueryState,
-  RowSkeleton,
-  Screen,
   SectionTitle,
 } from '../../components/ui';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useCity } from '../../context/CityContext';
 import { useDevice } from '../../context/DeviceContext';
 import { parseRouteShape } from '../../helpers/geometry';
 import { formatBoardedCount, isTripOpen, summarizeTrip } from '../../helpers/tripStatus';
-import { useDialer } from '../../hooks/useDialer';
 import { useIsStale } from '../../hooks/useIsStale';
 import { useLiveStaffTrip } from '../../hooks/useStaffTrips';
-import type { StaffScreenProps } from '../../navigation/parameters';
+import type { StaffNavigation, StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
 import { TripActions } from './today/TripActions';
 
-function TripView({ trip, onOpenLine }: { trip: StaffTrip; onOpenLine: () => void }) {
+function TripView({ trip }: { trip: StaffTrip }) {
+  const navigation = useNavigation<StaffNavigation>();
   const { Map } = useDevice();
   const { scheme } = useAppearance();
-  const { timeZone } = useCity();
-  const openDialer = useDialer();
   const row = summarizeTrip(trip, useIsStale(trip.progress));
   const route = useMemo(() => parseRouteShape(trip.routePolyline), [trip.routePolyline]);
   const stopMarkers = buildStopMarkers(trip);
@@ -67,11 +62,15 @@ function TripView({ trip, onOpenLine }: { trip: StaffTrip; onOpenLine: () => voi
       }
       summary={
         <>
-          <TripSummary trip={trip} row={row} timeZone={timeZone} onCall={openDialer} />
+          <TripSummary
+            trip={trip}
+            row={row}
+            onOpenDriver={driverId => navigation.navigate('DriverForm', { driverId })}
+          />
           <SectionTitle
             title={t(trip.direction === 'home' ? 'today.trip.dropoffs' : 'today.trip.pickups')}
             actionLabel={t('today.trip.openLine')}
-            onAction={onOpenLine}
+            onAction={() => navigation.navigate('LineDetail', { lineId: trip.lineId })}
           />
           <ProgressBar
             progress={row.boardedCount / Math.max(row.riderCount, 1)}
@@ -82,7 +81,10 @@ function TripView({ trip, onOpenLine }: { trip: StaffTrip; onOpenLine: () => voi
       footer={(isTripOpen(trip) || trip.canReopen) && <TripActions trip={trip} />}
     >
       {trip.pickups.length > 0 ? (
-        <PickupTimeline trip={trip} timeZone={timeZone} onCall={openDialer} />
+        <PickupTimeline
+          trip={trip}
+          onOpenRider={riderId => navigation.navigate('RiderDetail', { riderId })}
+        />
       ) : (
         <AppText color="textSecondary">{t('today.trip.noRiders')}</AppText>
       )}
@@ -90,31 +92,10 @@ function TripView({ trip, onOpenLine }: { trip: StaffTrip; onOpenLine: () => voi
   );
 }
 
-const SKELETON = (
-  <>
-    <CardSkeleton height={300} />
-    <RowSkeleton />
-    <RowSkeleton />
-  </>
-);
-
-export function StaffTripScreen({ navigation, route }: StaffScreenProps<'StaffTrip'>) {
-  const query = useLiveStaffTrip(route.params.tripId);
-  const trip = query.data;
-  if (!trip) {
-    return (
-      <Screen title={t('today.trip.title')}>
-        <QueryState query={query} skeleton={SKELETON}>
-          {() => null}
-        </QueryState>
-      </Screen>
-    );
-  }
+export function StaffTripScreen({ route }: StaffScreenProps<'StaffTrip'>) {
   return (
-    <TripView
-      key={trip.id}
-      trip={trip}
-      onOpenLine={() => navigation.navigate('LineDetail', { lineId: trip.lineId })}
-    />
+    <QueryScreen title={t('today.trip.title')} query={useLiveStaffTrip(route.params.tripId)}>
+      {trip => <TripView key={trip.id} trip={trip} />}
+    </QueryScreen>
   );
 }

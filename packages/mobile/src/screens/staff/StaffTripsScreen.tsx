@@ -1,8 +1,17 @@
-// All of today's trips, filtered by state, with exceptions first.
+// All of today's trips, filtered by state and searched by line or driver, with exceptions first.
 
+import { useState } from 'react';
+
+import { NoSearchResults } from '../../components/management/NoSearchResults';
 import { TripRow } from '../../components/today/TripRow';
-import { Card, ChoiceChips, EmptyState, PaginatedList, Screen } from '../../components/ui';
-import { useCity } from '../../context/CityContext';
+import {
+  Card,
+  ChoiceChips,
+  EmptyState,
+  PaginatedList,
+  Screen,
+  SearchField,
+} from '../../components/ui';
 import { useStaffTripCounts, useStaffTrips } from '../../hooks/useStaffTrips';
 import type { StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
@@ -11,9 +20,9 @@ const FILTERS = ['all', 'attention', 'running', 'scheduled', 'ended'] as const;
 
 export function StaffTripsScreen({ navigation, route }: StaffScreenProps<'StaffTrips'>) {
   const { filter } = route.params;
-  const { timeZone } = useCity();
   const counts = useStaffTripCounts().data;
-  const query = useStaffTrips(filter);
+  const [searchText, setSearchText] = useState('');
+  const query = useStaffTrips(filter, searchText);
   const options = FILTERS.map(value => {
     const label = t(`today.filters.${value}`);
     return {
@@ -27,27 +36,38 @@ export function StaffTripsScreen({ navigation, route }: StaffScreenProps<'StaffT
         query={query}
         getKey={row => row.id}
         header={
-          <ChoiceChips
-            label={t('today.filterLabel')}
-            options={options}
-            value={filter}
-            onChange={value => navigation.setParams({ filter: value })}
-            isScrollable
-          />
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('today.search')}
+            />
+            <ChoiceChips
+              label={t('today.filterLabel')}
+              options={options}
+              value={filter}
+              onChange={value => navigation.setParams({ filter: value })}
+              isScrollable
+            />
+          </>
         }
         renderItem={row => (
           <Card onPress={() => navigation.navigate('StaffTrip', { tripId: row.id })}>
-            <TripRow row={row} timeZone={timeZone} />
+            <TripRow row={row} />
           </Card>
         )}
         empty={
-          <EmptyState
-            illustration="shuttle"
-            title={t(`today.empty.${filter}.title`)}
-            message={t(`today.empty.${filter}.message`)}
-            actionLabel={filter === 'all' ? undefined : t('today.showAll')}
-            onAction={() => navigation.setParams({ filter: 'all' })}
-          />
+          searchText ? (
+            <NoSearchResults />
+          ) : (
+            <EmptyState
+              illustration="shuttle"
+              title={t(`today.empty.${filter}.title`)}
+              message={t(`today.empty.${filter}.message`)}
+              actionLabel={filter === 'all' ? undefined : t('today.showAll')}
+              onAction={() => navigation.setParams({ filter: 'all' })}
+            />
+          )
         }
       />
     </Screen>

@@ -10,7 +10,6 @@ import { QueryScreen } from '../../components/management/QueryScreen';
 import { UnsavedChangesSheet } from '../../components/shell/UnsavedChangesSheet';
 import { TripRow } from '../../components/today/TripRow';
 import { Button, Card, FormSwitchRow, Notice, Screen } from '../../components/ui';
-import { useCity } from '../../context/CityContext';
 import { substitutionSchema } from '../../helpers/tripSchemas';
 import { summarizeTrip } from '../../helpers/tripStatus';
 import { useEditorExit } from '../../hooks/useEditorExit';
@@ -23,7 +22,6 @@ const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 function SubstitutionForm({ trip }: { trip: StaffTrip }) {
   const navigation = useNavigation<StaffNavigation>();
-  const { timeZone } = useCity();
   const form = useForm({
     resolver: zodResolver(substitutionSchema),
     defaultValues: {
@@ -60,7 +58,7 @@ function SubstitutionForm({ trip }: { trip: StaffTrip }) {
       }
     >
       <Card>
-        <TripRow row={summarizeTrip(trip, trip.progress.isStale)} timeZone={timeZone} />
+        <TripRow row={summarizeTrip(trip, trip.progress.isStale)} />
       </Card>
       <DriverField
         valueText={driverName}

@@ -19,7 +19,6 @@ import {
   Screen,
 } from '../../components/ui';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useCity } from '../../context/CityContext';
 import { useDevice } from '../../context/DeviceContext';
 import { useMapTrips, useStaffTripCounts } from '../../hooks/useStaffTrips';
 import type { StaffScreenProps } from '../../navigation/parameters';
@@ -33,7 +32,6 @@ interface FleetMapProps {
 function FleetMap({ rows, onOpenTrip }: FleetMapProps) {
   const { Map } = useDevice();
   const { scheme } = useAppearance();
-  const { timeZone } = useCity();
   const runningCount = Math.max(useStaffTripCounts().data?.running ?? 0, rows.length);
   const markers = buildVehicleMarkers(rows);
   const points = markers.map(marker => marker.position);
@@ -76,7 +74,7 @@ function FleetMap({ rows, onOpenTrip }: FleetMapProps) {
           </Column>
           {selectedRow && (
             <Card onPress={() => onOpenTrip(selectedRow.id)}>
-              <TripRow row={selectedRow} timeZone={timeZone} />
+              <TripRow row={selectedRow} />
             </Card>
           )}
         </>
@@ -85,12 +83,7 @@ function FleetMap({ rows, onOpenTrip }: FleetMapProps) {
       {otherRows.length > 0 && (
         <ListCard>
           {otherRows.map(row => (
-            <TripRow
-              key={row.id}
-              row={row}
-              timeZone={timeZone}
-              onPress={() => onOpenTrip(row.id)}
-            />
+            <TripRow key={row.id} row={row} onPress={() => onOpenTrip(row.id)} />
           ))}
         </ListCard>
       )}

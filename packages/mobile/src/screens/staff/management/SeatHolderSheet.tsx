@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -122,6 +123,13 @@ export function SeatHolderSheet({ line, seatNumber, holder, onClose }: SeatHolde
             icon={ArrowLeftRight}
             label={t('riders.detail.move')}
             onPress={() => navigation.navigate('MoveRider', { requestId })}
+          />
+        )}
+        {holdExpiresAt !== null && (
+          <ActionTile
+            icon={ClipboardList}
+            label={t('lines.holder.request')}
+            onPress={() => navigation.navigate('RequestReview', { requestId })}
           />
         )}
         <ActionTile

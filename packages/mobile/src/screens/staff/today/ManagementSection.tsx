@@ -18,9 +18,9 @@ import type { StaffNavigation } from '../../../navigation/parameters';
 import { t } from '../../../strings';
 
 const TASKS = [
-  { key: 'setup', screen: 'Lines', icon: Bus, tone: 'accent' },
-  { key: 'assignment', screen: 'Lines', icon: TriangleAlert, tone: 'danger' },
-  { key: 'refunds', screen: 'Refunds', icon: HandCoins, tone: 'warning' },
+  { key: 'setup', icon: Bus, tone: 'accent' },
+  { key: 'assignment', icon: TriangleAlert, tone: 'danger' },
+  { key: 'refunds', icon: HandCoins, tone: 'warning' },
 ] as const;
 
 const MENU_ITEMS = [
@@ -42,11 +42,16 @@ export function ManagementSection() {
     assignment: unassignedLineCount > 0,
     refunds: refundCount > 0,
   };
+  const taskActions = {
+    setup: () => navigation.navigate('Lines'),
+    assignment: () => navigation.navigate('Lines', { subset: 'needs_assignment' }),
+    refunds: () => navigation.navigate('Refunds'),
+  };
   const badgeCounts: Record<string, number> = { lines: unassignedLineCount, refunds: refundCount };
   return (
     <>
-      {TASKS.filter(({ key }) => isTaskDue[key]).map(({ key, screen, icon, tone }) => (
-        <Card key={key} tone={tone} onPress={() => navigation.navigate(screen)}>
+      {TASKS.filter(({ key }) => isTaskDue[key]).map(({ key, icon, tone }) => (
+        <Card key={key} tone={tone} onPress={taskActions[key]}>
           <ListRow
             icon={icon}
             tone={tone}

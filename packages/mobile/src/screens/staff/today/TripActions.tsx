@@ -9,14 +9,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { StaffTrip } from '../../../api';
-import {
-  Button,
-  ConfirmationSheet,
-  FormTextField,
-  IconButton,
-  Notice,
-  Row,
-} from '../../../components/ui';
+import { Button, ConfirmationSheet, FormTextField, Notice, Row } from '../../../components/ui';
 import { cancellationSchema, MAX_CANCEL_NOTE_LENGTH } from '../../../helpers/tripSchemas';
 import { isPickupUnresolved, isTripOpen } from '../../../helpers/tripStatus';
 import { useCancelTrip, useFinishTrip, useReopenTrip } from '../../../hooks/useStaffTrips';
@@ -69,28 +62,22 @@ export function TripActions({ trip }: { trip: StaffTrip }) {
             onPress={() => navigation.navigate('TripSubstitution', path)}
             flex={1}
           />
-          {trip.status === 'running' ? (
-            <>
-              <Button
-                label={t('today.finish.action')}
-                variant="secondary"
-                onPress={() => openSheet('finish')}
-                flex={1}
-              />
-              <IconButton
-                icon={Ban}
-                label={t('today.cancel.action')}
-                onPress={() => openSheet('cancel')}
-              />
-            </>
-          ) : (
+          {trip.status === 'running' && (
             <Button
-              label={t('today.cancel.action')}
-              variant="dangerTinted"
-              onPress={() => openSheet('cancel')}
-              flex={1}
+              label={t('today.finish.shortAction')}
+              accessibleLabel={t('today.finish.action')}
+              variant="secondary"
+              onPress={() => openSheet('finish')}
             />
           )}
+          <Button
+            label={t(
+              trip.status === 'running' ? 'today.cancel.shortAction' : 'today.cancel.action',
+            )}
+            accessibleLabel={t('today.cancel.action')}
+            variant="dangerTinted"
+            onPress={() => openSheet('cancel')}
+          />
         </Row>
       )}
       {trip.canReopen && (

@@ -17,7 +17,6 @@ import {
   SectionTitle,
   TextLink,
 } from '../../../components/ui';
-import { useCity } from '../../../context/CityContext';
 import { useRequestQueueBadgeCount } from '../../../hooks/useBadgeCounts';
 import { useFirstStaffTrips } from '../../../hooks/useStaffTrips';
 import type { StaffNavigation } from '../../../navigation/parameters';
@@ -38,7 +37,6 @@ function chooseDefaultFilter(counts: TripCounts): SectionFilter {
 
 export function TripsSection({ counts }: { counts: TripCounts }) {
   const navigation = useNavigation<StaffNavigation>();
-  const { timeZone } = useCity();
   const requestCount = useRequestQueueBadgeCount();
   const [selectedFilter, setSelectedFilter] = useState<SectionFilter>();
   const filter = selectedFilter ?? chooseDefaultFilter(counts);
@@ -73,7 +71,6 @@ export function TripsSection({ counts }: { counts: TripCounts }) {
               <TripRow
                 key={row.id}
                 row={row}
-                timeZone={timeZone}
                 onPress={() => navigation.navigate('StaffTrip', { tripId: row.id })}
               />
             ))}
