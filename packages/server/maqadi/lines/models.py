@@ -7,7 +7,6 @@ from django.db import models
 from django.db.models import F, Q
 
 from maqadi.common.geometry import Point
-from maqadi.common.text import extract_first_name
 
 MAX_NAME_LENGTH = 80
 MAX_LINE_NAME_LENGTH = 170
@@ -49,10 +48,6 @@ class Driver(models.Model):
     @property
     def is_assignable(self) -> bool:
         return self.is_verified and self.is_active
-
-    @property
-    def first_name(self) -> str:
-        return extract_first_name(self.display_name)
 
 
 class Line(models.Model):

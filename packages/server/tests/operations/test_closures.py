@@ -29,9 +29,7 @@ def test_closure_cancels_only_that_date(staff_client):
 
 
 def test_closure_beyond_the_generated_trips_touches_none(staff_client):
-    LineFactory()
-
-    close_dates(staff_client, "2027-02-01")
+    close_dates(staff_client, "2027-02-01", line_id=LineFactory().id)
 
     assert not Trip.objects.exists()
 
@@ -84,13 +82,31 @@ def test_repeated_closure_is_refused(staff_client):
     assert get_error(close_dates(staff_client))[0] == "closure_exists"
 
 
-def test_removal_restores_the_trips_and_tells_the_riders(staff_client):
-    subscription = SubscriptionFactory()
+@pytest.mark.django_db(transaction=True)
+def test_closure_of_all_lines_cancels_their_trips(staff_client):
+    LineFactory.create_batch(2)
+
+    close_dates(staff_client)
+
+    assert get_trip_statuses("2027-01-11") == {"cancelled"}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_removal_restores_the_trips(staff_client):
+    LineFactory()
     (closure,) = close_dates(staff_client).json()
 
     staff_client.delete(f"/staff/closures/{closure['id']}")
 
     assert get_trip_statuses("2027-01-11") == {"scheduled"}
+
+
+def test_removal_tells_the_riders(staff_client):
+    subscription = SubscriptionFactory()
+    (closure,) = close_dates(staff_client).json()
+
+    staff_client.delete(f"/staff/closures/{closure['id']}")
+
     assert list_notification_types(subscription.rider) == ["line_closure", "line_reopened"]
 
 

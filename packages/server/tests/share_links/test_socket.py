@@ -53,7 +53,7 @@ async def test_snapshot_holds_only_the_allowed_fields(link, line, running, rider
             "updatedAt": "2027-01-10T04:00:00+00:00",
         },
         "etaMinutes": rider_progress["etaMinutes"],
-        "driverFirstName": line.driver.first_name,
+        "driverFirstName": "حيدر",
         "plate": line.vehicle.plate,
         "staleAt": "2027-01-10T04:01:30+00:00",
         "serverTime": "2027-01-10T04:00:00+00:00",

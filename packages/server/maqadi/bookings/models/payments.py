@@ -37,7 +37,7 @@ class Payment(models.Model):
     gateway_url = models.TextField()
     expires_at = models.DateTimeField()
     created_at = models.DateTimeField(default=get_current_time)
-    paid_at = models.DateTimeField(null=True)
+    paid_at = models.DateTimeField(null=True, db_index=True)
 
     refund_reason = models.CharField(max_length=20, choices=RefundReason, blank=True)
     refund_settled_at = models.DateTimeField(null=True)

@@ -14,12 +14,13 @@ from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_users
 from maqadi.operations.closures.errors import ClosureDateInvalidError, ClosureExistsError
 from maqadi.realtime.services import publish_change, publish_staff_change
-from maqadi.trips.services.generation import SERVICE_DAY_OFFSETS, sync_scheduled_trips
+from maqadi.trips.services.generation import list_service_dates, sync_scheduled_trips
 
 MAX_CLOSURE_DAY_COUNT = 31
 MAX_CLOSURE_LEAD = timedelta(days=365)
 
 
+@transaction.atomic
 def create_closures(
     *, line_id: int | None, first_date: date, last_date: date, reason: str
 ) -> list[Closure]:
@@ -27,20 +28,24 @@ def create_closures(
     _validate_range(first_date, last_date)
     line = None if line_id is None else Line.objects.get(id=line_id)
     dates = [first_date + timedelta(days=day) for day in range((last_date - first_date).days + 1)]
-    closures = _insert_closures(line, dates, reason)
+    results = [
+        Closure.objects.get_or_create(line=line, date=day, defaults={"reason": reason})
+        for day in dates
+    ]
+    closures = [closure for closure, is_created in results if is_created]
+    if not closures:
+        raise ClosureExistsError("Every date of the range is closed.", field="first_date")
+    _notify_riders(closures, NotificationType.LINE_CLOSURE, reason)
     _sync_trips(closures[0])
     return closures
 
 
+@transaction.atomic
 def delete_closure(closure_id: int) -> None:
-    with transaction.atomic():
-        closure = (
-            Closure.objects.select_related("line")
-            .select_for_update(of=["self"])
-            .get(id=closure_id, date__gte=get_city_date())
-        )
-        _notify_riders([closure], NotificationType.LINE_REOPENED)
-        closure.delete()
+    closures = Closure.objects.select_related("line").select_for_update(of=["self"])
+    closure = closures.get(id=closure_id, date__gte=get_city_date())
+    _notify_riders([closure], NotificationType.LINE_REOPENED)
+    closure.delete()
     _sync_trips(closure)
 
 
@@ -58,26 +63,15 @@ def _validate_range(first_date: date, last_date: date) -> None:
         )
 
 
-@transaction.atomic
-def _insert_closures(line: Line | None, dates: list[date], reason: str) -> list[Closure]:
-    results = [
-        Closure.objects.get_or_create(line=line, date=day, defaults={"reason": reason})
-        for day in dates
-    ]
-    closures = [closure for closure, is_created in results if is_created]
-    if not closures:
-        raise ClosureExistsError("Every date of the range is closed.", field="first_date")
-    _notify_riders(closures, NotificationType.LINE_CLOSURE, reason)
-    return closures
-
-
 def _sync_trips(first_closure: Closure) -> None:
-    """Update the trips that exist for the closure's date or a later one.
-
-    This follows the commit: one transaction over all lines would block every trip's start.
-    """
-    if (first_closure.date - get_city_date()).days in SERVICE_DAY_OFFSETS:
-        sync_scheduled_trips([first_closure.line_id] if first_closure.line_id else None)
+    """Update the scheduled trips, unless none has been generated for that date yet."""
+    if first_closure.date not in list_service_dates():
+        return
+    if first_closure.line_id:
+        sync_scheduled_trips([first_closure.line_id])
+    else:
+        # Locking the trips of all lines in this transaction would block every trip's start.
+        transaction.on_commit(sync_scheduled_trips)
 
 
 def _notify_riders(
