@@ -4,7 +4,8 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire, SourceMap, type SourceMapPayload } from 'node:module';
 import path from 'node:path';
 
-const APP_DIRECTORY = path.resolve(import.meta.dirname, '../packages/mobile');
+import { MOBILE_DIRECTORY } from './environment.mjs';
+
 const PLATFORMS = ['android', 'ios'] as const;
 const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin',
@@ -14,7 +15,7 @@ const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
 const REPORTED_PACKAGE_COUNT = 12;
 
 function findPackageDirectory(packageName: string): string {
-  const appRequire = createRequire(path.join(APP_DIRECTORY, 'index.js'));
+  const appRequire = createRequire(path.join(MOBILE_DIRECTORY, 'index.js'));
   return path.dirname(appRequire.resolve(`${packageName}/package.json`));
 }
 
@@ -31,7 +32,7 @@ function runMetro(platform: string, bundlePath: string): void {
   };
   const cliPath = path.join(findPackageDirectory('react-native'), 'cli.js');
   execFileSync(process.execPath, [cliPath, 'bundle', ...Object.entries(options).flat()], {
-    cwd: APP_DIRECTORY,
+    cwd: MOBILE_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
@@ -45,7 +46,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
 
 function assertNoDevelopmentSource(sourcePaths: string[]): void {
   const developmentPaths = sourcePaths.filter(sourcePath =>
-    /^(dev|tests)[\\/]/.test(path.relative(APP_DIRECTORY, sourcePath)),
+    /^(dev|tests)[\\/]/.test(path.relative(MOBILE_DIRECTORY, sourcePath)),
   );
   if (developmentPaths.length > 0) {
     throw new Error(
@@ -84,7 +85,7 @@ function printReport(
 
 /** Returns the size of the bytecode in KiB. */
 function buildPlatform(platform: string): number {
-  const outputDirectory = path.join(APP_DIRECTORY, 'dist', platform);
+  const outputDirectory = path.join(MOBILE_DIRECTORY, 'dist', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
   rmSync(outputDirectory, { recursive: true, force: true });

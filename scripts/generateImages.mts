@@ -7,11 +7,11 @@ import { type Browser, chromium } from '@playwright/test';
 import { BRAND_MARK_PATH } from '../packages/mobile/src/theme/brand';
 import { PALETTES } from '../packages/mobile/src/theme/colors';
 import { getLaunchOptions } from './chromium.mjs';
+import { MOBILE_DIRECTORY } from './environment.mjs';
 
-const APP_DIRECTORY = path.resolve(import.meta.dirname, '../packages/mobile');
-const DRAWABLE_DIRECTORY = path.join(APP_DIRECTORY, 'android/app/src/main/res/drawable');
-const IOS_IMAGE_DIRECTORY = path.join(APP_DIRECTORY, 'ios/Maqadi/Images.xcassets');
-const MARKER_DIRECTORY = path.join(APP_DIRECTORY, 'src/native/map/images');
+const DRAWABLE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'android/app/src/main/res/drawable');
+const IOS_IMAGE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'ios/Maqadi/Images.xcassets');
+const MARKER_DIRECTORY = path.join(MOBILE_DIRECTORY, 'src/native/map/images');
 const BRAND_MARK_SIZE = 48;
 const { accentFill, dangerFill, onFill, text, textSecondary, warning } = PALETTES.light;
 

@@ -46,7 +46,7 @@ export class ApiClient {
   }
 }
 
-export interface RecordedPush {
+interface RecordedPush {
   type: string;
   payload: Record<string, unknown>;
 }

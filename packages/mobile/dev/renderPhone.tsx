@@ -14,7 +14,7 @@ import { interceptTransports } from './device/transports';
 const DirectionalView = View as ComponentType<ViewProps & { dir?: 'rtl' }>;
 
 /** The bottom sheet's text input finds its native node through methods that the browser lacks. */
-function supportSheetTextInputs(): void {
+function polyfillSheetTextInputs(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
   });
@@ -30,7 +30,7 @@ function supportSheetTextInputs(): void {
 export function renderPhone(rootElement: HTMLElement): void {
   interceptTransports();
   installBackButton();
-  supportSheetTextInputs();
+  polyfillSheetTextInputs();
 
   createRoot(rootElement).render(
     <DirectionalView dir="rtl" style={{ flex: 1 }}>

@@ -2,7 +2,7 @@
 import type { NotificationData, NotificationsAdapter } from '../../src/services/device';
 import { getDeviceState, recordDeviceEvent, updateDeviceState, watchDeviceField } from './state';
 
-function takePendingTap(): NotificationData | null {
+function consumePendingTap(): NotificationData | null {
   const { pendingTap } = getDeviceState();
   updateDeviceState({ pendingTap: null });
   return pendingTap;
@@ -23,9 +23,9 @@ export const notifications: NotificationsAdapter = {
   subscribeToTaps: listener =>
     watchDeviceField('pendingTap', data => {
       if (data) {
-        takePendingTap();
+        consumePendingTap();
         listener(data);
       }
     }),
-  getInitialTap: async () => takePendingTap(),
+  getInitialTap: async () => consumePendingTap(),
 };

@@ -21,7 +21,7 @@ interface LeafletMarkerProps {
 }
 
 /** Returns the function that cancels the animation. */
-function glideMarker(layer: L.Marker, target: Coordinates): () => void {
+function animateMarker(layer: L.Marker, target: Coordinates): () => void {
   const origin = layer.getLatLng();
   const startTime = performance.now();
   let frameId = requestAnimationFrame(function drawFrame() {
@@ -62,7 +62,7 @@ export function LeafletMarker({ map, marker, colors, onPress }: LeafletMarkerPro
 
   useEffect(() => {
     if (kind === 'vehicle' && !matchMedia('(prefers-reduced-motion: reduce)').matches) {
-      return glideMarker(layer, { lat, lng });
+      return animateMarker(layer, { lat, lng });
     }
     layer.setLatLng([lat, lng]);
   }, [layer, kind, lat, lng]);

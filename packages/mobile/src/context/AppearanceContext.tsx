@@ -1,9 +1,10 @@
 // Resolves the light, dark or system preference to a palette.
 
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { type Colors, type ColorScheme, PALETTES } from '../theme';
+import { useRequiredContext } from './useRequiredContext';
 
 export type AppearancePreference = ColorScheme | 'system';
 
@@ -37,9 +38,5 @@ export function AppearanceProvider({
 }
 
 export function useAppearance(): Appearance {
-  const appearance = useContext(AppearanceContext);
-  if (!appearance) {
-    throw new Error('useAppearance requires an AppearanceProvider ancestor');
-  }
-  return appearance;
+  return useRequiredContext(AppearanceContext, 'AppearanceProvider');
 }

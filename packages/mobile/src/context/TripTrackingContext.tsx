@@ -46,10 +46,10 @@ export function TripTrackingProvider({ children }: PropsWithChildren) {
       if (message.type === 'trip_progress') {
         const { progress } = message;
         const updatedAt = progress.position ? Date.parse(progress.position.updatedAt) : 0;
-        setFeed(last => ({
-          ...last,
+        setFeed(previous => ({
+          ...previous,
           progress,
-          deliveredAt: Math.max(last.deliveredAt, updatedAt),
+          deliveredAt: Math.max(previous.deliveredAt, updatedAt),
         }));
       }
     },
@@ -58,10 +58,10 @@ export function TripTrackingProvider({ children }: PropsWithChildren) {
   });
 
   const locationStatus = useBackgroundLocation(tripId, async fix => {
-    setFeed(last => ({ ...last, position: { lat: fix.lat, lng: fix.lng } }));
+    setFeed(previous => ({ ...previous, position: { lat: fix.lat, lng: fix.lng } }));
     const outcome = tripId === null ? 'failed' : await sendPosition(tripId, fix, send);
     if (outcome === 'delivered') {
-      setFeed(last => ({ ...last, deliveredAt: getServerTime() }));
+      setFeed(previous => ({ ...previous, deliveredAt: getServerTime() }));
     } else if (outcome === 'refused') {
       invalidateTopics(queryClient, ['trips']);
     }

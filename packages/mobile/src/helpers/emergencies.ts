@@ -5,6 +5,7 @@ import type { Emergency, EmergencyStatus, StaffEmergency } from '../api';
 import { t } from '../strings';
 import type { Tone } from '../theme';
 import { countSecondsBetween, type Instant } from './cityTime';
+import { createTextSchema } from './fieldSchemas';
 
 const MAX_CLOSING_NOTE_LENGTH = 1000;
 /** How long the reporter's screen still says that a report was closed. */
@@ -19,11 +20,7 @@ export const EMERGENCY_TONES: Record<EmergencyStatus, Tone> = {
 };
 
 export const closingSchema = z.object({
-  note: z
-    .string()
-    .trim()
-    .min(1, t('emergencies.staff.closingNoteRequired'))
-    .max(MAX_CLOSING_NOTE_LENGTH, t('common.textTooLong', { maxLength: MAX_CLOSING_NOTE_LENGTH })),
+  note: createTextSchema(MAX_CLOSING_NOTE_LENGTH, t('emergencies.staff.closingNoteRequired')),
 });
 
 export function isRecentlyClosed({ closedAt }: Emergency, now: Instant): boolean {

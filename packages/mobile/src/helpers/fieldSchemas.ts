@@ -1,15 +1,18 @@
-// Validation of the text and number fields of the management forms.
+// Validation of the text and number fields that forms share.
 import { z } from 'zod';
 
 import { t } from '../strings';
 import { formatWholeNumber, parseWholeNumber } from './numbers';
 
 export function createOptionalTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, t('fleet.validation.tooLong', { maxLength }));
+  return z.string().trim().max(maxLength, t('common.textTooLong', { maxLength }));
 }
 
-export function createTextSchema(maxLength: number) {
-  return createOptionalTextSchema(maxLength).min(1, t('fleet.validation.required'));
+export function createTextSchema(
+  maxLength: number,
+  requiredMessage: string = t('fleet.validation.required'),
+) {
+  return createOptionalTextSchema(maxLength).min(1, requiredMessage);
 }
 
 /** Parses typed text in any digit script to a number within the inclusive range. */

@@ -9,7 +9,7 @@ import {
   createWholeNumberSchema,
 } from './fieldSchemas';
 import { MAX_NAME_LENGTH, MAX_SEAT_COUNT } from './fleetSchemas';
-import { pinSchema, refineRide } from './requestSchema';
+import { pinSchema, refineRide } from './rideSchemas';
 
 const MAX_LINE_NAME_LENGTH = 170;
 const MIN_PRICE_IQD = 1_000;

@@ -1,7 +1,7 @@
 // Chooses the screen that a notification opens.
 import type { Notification } from '../api';
 
-export interface NotificationTarget {
+interface NotificationTarget {
   name: string;
   params?: object;
 }

@@ -6,7 +6,7 @@ import { formatDate } from './dates';
 import { formatMinutes } from './durations';
 import { isolateLeftToRight, joinDetails } from './text';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   /** The sender's own text if there is one, otherwise the type's standard sentence. */
   message: string;

@@ -2,7 +2,7 @@
 import { t } from '../strings';
 import { addDays, countDaysBetween, formatDate, getWeekday } from './dates';
 
-export interface Period {
+interface Period {
   startDate: string;
   endDate: string;
 }

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { t } from '../strings';
+import { createOptionalTextSchema } from './fieldSchemas';
 
 export const RATING_CRITERIA = ['punctuality', 'conduct', 'cleanliness'] as const;
 export const STAR_COUNTS = [1, 2, 3, 4, 5] as const;
@@ -15,10 +16,7 @@ export const ratingSchema = z.object({
   punctuality: starCountSchema,
   conduct: starCountSchema,
   cleanliness: starCountSchema,
-  comment: z
-    .string()
-    .trim()
-    .max(MAX_COMMENT_LENGTH, t('common.textTooLong', { maxLength: MAX_COMMENT_LENGTH })),
+  comment: createOptionalTextSchema(MAX_COMMENT_LENGTH),
   photo: z.object({ uri: z.string(), name: z.string(), type: z.string() }).nullable(),
 });
 

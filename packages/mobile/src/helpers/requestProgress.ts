@@ -11,7 +11,7 @@ export const REQUEST_STEPS = [
   'active',
 ] as const;
 
-export type DisplayedStatus = SeatRequest['status'] | 'expired' | 'left';
+type DisplayedStatus = SeatRequest['status'] | 'expired' | 'left';
 
 export const STATUS_TONES: Record<DisplayedStatus, Tone> = {
   submitted: 'accent',
@@ -25,7 +25,7 @@ export const STATUS_TONES: Record<DisplayedStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export interface RequestStep {
+interface RequestStep {
   title: string;
   state: 'done' | 'current' | 'upcoming' | 'failed';
   /** When the request reached the step. */

@@ -1,8 +1,8 @@
 // Validation rules of the day and shift forms.
 import { z } from 'zod';
 
-import { ERROR_TEXTS, t } from '../strings';
-import { findRideTimesError } from './rideTimes';
+import { t } from '../strings';
+import { refineRideTimes } from './rideSchemas';
 
 export const scheduleDaySchema = z
   .object({
@@ -11,12 +11,7 @@ export const scheduleDaySchema = z
     returnTime: z.string(),
     endsNextDay: z.boolean(),
   })
-  .superRefine((day, context) => {
-    const code = findRideTimesError(day);
-    if (code) {
-      context.addIssue({ code: 'custom', path: ['returnTime'], message: ERROR_TEXTS[code] });
-    }
-  });
+  .superRefine(refineRideTimes);
 
 export const shiftSchema = z
   .object({
@@ -25,9 +20,6 @@ export const shiftSchema = z
     endsNextDay: z.boolean(),
     weekdays: z.array(z.number()).min(1, t('schedule.shift.weekdaysRequired')),
   })
-  .superRefine(({ startTime: arrivalTime, endTime: returnTime, endsNextDay }, context) => {
-    const code = findRideTimesError({ arrivalTime, returnTime, endsNextDay });
-    if (code) {
-      context.addIssue({ code: 'custom', path: ['endTime'], message: ERROR_TEXTS[code] });
-    }
-  });
+  .superRefine(({ startTime: arrivalTime, endTime: returnTime, endsNextDay }, context) =>
+    refineRideTimes({ arrivalTime, returnTime, endsNextDay }, context, 'endTime'),
+  );

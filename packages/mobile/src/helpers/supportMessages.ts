@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { NewSupportMessageRequest, SupportMessage } from '../api';
 import { t } from '../strings';
+import { createTextSchema } from './fieldSchemas';
 
 const MAX_SUBJECT_LENGTH = 100;
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -11,16 +12,8 @@ export const SUPPORT_CATEGORIES = ['question', 'complaint'] as const;
 
 export const newThreadSchema = z.object({
   category: z.enum(SUPPORT_CATEGORIES),
-  subject: z
-    .string()
-    .trim()
-    .min(1, t('support.form.subjectRequired'))
-    .max(MAX_SUBJECT_LENGTH, t('common.textTooLong', { maxLength: MAX_SUBJECT_LENGTH })),
-  text: z
-    .string()
-    .trim()
-    .min(1, t('support.form.textRequired'))
-    .max(MAX_MESSAGE_LENGTH, t('common.textTooLong', { maxLength: MAX_MESSAGE_LENGTH })),
+  subject: createTextSchema(MAX_SUBJECT_LENGTH, t('support.form.subjectRequired')),
+  text: createTextSchema(MAX_MESSAGE_LENGTH, t('support.form.textRequired')),
 });
 
 export interface UnsentMessage extends NewSupportMessageRequest {

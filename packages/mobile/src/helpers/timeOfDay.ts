@@ -22,9 +22,9 @@ export function getMinutesSinceMidnight(time: string): number {
   return hour * MINUTES_PER_HOUR + minute;
 }
 
-/** Formats `14:30` as `2:30` followed by the Arabic period marker. */
+/** Formats `14:30` as `2:30` followed by a no-break space and the Arabic period marker. */
 export function formatTimeOfDay(time: string): string {
   const { hour, minute } = parseTimeOfDay(time);
   const period = t(hour < HOURS_PER_PERIOD ? 'common.time.am' : 'common.time.pm');
-  return `${hour % HOURS_PER_PERIOD || HOURS_PER_PERIOD}:${padTwoDigits(minute)} ${period}`;
+  return `${hour % HOURS_PER_PERIOD || HOURS_PER_PERIOD}:${padTwoDigits(minute)}\u00a0${period}`;
 }

@@ -3,11 +3,12 @@
 import { z } from 'zod';
 
 import { t } from '../strings';
+import { createTextSchema } from './fieldSchemas';
 
 export const MAX_CANCEL_NOTE_LENGTH = 200;
 
 export const cancellationSchema = z.object({
-  note: z.string().trim().min(1, t('today.cancel.reasonRequired')),
+  note: createTextSchema(MAX_CANCEL_NOTE_LENGTH, t('today.cancel.reasonRequired')),
 });
 
 export const substitutionSchema = z.object({

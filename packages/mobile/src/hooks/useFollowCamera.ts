@@ -8,7 +8,7 @@ import type { MapCamera } from '../services/device';
 /** The camera reframes each time that the distance between the path's ends changes this much. */
 const REFRAME_DISTANCE_RATIO = 1.5;
 
-/** Constant while the start moves a little, so that a marker glides over a still map. */
+/** Constant while the start moves a little, so that a marker animates over a static map. */
 function buildFramingKey([start, ...otherPoints]: GeoPoint[]): string {
   const end = otherPoints.at(-1);
   const meters = start && end ? computeDistanceMeters(start, end) : 0;

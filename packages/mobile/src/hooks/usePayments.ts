@@ -35,27 +35,27 @@ export function usePayment(paymentId: number) {
 
 /** Each `startPolling` refetches the payment until it has a result, for POLLING_TIMEOUT_MS. */
 export function usePaymentPolling(paymentId: number) {
-  // A new object for each round, so that starting again restarts the timeout.
-  const [round, setRound] = useState<object | null>(null);
+  // A new object for each polling run, so that starting again restarts the timeout.
+  const [pollingRun, setPollingRun] = useState<object | null>(null);
   const query = useQuery({
     ...getPaymentOptions({ path: { paymentId } }),
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      round && state.data?.status === 'created' ? POLLING_INTERVAL_MS : false,
+      pollingRun && state.data?.status === 'created' ? POLLING_INTERVAL_MS : false,
   });
   const { refetch } = query;
 
   useEffect(() => {
-    if (!round) {
+    if (!pollingRun) {
       return;
     }
     void refetch();
-    const timer = setTimeout(() => setRound(null), POLLING_TIMEOUT_MS);
+    const timer = setTimeout(() => setPollingRun(null), POLLING_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [round, refetch]);
+  }, [pollingRun, refetch]);
 
-  const startPolling = useCallback(() => setRound({}), []);
-  return { query, isPolling: round !== null, startPolling };
+  const startPolling = useCallback(() => setPollingRun({}), []);
+  return { query, isPolling: pollingRun !== null, startPolling };
 }
 
 export function useReceipts() {

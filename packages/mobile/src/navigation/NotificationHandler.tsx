@@ -1,12 +1,13 @@
-// Displays incoming notifications, registers the push token and opens the target of a tap.
+// Displays incoming notifications and opens the target of a tap.
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { registerPushToken, type Notification } from '../api';
-import { useAccountMessage, useIsAccountSocketConnected } from '../context/AccountSocketContext';
+import type { Notification } from '../api';
+import { useAccountMessage } from '../context/AccountSocketContext';
 import { useCity } from '../context/CityContext';
 import { useDevice } from '../context/DeviceContext';
 import { useOpenNotification } from '../hooks/useNotifications';
+import { usePushTokenRegistration } from '../hooks/usePushTokenRegistration';
 import type { NotificationData } from '../services/device';
 import {
   buildLocalNotification,
@@ -14,24 +15,6 @@ import {
   parseNotificationData,
 } from '../services/localNotifications';
 import { invalidateTopics } from '../services/queryClient';
-
-/** Registers after every connection, which retries a registration that failed offline. */
-function usePushTokenRegistration(): void {
-  const { notifications } = useDevice();
-  const isConnected = useIsAccountSocketConnected();
-
-  useEffect(() => {
-    async function registerToken(): Promise<void> {
-      const pushToken = await notifications.getPushToken();
-      if (pushToken !== null) {
-        await registerPushToken({ body: { pushToken }, throwOnError: false });
-      }
-    }
-    if (isConnected) {
-      void registerToken();
-    }
-  }, [notifications, isConnected]);
-}
 
 export function NotificationHandler() {
   const { notifications } = useDevice();

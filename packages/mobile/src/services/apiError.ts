@@ -5,7 +5,7 @@ import type { ErrorBody, ErrorCode } from '../api';
 
 const GATEWAY_FAILURE_STATUSES = [502, 504];
 
-export type ApiErrorCode = ErrorCode | 'no_connection' | 'unexpected';
+type ApiErrorCode = ErrorCode | 'no_connection' | 'unexpected';
 
 export class ApiError extends Error {
   constructor(

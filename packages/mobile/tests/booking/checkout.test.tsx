@@ -1,10 +1,10 @@
 // The Checkout screen: leaving the gateway's page, polling and its timeout.
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import type { RiderScreenProps } from '../../src/navigation/parameters';
 import { CheckoutScreen } from '../../src/screens/rider/CheckoutScreen';
 import type { WebViewProps } from '../../src/services/device';
+import { returnToForeground } from '../support/actions';
 import { advanceTime, renderWithProviders } from '../support/renderApp';
 import { buildPayment } from './builders';
 
@@ -28,14 +28,6 @@ async function renderCheckout() {
 
   return { adapters, server, navigateTo };
 }
-
-async function returnToForeground(): Promise<void> {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => subscriptions.forEach(([, listener]) => listener('active')));
-  await advanceTime(0);
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('the redirect alone shows no success', async () => {
   const { navigateTo } = await renderCheckout();

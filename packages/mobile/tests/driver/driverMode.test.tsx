@@ -1,9 +1,10 @@
 // Starting a trip, sending its positions and marking its riders, through the whole app.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import type { DriverTrip } from '../../src/api';
 import { t } from '../../src/strings';
+import { pressButton } from '../support/actions';
 import { createFakeAdapters, type FakeAdapters } from '../support/fakeAdapters';
 import { ErrorResponse } from '../support/fakeServer';
 import { FakeSocket } from '../support/fakeSocket';
@@ -24,11 +25,6 @@ async function renderDriverApp(trip: DriverTrip, adapters = createFakeAdapters()
   await advanceTime(100);
   await advanceTime(100);
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 async function emitFix({ location }: FakeAdapters, ageMs = 0) {

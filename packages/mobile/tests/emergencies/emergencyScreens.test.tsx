@@ -1,13 +1,12 @@
 // The Emergency screen with its queue, and the staff's alert bar.
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { EMERGENCY_POLL_INTERVAL_MS } from '../../src/hooks/useEmergencies';
 import { EmergencyScreen } from '../../src/screens/shared/EmergencyScreen';
 import { EmergencyAlertBar } from '../../src/screens/staff/EmergencyAlertBar';
 import { RETRY_INTERVAL_MS } from '../../src/services/emergencyQueue/EmergencyQueue';
+import { connectAccountSocket, pressButton, returnToForeground } from '../support/actions';
 import { ErrorResponse } from '../support/fakeServer';
-import { FakeSocket } from '../support/fakeSocket';
 import { advanceTime, buildUser, renderWithProviders, SERVER_TIME } from '../support/renderApp';
 
 function buildEmergency(overrides = {}) {
@@ -27,14 +26,9 @@ function renderEmergencyScreen(options = {}) {
   });
 }
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
-
 async function raiseEmergency() {
-  await press('أرسل بلاغ طوارئ');
-  await press('نعم، أرسل البلاغ');
+  await pressButton('أرسل بلاغ طوارئ');
+  await pressButton('نعم، أرسل البلاغ');
 }
 
 test('sends the trip and the position after the confirmation', async () => {
@@ -71,13 +65,11 @@ test('retries as soon as the network returns', async () => {
 });
 
 test('retries as soon as the app returns to the foreground', async () => {
-  const addEventListener = jest.spyOn(AppState, 'addEventListener');
-  addEventListener.mockClear();
   const { server } = await renderEmergencyScreen({ isServerReachable: false });
   await raiseEmergency();
 
   server.isReachable = true;
-  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await returnToForeground();
   await advanceTime(50);
 
   expect(server.listRequests('POST /emergencies')).toHaveLength(1);
@@ -86,7 +78,7 @@ test('retries as soon as the app returns to the foreground', async () => {
 test('copies the police number without a server', async () => {
   const { adapters } = await renderEmergencyScreen({ isServerReachable: false });
 
-  await press('نسخ رقم الشرطة');
+  await pressButton('نسخ رقم الشرطة');
 
   expect(adapters.clipboard.copyText).toHaveBeenCalledWith('911');
 });
@@ -114,7 +106,7 @@ describe('the alert bar', () => {
   test('does not poll while the socket is connected', async () => {
     const { server } = await renderAlertBar();
     await advanceTime(50);
-    act(() => FakeSocket.getLatest('/ws/account').receive({ type: 'ready' }));
+    await connectAccountSocket();
     await advanceTime(50);
     const requestCount = server.listRequests(SUMMARY_ROUTE).length;
 

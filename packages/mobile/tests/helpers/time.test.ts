@@ -33,11 +33,11 @@ describe('city time', () => {
   });
 
   test('an instant is shown on the 12-hour clock of the city', () => {
-    expect(formatCityTime('2027-01-10T11:30:00Z', TIME_ZONE)).toBe('2:30 م');
+    expect(formatCityTime('2027-01-10T11:30:00Z', TIME_ZONE)).toBe('2:30\u00a0م');
   });
 
   test('an instant on the previous city date is named yesterday', () => {
-    expect(formatCityDateTime('2027-01-09T13:12:00Z', NOW, TIME_ZONE)).toBe('أمس 4:12 م');
+    expect(formatCityDateTime('2027-01-09T13:12:00Z', NOW, TIME_ZONE)).toBe('أمس 4:12\u00a0م');
   });
 
   test.each([
@@ -45,15 +45,15 @@ describe('city time', () => {
     ['2027-01-10T06:59:20+03:00', 'قبل 40 ثانية'],
     ['2027-01-10T06:58:00+03:00', 'قبل دقيقتين'],
     ['2027-01-10T04:00:00+03:00', 'قبل 3 ساعات'],
-    ['2027-01-09T20:00:00+03:00', 'أمس 8:00 م'],
+    ['2027-01-09T20:00:00+03:00', 'أمس 8:00\u00a0م'],
   ])('the time since %s is %s', (instant, expected) => {
     expect(formatTimeAgo(instant, NOW, TIME_ZONE)).toBe(expected);
   });
 
   test.each([
-    ['00:05', '12:05 ص'],
-    ['12:00', '12:00 م'],
-    ['23:59', '11:59 م'],
+    ['00:05', '12:05\u00a0ص'],
+    ['12:00', '12:00\u00a0م'],
+    ['23:59', '11:59\u00a0م'],
   ])('%s is shown as %s', (time, expected) => {
     expect(formatTimeOfDay(time)).toBe(expected);
   });

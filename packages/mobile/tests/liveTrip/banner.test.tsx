@@ -1,9 +1,9 @@
 // When the near and arrived banner appears and disappears.
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Notification } from '../../src/api';
-import { FakeSocket } from '../support/fakeSocket';
+import { receiveAccountMessage } from '../support/actions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { buildTripNotification, buildTrip, openLiveTrip, TRIP_ID } from './support';
 
@@ -11,15 +11,15 @@ const TRIP_ROUTE = `GET /trips/${TRIP_ID}`;
 const NEAR = buildTripNotification('driver_near', { etaMinutes: 3 });
 const ARRIVED = buildTripNotification('driver_arrived', { deadline: '2027-01-10T04:03:00Z' });
 
-async function receiveAccountMessage(message: object): Promise<void> {
-  act(() => FakeSocket.getLatest('/ws/account').receive(message));
+async function deliverMessage(message: object): Promise<void> {
+  receiveAccountMessage(message);
   await advanceTime(500);
 }
 
 async function renderBanner(notification: Notification) {
   const app = await renderApp({ routes: { [TRIP_ROUTE]: buildTrip() } });
   await advanceTime(100);
-  await receiveAccountMessage({ type: 'notification', notification });
+  await deliverMessage({ type: 'notification', notification });
   return app;
 }
 
@@ -43,7 +43,7 @@ test('the arrived banner stays during the countdown', async () => {
 test('the arrived banner leaves when the rider boards', async () => {
   const { server } = await renderBanner(ARRIVED);
   server.routes[TRIP_ROUTE] = buildTrip({ pickupStatus: 'boarded' });
-  await receiveAccountMessage({ type: 'changed', topics: ['trips'] });
+  await deliverMessage({ type: 'changed', topics: ['trips'] });
   expect(screen.queryByText('وصل سائقك')).toBeNull();
 });
 
@@ -56,6 +56,6 @@ test('a press opens the live trip', async () => {
 
 test('the banner does not cover the live trip', async () => {
   await openLiveTrip();
-  await receiveAccountMessage({ type: 'notification', notification: NEAR });
+  await deliverMessage({ type: 'notification', notification: NEAR });
   expect(screen.queryByText('سائقك قريب')).toBeNull();
 });

@@ -135,7 +135,14 @@ describe('rendering', () => {
 
     expect(adapters.Map).toHaveBeenCalledTimes(1);
     const headlineTexts = ['يصل خلال 5 دقائق', 'قبلك راكبان', 'في الموعد'];
-    const trackTexts = ['انطلق', '6:50 ص', 'نقطة صعودك', '7:06 ص', 'جامعة بغداد', '8:00 ص'];
+    const trackTexts = [
+      'انطلق',
+      '6:50\u00a0ص',
+      'نقطة صعودك',
+      '7:06\u00a0ص',
+      'جامعة بغداد',
+      '8:00\u00a0ص',
+    ];
     expect(listRenderedTexts()).toEqual([...headlineTexts, ...trackTexts]);
   });
 

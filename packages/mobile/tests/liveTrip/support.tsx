@@ -4,6 +4,7 @@ import { act } from '@testing-library/react-native';
 
 import type { Notification, RiderProgress, RiderTrip } from '../../src/api';
 import { buildLocalNotification } from '../../src/services/localNotifications';
+import { connectAccountSocket } from '../support/actions';
 import type { Routes } from '../support/fakeServer';
 import { FakeSocket } from '../support/fakeSocket';
 import { buildNotification } from '../support/notifications';
@@ -75,8 +76,7 @@ export async function openLiveTrip(progress: Partial<RiderProgress> = {}, routes
       ...routes,
     },
   });
-  await advanceTime(10);
-  act(() => FakeSocket.getLatest('/ws/account').receive({ type: 'ready' }));
+  await connectAccountSocket();
   const { data } = buildLocalNotification(buildTripNotification('trip_started'), 'Asia/Baghdad');
   act(() => app.adapters.tapNotification(data));
   await advanceTime(100);

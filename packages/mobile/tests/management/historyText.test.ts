@@ -4,7 +4,7 @@ import { describeHistoryEntry } from '../../src/helpers/historyText';
 
 test.each<[HistoryField, string | null, string | null, string]>([
   ['price_iqd', '75000', '80000', 'السعر: من 75,000 د.ع إلى 80,000 د.ع'],
-  ['return_time', '14:30:00', '15:00:00', 'العودة: من 2:30 م إلى 3:00 م'],
+  ['return_time', '14:30:00', '15:00:00', 'العودة: من 2:30\u00a0م إلى 3:00\u00a0م'],
   ['rider_id', null, 'زهراء علي', 'خُصّص المقعد 4 لـزهراء علي'],
   ['rider_id', '', null, 'أُخلي المقعد 4 من حساب محذوف'],
   ['is_verified', 'true', 'false', 'أُلغي التوثيق'],

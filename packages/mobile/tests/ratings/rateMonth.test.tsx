@@ -6,16 +6,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_PHOTO_BYTES } from '../../src/helpers/ratingSchema';
 import { RateMonthScreen } from '../../src/screens/rider/RateMonthScreen';
 import { ERROR_TEXTS } from '../../src/strings';
+import { pressButton } from '../support/actions';
 import { ErrorResponse } from '../support/fakeServer';
-import { advanceTime, renderWithProviders } from '../support/renderApp';
+import { renderWithProviders } from '../support/renderApp';
 
 const RATING_ROUTE = 'POST /subscriptions/5/rating';
 const PHOTO = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
 
 async function renderFilledForm({ response = {}, sizeBytes = 1000 } = {}) {
   const { adapters, server } = await renderWithProviders(
@@ -33,14 +29,14 @@ async function renderFilledForm({ response = {}, sizeBytes = 1000 } = {}) {
   );
   (await screen.findAllByRole('radio', { name: '4 من 5' })).forEach(star => fireEvent.press(star));
   fireEvent.changeText(screen.getByLabelText('تعليق (اختياري)'), 'جيد');
-  await press('المعرض');
+  await pressButton('المعرض');
   return { adapters, server };
 }
 
 test("uploads the photo as a file part in the phone's shape", async () => {
   const { server } = await renderFilledForm();
 
-  await press('إرسال التقييم');
+  await pressButton('إرسال التقييم');
 
   expect(server.listRequests(RATING_ROUTE)[0].body.getParts()).toMatchObject([
     { fieldName: 'punctuality', string: '4' },
@@ -60,7 +56,7 @@ test('asks the picker for at most 1600 pixels', async () => {
 test('keeps the form and names the cause when the server refuses the photo', async () => {
   await renderFilledForm({ response: new ErrorResponse(400, 'photo_invalid', 'photo') });
 
-  await press('إرسال التقييم');
+  await pressButton('إرسال التقييم');
 
   expect(screen.getByText(ERROR_TEXTS.photo_invalid)).toBeTruthy();
   expect(screen.getByDisplayValue('جيد')).toBeTruthy();

@@ -1,8 +1,8 @@
 // The requests that a rider's start needs, and what Home draws before their responses.
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FIRST_CONNECTION_TIMEOUT_MS } from '../../src/config/timeouts';
-import { FakeSocket } from '../support/fakeSocket';
+import { connectAccountSocket } from '../support/actions';
 import { buildHome } from '../support/home';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -14,14 +14,14 @@ async function startApp(options = {}) {
   return app;
 }
 
-async function connectSocket() {
-  act(() => FakeSocket.getLatest('/ws/account').receive({ type: 'ready' }));
+async function completeStartup() {
+  await connectAccountSocket();
   await advanceTime(5000);
 }
 
 async function storeHome(home = buildHome()) {
   const { adapters } = await startApp({ routes: { 'GET /home': home } });
-  await connectSocket();
+  await completeStartup();
   await advanceTime(2000);
   screen.unmount();
   return adapters;
@@ -30,7 +30,7 @@ async function storeHome(home = buildHome()) {
 test('a start needs the clock and one request', async () => {
   const { server } = await startApp();
 
-  await connectSocket();
+  await completeStartup();
 
   expect(server.requests.map(request => request.route)).toEqual(['GET /config', 'GET /home']);
 });
@@ -40,7 +40,7 @@ test("a start with yesterday's cache needs one request too", async () => {
     adapters: await storeHome(buildHome({ today: '2027-01-09' })),
   });
 
-  await connectSocket();
+  await completeStartup();
 
   expect(server.listRequests('GET /home')).toHaveLength(1);
 });
@@ -65,7 +65,7 @@ test('a response that preceded the connection is refetched', async () => {
   const { server } = await startApp();
   await advanceTime(FIRST_CONNECTION_TIMEOUT_MS);
 
-  await connectSocket();
+  await completeStartup();
 
   expect(server.listRequests('GET /home')).toHaveLength(2);
 });

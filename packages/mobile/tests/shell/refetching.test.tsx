@@ -1,12 +1,12 @@
 // Which refetches the account socket's change messages cause, and how often.
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TOPIC_REFETCH_INTERVAL_MS } from '../../src/config/timeouts';
 import { useEmergencySummary } from '../../src/hooks/useEmergencies';
 import { useHome } from '../../src/hooks/useHome';
 import { useRequestCounts } from '../../src/hooks/useRequestReview';
 import { AppText } from '../../src/components/ui';
-import { FakeSocket } from '../support/fakeSocket';
+import { connectAccountSocket, receiveAccountMessage } from '../support/actions';
 import { buildHome } from '../support/home';
 import { advanceTime, renderWithProviders } from '../support/renderApp';
 
@@ -19,12 +19,8 @@ function Counts() {
   return <AppText>{`count ${useRequestCounts().data?.submittedCount}`}</AppText>;
 }
 
-function receiveMessage(message: object) {
-  act(() => FakeSocket.getLatest('/ws/account').receive(message));
-}
-
 function receiveChange(...topics: string[]) {
-  receiveMessage({ type: 'changed', topics });
+  receiveAccountMessage({ type: 'changed', topics });
 }
 
 function respondAfter(delayMs: number, submittedCount: number) {
@@ -35,8 +31,7 @@ async function renderConnectedCounts(countsResponse: object = { submittedCount: 
   const { server } = await renderWithProviders(<Counts />, {
     routes: { [COUNTS_ROUTE]: countsResponse, [SUMMARY_ROUTE]: {}, 'GET /home': buildHome() },
   });
-  await advanceTime(10);
-  receiveMessage({ type: 'ready' });
+  await connectAccountSocket();
   await advanceTime(1000);
   server.requests.length = 0;
   return server;

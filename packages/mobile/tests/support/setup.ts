@@ -1,4 +1,5 @@
 // Runs before every test file: installs the test doubles that the libraries ship.
+import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { FakeSocket } from './fakeSocket';
@@ -11,6 +12,7 @@ Reflect.deleteProperty(globalThis, 'MessageEvent');
 
 beforeEach(() => {
   FakeSocket.instances = [];
+  jest.mocked(AppState.addEventListener).mockClear();
 });
 
 jest.mock(

@@ -1,12 +1,12 @@
 // Sending, retrying and receiving support messages.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_MESSAGE_LENGTH } from '../../src/helpers/supportMessages';
 import { NewSupportThreadScreen } from '../../src/screens/rider/NewSupportThreadScreen';
 import { SupportChat } from '../../src/screens/shared/SupportChat';
+import { pressButton, receiveAccountMessage } from '../support/actions';
 import { ErrorResponse } from '../support/fakeServer';
-import { FakeSocket } from '../support/fakeSocket';
-import { advanceTime, renderWithProviders, SERVER_TIME } from '../support/renderApp';
+import { renderWithProviders, SERVER_TIME } from '../support/renderApp';
 
 const SEND_ROUTE = 'POST /support/threads/1/messages';
 const SERVER_FAILURE = new ErrorResponse(503, 'service_unavailable');
@@ -20,26 +20,21 @@ function renderChat() {
   });
 }
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
-
 async function sendMessage(text) {
   fireEvent.changeText(await screen.findByLabelText('نص الرسالة'), text);
-  await press('إرسال');
+  await pressButton('إرسال');
 }
 
 function receiveMessage(overrides) {
   const message = { id: 1, threadId: 1, clientId: 'a', sentAt: SERVER_TIME, ...overrides };
-  act(() => FakeSocket.getLatest('/ws/account').receive({ type: 'support_message', message }));
+  receiveAccountMessage({ type: 'support_message', message });
 }
 
 test('retries a failed message under its first client id', async () => {
   const { server } = await renderChat();
   await sendMessage('شكراً');
 
-  await press(/لم تُرسل/);
+  await pressButton(/لم تُرسل/);
 
   const [firstAttempt, secondAttempt] = server.listRequests(SEND_ROUTE);
   expect(secondAttempt.body).toEqual(firstAttempt.body);
@@ -82,8 +77,8 @@ test('repeats a failed new thread under its first client id', async () => {
   fireEvent.changeText(screen.getByLabelText('الموضوع'), 'سؤال');
   fireEvent.changeText(screen.getByLabelText('التفاصيل'), 'متى يبدأ الخط؟');
 
-  await press('إرسال');
-  await press('إرسال');
+  await pressButton('إرسال');
+  await pressButton('إرسال');
 
   const [firstAttempt, secondAttempt] = server.listRequests('POST /support/threads');
   expect(secondAttempt.body).toEqual(firstAttempt.body);

@@ -8,10 +8,10 @@ import type { QueuedReport } from './storedFormat';
 /** How long a new report waits for its position before it is sent without one. */
 export const FIRST_FIX_WAIT_MS = 3_000;
 /** How long a position is still requested, to be attached to a report that was already sent. */
-export const LATE_FIX_TIMEOUT_MS = 120_000;
+const LATE_FIX_TIMEOUT_MS = 120_000;
 export const RETRY_INTERVAL_MS = 5_000;
 
-export interface EmergencyQueueOptions {
+interface EmergencyQueueOptions {
   accountId: string;
   storage: StorageAdapter;
   location: LocationAdapter;
