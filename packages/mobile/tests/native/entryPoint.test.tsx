@@ -27,12 +27,14 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
+// Outside the test, whose timeout would otherwise include compiling the whole app.
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../../index');
+
 test(`index.js opens the sign-in screen on ${Platform.OS}`, async () => {
   installFakeServer({});
   jest.mocked(getGenericPassword).mockResolvedValue(false);
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
-  jest.requireActual('../../index');
   const [name, getComponent] = registerComponent.mock.lastCall!;
   const PhoneApp = getComponent();
   render(<PhoneApp serverUrl={SERVER_URL} />);
