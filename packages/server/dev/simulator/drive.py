@@ -38,7 +38,7 @@ class Drive:
     mode: str
     trip_id: int
     step_timestamp: float
-    offset: float = 0
+    offset_meters: float = 0
     stopped_seconds: float = 0
 
 
@@ -107,11 +107,11 @@ def step_drive() -> None:
         pickups = load_trip_pickups(trip)
         path = build_driving_path(trip, pickups)
         pickup, stop_offset = find_next_stop(trip, pickups, path)
-        reachable_offset = drive.offset + elapsed_seconds * SPEED_METERS_PER_SECOND
-        drive.offset = max(min(reachable_offset, stop_offset), drive.offset)
-        point = path.get_point(drive.offset)
+        reachable_offset = drive.offset_meters + elapsed_seconds * SPEED_METERS_PER_SECOND
+        drive.offset_meters = max(min(reachable_offset, stop_offset), drive.offset_meters)
+        point = path.get_point(drive.offset_meters)
         record_position(get_driver_user(trip), trip.id, PositionReport(*point))
-        if drive.mode == AUTOMATIC and drive.offset >= stop_offset:
+        if drive.mode == AUTOMATIC and drive.offset_meters >= stop_offset:
             drive.stopped_seconds += elapsed_seconds
             act_as_driver(drive, trip, pickup)
     save_drive(drive)
@@ -129,8 +129,8 @@ def describe_drive() -> dict[str, Any]:
         "mode": drive.mode,
         "trip_id": trip.id,
         "trip_status": trip.status,
-        "position": path.get_point(drive.offset)._asdict(),
-        "progress_ratio": min(drive.offset / max(path.length_meters, 1), 1),
+        "position": path.get_point(drive.offset_meters)._asdict(),
+        "progress_ratio": min(drive.offset_meters / max(path.length_meters, 1), 1),
     }
 
 

@@ -72,7 +72,10 @@ class TimedRun:
         timestamps = range(
             int(self.start_at.timestamp()), int(self.end_at.timestamp()), TRACE_INTERVAL_SECONDS
         )
-        return [[*self.get_point(datetime.fromtimestamp(item, UTC)), item] for item in timestamps]
+        return [
+            [*self.get_point(datetime.fromtimestamp(timestamp, UTC)), timestamp]
+            for timestamp in timestamps
+        ]
 
 
 def record_due_events(run: TimedRun, now: datetime) -> None:

@@ -58,9 +58,9 @@ def report_emergency(
         emergency.position_lat, emergency.position_lng = position
         emergency.accuracy_meters = accuracy_meters
         emergency.save(update_fields=["position_lat", "position_lng", "accuracy_meters"])
+    _publish_emergency_change(emergency)
     if is_created:
         alert_staff(emergency, list_active_staff_ids())
-    _publish_emergency_change(emergency)
     return emergency
 
 

@@ -1,7 +1,7 @@
 """Push delivery with retries, through the PushSender interface."""
 
 import logging
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any, Protocol
 from uuid import UUID
 
@@ -26,6 +26,8 @@ PUSH_LIFETIMES: dict[str, timedelta] = {
     NotificationType.DRIVER_NEAR: timedelta(minutes=3),
     NotificationType.DRIVER_ARRIVED: timedelta(minutes=3),
     NotificationType.TRIP_STARTED: timedelta(minutes=30),
+    # It is sent again until it is acknowledged, however old it is.
+    NotificationType.EMERGENCY_RAISED: timedelta.max,
 }
 
 
@@ -34,8 +36,10 @@ class PushSender(Protocol):
         """Deliver `payload`, the API's Notification, to the user's `push_token`, or raise."""
 
 
-def send_pending_pushes(notifications: QuerySet[Notification]) -> None:
-    """Attempt each push of `notifications` that is due. Safe to run concurrently."""
+def send_pending_pushes(
+    notifications: QuerySet[Notification], *, deadline: datetime | None = None
+) -> None:
+    """Attempt the due pushes of `notifications`, until `deadline`. Safe to run concurrently."""
     sender: PushSender = import_string(settings.PUSH_SENDER)()
     while batch := _claim_due_pushes(notifications):
         bodies = camelize(NotificationSerializer(batch, many=True).data)
@@ -45,6 +49,8 @@ def send_pending_pushes(notifications: QuerySet[Notification]) -> None:
             if _is_push_expired(notification) or _attempt_push(sender, notification, body)
         ]
         Notification.objects.filter(id__in=completed_ids).update(next_push_at=None)
+        if len(batch) < CLAIM_BATCH_SIZE or (deadline and get_current_time() >= deadline):
+            return
 
 
 @transaction.atomic
@@ -59,7 +65,7 @@ def _claim_due_pushes(notifications: QuerySet[Notification]) -> list[Notificatio
     )
     for attempt_count in {notification.push_attempt_count for notification in batch}:
         retry_delay = min(FIRST_RETRY_DELAY * 2 ** min(attempt_count, 10), MAX_RETRY_DELAY)
-        ids = [item.id for item in batch if item.push_attempt_count == attempt_count]
+        ids = [push.id for push in batch if push.push_attempt_count == attempt_count]
         Notification.objects.filter(id__in=ids).update(
             next_push_at=current_time + retry_delay, push_attempt_count=attempt_count + 1
         )

@@ -6,9 +6,9 @@ from maqadi.accounts.models import User
 from maqadi.notifications.models import Notification
 
 
-def list_notifications(user: User) -> QuerySet[Notification]:
+def filter_user_notifications(user: User) -> QuerySet[Notification]:
     return Notification.objects.filter(user=user).order_by("-id")
 
 
 def count_unread_notifications(user: User) -> int:
-    return list_notifications(user).filter(read_at=None).count()
+    return filter_user_notifications(user).filter(read_at=None).count()

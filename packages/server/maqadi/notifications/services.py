@@ -3,7 +3,6 @@
 import logging
 from collections.abc import Iterable, Mapping
 from functools import partial
-from itertools import islice
 from uuid import UUID
 
 from django.db import transaction
@@ -21,7 +20,8 @@ from maqadi.realtime.services import publish_events
 
 logger = logging.getLogger(__name__)
 
-PUSH_BATCH_SIZE = 100
+# `retry_pushes` sends the rest, so that a city-wide announcement never occupies every worker.
+MAX_QUEUED_PUSH_COUNT = 200
 
 Payload = Mapping[str, object]
 
@@ -43,11 +43,12 @@ def notify_users(
     )
     if not notifications:
         return
+    # Sockets come first: their publication has a timeout, and a PushSender may be slow.
+    _publish_notifications(notifications)
     notification_ids = [notification.id for notification in notifications]
     # An emergency must not depend on the broker or the worker.
     is_urgent = notification_type == NotificationType.EMERGENCY_RAISED
     transaction.on_commit(partial(send_pushes if is_urgent else _enqueue_pushes, notification_ids))
-    _publish_notifications(notifications)
 
 
 def notify_staff(notification_type: NotificationType, payload: Payload) -> None:
@@ -59,9 +60,9 @@ def resend_notifications(notifications: QuerySet[Notification]) -> None:
     resent_ids = list(notifications.values_list("id", flat=True))
     resent_notifications = Notification.objects.filter(id__in=resent_ids)
     resent_notifications.update(read_at=None, next_push_at=get_current_time())
-    transaction.on_commit(partial(send_pushes, resent_ids))
     for notification in resent_notifications:
         _publish_notifications([notification])
+    transaction.on_commit(partial(send_pushes, resent_ids))
 
 
 def mark_notifications_read(notifications: QuerySet[Notification]) -> None:
@@ -79,9 +80,7 @@ def _publish_notifications(notifications: list[Notification]) -> None:
 
 
 def _enqueue_pushes(notification_ids: list[int]) -> None:
-    remaining_ids = iter(notification_ids)
     try:
-        while batch_ids := list(islice(remaining_ids, PUSH_BATCH_SIZE)):
-            send_pushes.delay(batch_ids)
+        send_pushes.delay(notification_ids[:MAX_QUEUED_PUSH_COUNT])
     except OperationalError as error:
         logger.warning("The broker is unavailable; retry_pushes will send the pushes: %r", error)

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from maqadi.accounts.views import ALL_ROLES, RoleView
 from maqadi.common.pagination import extend_list_schema
 from maqadi.common.topics import Topic
-from maqadi.notifications.selectors import count_unread_notifications, list_notifications
+from maqadi.notifications.selectors import count_unread_notifications, filter_user_notifications
 from maqadi.notifications.serializers import NotificationSerializer, UnreadCountSerializer
 from maqadi.notifications.services import mark_notifications_read
 
@@ -21,7 +21,7 @@ class NotificationListView(RoleView):
         NotificationSerializer, operation_id="listNotifications", tags=[Topic.NOTIFICATIONS]
     )
     def get(self, request: Request) -> Response:
-        return self.paginate(list_notifications(self.user), NotificationSerializer)
+        return self.paginate(filter_user_notifications(self.user), NotificationSerializer)
 
 
 class UnreadCountView(RoleView):
@@ -46,7 +46,7 @@ class ReadAllView(RoleView):
         responses={204: None},
     )
     def post(self, request: Request) -> Response:
-        mark_notifications_read(list_notifications(self.user))
+        mark_notifications_read(filter_user_notifications(self.user))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -60,7 +60,7 @@ class ReadView(RoleView):
         responses={204: None},
     )
     def post(self, request: Request, notification_id: int) -> Response:
-        notifications = list_notifications(self.user).filter(id=notification_id)
+        notifications = filter_user_notifications(self.user).filter(id=notification_id)
         get_object_or_404(notifications)
         mark_notifications_read(notifications)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -2,7 +2,7 @@
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
-from django.shortcuts import render
+from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -15,11 +15,15 @@ from maqadi.common.topics import Topic
 from maqadi.share_links.selectors import find_rider_link
 from maqadi.share_links.serializers import CurrentShareLinkSerializer, ShareLinkSerializer
 from maqadi.share_links.services import create_share_link, revoke_share_links
-from maqadi.trips.selectors.rider import get_rider_trip
+from maqadi.trips.models import Trip
+from maqadi.trips.selectors.access import filter_rider_trips
 
 
 class ShareLinkView(RoleView):
     allowed_roles = (Role.RIDER,)
+
+    def get_trip(self, trip_id: int) -> Trip:
+        return get_object_or_404(filter_rider_trips(self.user).select_related(None), id=trip_id)
 
     @extend_schema(
         operation_id="getShareLink",
@@ -27,7 +31,7 @@ class ShareLinkView(RoleView):
         responses=CurrentShareLinkSerializer,
     )
     def get(self, request: Request, trip_id: int) -> Response:
-        trip = get_rider_trip(self.user, trip_id).trip
+        trip = self.get_trip(trip_id)
         link = find_rider_link(self.user, trip.id)
         return Response(CurrentShareLinkSerializer({"link": link}).data)
 
@@ -42,7 +46,7 @@ class ShareLinkView(RoleView):
 
     @extend_schema(operation_id="revokeShareLink", tags=[Topic.SHARE_LINKS], responses={204: None})
     def delete(self, request: Request, trip_id: int) -> Response:
-        trip = get_rider_trip(self.user, trip_id).trip
+        trip = self.get_trip(trip_id)
         revoke_share_links(self.user.share_links.filter(trip=trip))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

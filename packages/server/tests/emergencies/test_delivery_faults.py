@@ -1,6 +1,7 @@
 """A report is stored exactly once and reaches staff despite each fault."""
 
 import socket
+from unittest import mock
 
 import pytest
 from asgiref.sync import sync_to_async
@@ -9,6 +10,7 @@ from dev.fakes import FakePushSender, set_sender_fault
 from maqadi.config.base_settings import build_channel_layers
 from maqadi.emergencies.tasks import send_emergency_alerts
 from maqadi.notifications.tasks import retry_pushes, send_pushes
+from maqadi.realtime.layer import get_layer
 from tests.accounts.factories import RiderFactory, StaffFactory
 from tests.emergencies.factories import POSITION, build_report_body, create_emergency
 from tests.helpers import list_push_types, receive_message, run_concurrently
@@ -95,6 +97,27 @@ def test_report_while_the_push_sender_fails(
 
     assert len(list_staff_reports()) == 1
     assert list_push_types(staff_member) == ["emergency_raised"]
+
+
+def test_slow_push_sender_delays_no_socket_message(post_report, monkeypatch):
+    calls = mock.Mock()
+    monkeypatch.setattr(FakePushSender, "send", calls.push)
+    calls.publish = mock.AsyncMock()
+    monkeypatch.setattr(get_layer(), "group_send", calls.publish)
+
+    post_report(build_report_body())
+
+    assert [call[0] for call in calls.mock_calls] == ["publish", "publish", "publish", "push"]
+
+
+def test_report_is_still_pushed_after_a_day(post_report, staff_member, set_time):
+    set_time("2027-01-10T07:00")
+    post_report(build_report_body())
+    set_time("2027-01-11T08:00")
+
+    send_emergency_alerts()
+
+    assert list_push_types(staff_member) == ["emergency_raised"] * 2
 
 
 def test_worker_that_exits_during_an_alert(

@@ -1,12 +1,15 @@
+"""Push delivery: retries, expiry, outages and retention."""
+
 from unittest import mock
 
 import pytest
 from django.db import transaction
 from kombu.exceptions import OperationalError
 
-from dev.fakes import set_sender_fault
+from dev.fakes import FakePushSender, set_sender_fault
 from dev.models import SentPush
 from maqadi.notifications.models import Notification, NotificationType
+from maqadi.notifications.push import CLAIM_BATCH_SIZE
 from maqadi.notifications.services import notify_staff, notify_users
 from maqadi.notifications.tasks import purge_notifications, retry_pushes, send_pushes
 from tests.accounts.factories import RiderFactory, StaffFactory
@@ -101,3 +104,25 @@ def test_notifications_are_purged_after_a_year(rider, set_time):
     purge_notifications()
 
     assert Notification.objects.get().type == NotificationType.ANNOUNCEMENT
+
+
+def test_a_retry_run_yields_its_worker_during_a_backlog(rider, set_time, monkeypatch):
+    set_sender_fault("push", is_enabled=True)
+    notify_users([rider.id] * (2 * CLAIM_BATCH_SIZE), NotificationType.ANNOUNCEMENT, {})
+    set_time("2027-01-10T07:01:00")
+    send_slowly = mock.Mock(side_effect=lambda *_: set_time("2027-01-10T07:01:10"))
+    monkeypatch.setattr(FakePushSender, "send", send_slowly)
+
+    retry_pushes()
+
+    assert send_slowly.call_count == CLAIM_BATCH_SIZE
+
+
+def test_pushes_beyond_the_queued_ones_follow_with_the_periodic_task(rider, monkeypatch):
+    monkeypatch.setattr("maqadi.notifications.services.MAX_QUEUED_PUSH_COUNT", 2)
+    notify_users([rider.id] * 3, NotificationType.ANNOUNCEMENT, {})
+    queued_count = SentPush.objects.count()
+
+    retry_pushes()
+
+    assert (queued_count, SentPush.objects.count()) == (2, 3)

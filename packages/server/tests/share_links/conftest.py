@@ -4,9 +4,9 @@ import gc
 
 import pytest
 
-from tests.trips.conftest import create_trip_client, line, outbound, riders, running
+from tests.trips.conftest import create_trip_client, line, outbound_trip, riders, running_trip
 
-__all__ = ["create_trip_client", "line", "outbound", "riders", "running"]
+__all__ = ["create_trip_client", "line", "outbound_trip", "riders", "running_trip"]
 
 
 @pytest.fixture(scope="session", autouse=True)

@@ -11,8 +11,8 @@ from tests.helpers import run_concurrently
 
 
 @pytest.fixture
-def path(outbound):
-    return f"/trips/{outbound.trip.id}/share-link"
+def path(outbound_trip):
+    return f"/trips/{outbound_trip.trip.id}/share-link"
 
 
 @pytest.fixture
@@ -74,16 +74,16 @@ def test_revocation_keeps_the_link_of_another_rider(rider_client, riders, create
     assert rider_client.get(path).json() == {"link": link}
 
 
-def test_link_ends_with_its_trip(rider_client, running, path):
+def test_link_ends_with_its_trip(rider_client, running_trip, path):
     rider_client.post(path)
 
-    running.end()
+    running_trip.end()
 
     assert rider_client.get(path).json() == {"link": None}
 
 
-def test_ended_trip_cannot_be_shared(rider_client, running, path):
-    running.end()
+def test_ended_trip_cannot_be_shared(rider_client, running_trip, path):
+    running_trip.end()
 
     assert rider_client.post(path).json()["code"] == "trip_ended"
 

@@ -17,9 +17,9 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture
-def link(running, riders):
-    running.send_position(DISTANT_POINT)
-    return create_share_link(riders[0], running.trip.id)
+def link(running_trip, riders):
+    running_trip.send_position(DISTANT_POINT)
+    return create_share_link(riders[0], running_trip.trip.id)
 
 
 @pytest.fixture
@@ -38,8 +38,10 @@ async def assert_closes_without_message(socket, close_code):
     assert output == {"type": "websocket.close", "code": close_code}
 
 
-async def test_snapshot_holds_only_the_allowed_fields(link, line, running, riders, open_socket):
-    rider_progress = await sync_to_async(running.get_progress)(riders[0])
+async def test_snapshot_holds_only_the_allowed_fields(
+    link, line, running_trip, riders, open_socket
+):
+    rider_progress = await sync_to_async(running_trip.get_progress)(riders[0])
 
     socket = await open_socket("/ws/family", token=link.token)
 
@@ -60,19 +62,19 @@ async def test_snapshot_holds_only_the_allowed_fields(link, line, running, rider
     }
 
 
-async def test_positions_are_forwarded(socket, running, set_time):
+async def test_positions_are_forwarded(socket, running_trip, set_time):
     set_time("2027-01-10T07:00:30")
 
-    await sync_to_async(running.send_position)((33.3410, 44.3450))
+    await sync_to_async(running_trip.send_position)((33.3410, 44.3450))
 
     assert (await receive_message(socket, "family_progress"))["position"]["lat"] == 33.3410
 
 
-async def test_substitution_changes_the_name_and_plate(socket, running):
+async def test_substitution_changes_the_name_and_plate(socket, running_trip):
     driver = await sync_to_async(DriverFactory)(display_name="سجاد عادل")
     vehicle = await sync_to_async(VehicleFactory)(plate="22 B 777")
 
-    await sync_to_async(running.substitute)(driver, vehicle)
+    await sync_to_async(running_trip.substitute)(driver, vehicle)
 
     message = await receive_message(socket, "family_progress")
     assert (message["driverFirstName"], message["plate"]) == ("سجاد", "22 B 777")
@@ -84,12 +86,12 @@ async def test_revocation_closes_an_open_socket(socket):
     await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
 
 
-async def test_closed_socket_receives_no_later_position(socket, running, set_time):
+async def test_closed_socket_receives_no_later_position(socket, running_trip, set_time):
     await sync_to_async(revoke_all_links)()
     await receive_close_code(socket)
     set_time("2027-01-10T07:00:30")
 
-    await sync_to_async(running.send_position)((33.3410, 44.3450))
+    await sync_to_async(running_trip.send_position)((33.3410, 44.3450))
 
     assert await socket.receive_nothing()
 
@@ -115,25 +117,25 @@ async def test_link_revoked_while_connecting_receives_nothing(link, open_socket,
     await assert_closes_without_message(socket, CloseCode.TOKEN_INVALID)
 
 
-async def test_end_of_the_trip_closes_an_open_socket(socket, running):
-    await sync_to_async(running.end)()
+async def test_end_of_the_trip_closes_an_open_socket(socket, running_trip):
+    await sync_to_async(running_trip.end)()
 
     await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
 
 
-async def test_end_of_the_trip_reports_the_dropoff_before_closing(socket, running, riders):
-    await sync_to_async(running.mark)(riders[0], "boarded")
+async def test_end_of_the_trip_reports_the_dropoff_before_closing(socket, running_trip, riders):
+    await sync_to_async(running_trip.mark)(riders[0], "boarded")
     await receive_message(socket, "family_progress")
 
-    await sync_to_async(running.end)()
+    await sync_to_async(running_trip.end)()
 
     message = await receive_message(socket, "family_progress")
     assert (message["pickupStatus"], message["position"]) == ("dropped_off", None)
     await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
 
 
-async def test_link_of_a_cancelled_trip_receives_nothing(link, running, open_socket):
-    await sync_to_async(running.post_as_staff)("cancel", {"note": "عطل"})
+async def test_link_of_a_cancelled_trip_receives_nothing(link, running_trip, open_socket):
+    await sync_to_async(running_trip.post_as_staff)("cancel", {"note": "عطل"})
 
     socket = await open_socket("/ws/family", token=link.token)
 
@@ -160,18 +162,18 @@ async def test_socket_is_read_only(socket, link):
 
 @pytest.mark.parametrize("pickup_status", ["dropped_off", "skipped", "no_show", "left"])
 async def test_trip_is_hidden_once_the_ride_is_over(
-    pickup_status, link, running, riders, set_time, open_socket
+    pickup_status, link, running_trip, riders, set_time, open_socket
 ):
     def end_ride():
         if pickup_status == "dropped_off":
-            running.mark(riders[0], "boarded")
-            running.mark(riders[0], "dropped_off")
+            running_trip.mark(riders[0], "boarded")
+            running_trip.mark(riders[0], "dropped_off")
         elif pickup_status == "no_show":
-            running.mark(riders[0], "arrived")
+            running_trip.mark(riders[0], "arrived")
             set_time("2027-01-10T07:20")
-            running.mark(riders[0], "no_show")
+            running_trip.mark(riders[0], "no_show")
         elif pickup_status == "skipped":
-            running.skip(riders[0])
+            running_trip.skip(riders[0])
         else:
             end_all_bookings(riders[0])
 

@@ -40,16 +40,16 @@ def create_trip_client(line, riders, create_client, django_capture_on_commit_cal
 
 
 @pytest.fixture
-def outbound(create_trip_client):
+def outbound_trip(create_trip_client):
     return create_trip_client(Direction.TO_DEST)
 
 
 @pytest.fixture
-def home(create_trip_client):
+def home_trip(create_trip_client):
     return create_trip_client(Direction.HOME)
 
 
 @pytest.fixture
-def running(outbound):
-    assert outbound.start().status_code == 200
-    return outbound
+def running_trip(outbound_trip):
+    assert outbound_trip.start().status_code == 200
+    return outbound_trip

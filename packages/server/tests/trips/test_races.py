@@ -42,20 +42,25 @@ def build_start_request(trip_client):
     return trip_client.driver, f"/driver/trips/{trip_client.trip.id}/start"
 
 
-def test_starts_of_two_trips_start_one(outbound, home, post_concurrently):
-    assert post_concurrently(build_start_request(outbound), build_start_request(home)) == [200, 409]
+def test_starts_of_two_trips_start_one(outbound_trip, home_trip, post_concurrently):
+    assert post_concurrently(
+        build_start_request(outbound_trip), build_start_request(home_trip)
+    ) == [200, 409]
 
 
-def test_start_and_reopening_leave_one_trip_running(running, home, post_concurrently):
-    running.end()
-    reopening = (running.staff, f"/staff/trips/{running.trip.id}/reopen")
+def test_start_and_reopening_leave_one_trip_running(running_trip, home_trip, post_concurrently):
+    running_trip.end()
+    reopening = (running_trip.staff, f"/staff/trips/{running_trip.trip.id}/reopen")
 
-    assert post_concurrently(build_start_request(home), reopening) == [200, 409]
+    assert post_concurrently(build_start_request(home_trip), reopening) == [200, 409]
 
 
-def test_start_and_substitution_leave_one_trip_running(outbound, home, post_concurrently):
-    outbound.post_as_staff("cancel", {"note": "عطل"})
-    body = {"driverId": home.trip.driver_id, "vehicleId": VehicleFactory().id}
+def test_start_and_substitution_leave_one_trip_running(outbound_trip, home_trip, post_concurrently):
+    outbound_trip.post_as_staff("cancel", {"note": "عطل"})
+    body = {"driverId": home_trip.trip.driver_id, "vehicleId": VehicleFactory().id}
     path = f"/staff/trips/{TripFactory(is_running=True).id}/substitution"
 
-    assert post_concurrently(build_start_request(home), (home.staff, path, body)) == [200, 409]
+    assert post_concurrently(build_start_request(home_trip), (home_trip.staff, path, body)) == [
+        200,
+        409,
+    ]

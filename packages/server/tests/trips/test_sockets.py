@@ -17,9 +17,9 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture
-def open_trip_socket(running, open_socket):
+def open_trip_socket(running_trip, open_socket):
     async def open_for_user(user, *, waits_until_ready=True):
-        socket = await open_socket(f"/ws/trips/{running.trip.id}", user=user)
+        socket = await open_socket(f"/ws/trips/{running_trip.trip.id}", user=user)
         if waits_until_ready:
             await receive_message(socket, "ready")
         return socket
@@ -35,38 +35,40 @@ async def receive_progress(socket):
     return (await receive_message(socket, "rider_progress"))["progress"]
 
 
-async def test_snapshot_on_connect_equals_the_http_progress(running, riders, open_trip_socket):
-    await sync_to_async(running.send_position)(DISTANT_POINT)
+async def test_snapshot_on_connect_equals_the_http_progress(running_trip, riders, open_trip_socket):
+    await sync_to_async(running_trip.send_position)(DISTANT_POINT)
 
     socket = await open_trip_socket(riders[0], waits_until_ready=False)
 
-    assert await receive_progress(socket) == await sync_to_async(running.get_progress)(riders[0])
+    assert await receive_progress(socket) == await sync_to_async(running_trip.get_progress)(
+        riders[0]
+    )
 
 
-async def test_each_rider_gets_only_their_own_progress(running, riders, open_trip_socket):
+async def test_each_rider_gets_only_their_own_progress(running_trip, riders, open_trip_socket):
     first_socket, last_socket = await open_trip_socket(riders[0]), await open_trip_socket(riders[2])
-    driver_socket = await open_trip_socket(running.driver)
+    driver_socket = await open_trip_socket(running_trip.driver)
 
-    await driver_socket.send_json_to(build_position(running, DISTANT_POINT))
+    await driver_socket.send_json_to(build_position(running_trip, DISTANT_POINT))
 
     first, last = await receive_progress(first_socket), await receive_progress(last_socket)
     assert first["etaMinutes"] < last["etaMinutes"]
     assert "pickups" not in first
 
 
-async def test_staff_get_every_pickup(running, open_trip_socket):
-    staff_socket = await open_trip_socket(running.staff)
+async def test_staff_get_every_pickup(running_trip, open_trip_socket):
+    staff_socket = await open_trip_socket(running_trip.staff)
 
-    await sync_to_async(running.send_position)(DISTANT_POINT)
+    await sync_to_async(running_trip.send_position)(DISTANT_POINT)
 
     assert len((await receive_message(staff_socket, "trip_progress"))["progress"]["pickups"]) == 3
 
 
-async def test_position_near_the_pickup_marks_it_near(running, riders, open_trip_socket):
+async def test_position_near_the_pickup_marks_it_near(running_trip, riders, open_trip_socket):
     rider_socket = await open_trip_socket(riders[0])
-    driver_socket = await open_trip_socket(running.driver)
+    driver_socket = await open_trip_socket(running_trip.driver)
 
-    await driver_socket.send_json_to(build_position(running, FIRST_STOP))
+    await driver_socket.send_json_to(build_position(running_trip, FIRST_STOP))
 
     statuses = [(await receive_progress(rider_socket))["pickupStatus"] for _ in range(2)]
     assert statuses == ["waiting", "near"]
@@ -86,24 +88,24 @@ async def test_user_of_another_line_receives_nothing(open_trip_socket, create_us
 
 
 async def test_reconnect_discards_a_plan_that_redis_failed_to_delete(
-    running, riders, open_trip_socket, set_time
+    running_trip, riders, open_trip_socket, set_time
 ):
-    await sync_to_async(running.send_position)(DISTANT_POINT)
+    await sync_to_async(running_trip.send_position)(DISTANT_POINT)
     with mock.patch.object(Redis, "delete", side_effect=RedisError):
-        await sync_to_async(running.skip)(riders[0])
+        await sync_to_async(running_trip.skip)(riders[0])
     set_time("2027-01-10T07:00:05")
     rider_socket = await open_trip_socket(riders[0])
-    driver_socket = await open_trip_socket(running.driver)
+    driver_socket = await open_trip_socket(running_trip.driver)
 
-    await driver_socket.send_json_to(build_position(running, DISTANT_POINT))
+    await driver_socket.send_json_to(build_position(running_trip, DISTANT_POINT))
 
     assert (await receive_progress(rider_socket))["position"] is None
 
 
-async def test_rider_cannot_send_a_position(running, riders, open_trip_socket):
+async def test_rider_cannot_send_a_position(running_trip, riders, open_trip_socket):
     socket = await open_trip_socket(riders[0])
 
-    await socket.send_json_to(build_position(running, DISTANT_POINT))
+    await socket.send_json_to(build_position(running_trip, DISTANT_POINT))
 
     assert await receive_close_code(socket) == CloseCode.INVALID_MESSAGE
 
@@ -111,18 +113,18 @@ async def test_rider_cannot_send_a_position(running, riders, open_trip_socket):
 @pytest.mark.parametrize(
     "changes", [{"lat": 91}, {"lng": "NaN"}, {"tripId": 0}, {"recordedAt": "soon"}, {"lat": []}]
 )
-async def test_malformed_position_closes_the_socket(running, open_trip_socket, changes):
-    socket = await open_trip_socket(running.driver)
+async def test_malformed_position_closes_the_socket(running_trip, open_trip_socket, changes):
+    socket = await open_trip_socket(running_trip.driver)
 
-    await socket.send_json_to(build_position(running, DISTANT_POINT) | changes)
+    await socket.send_json_to(build_position(running_trip, DISTANT_POINT) | changes)
 
     assert await receive_close_code(socket) == CloseCode.INVALID_MESSAGE
 
 
-async def test_end_of_the_trip_sends_the_status_and_closes(running, riders, open_trip_socket):
+async def test_end_of_the_trip_sends_the_status_and_closes(running_trip, riders, open_trip_socket):
     socket = await open_trip_socket(riders[0])
 
-    await sync_to_async(running.end)()
+    await sync_to_async(running_trip.end)()
 
     assert (await receive_progress(socket))["status"] == "finished"
     assert await receive_close_code(socket) == CloseCode.ACCESS_ENDED
@@ -136,9 +138,9 @@ async def test_leaving_closes_the_riders_socket(riders, open_trip_socket):
     assert await receive_close_code(socket) == CloseCode.ACCESS_ENDED
 
 
-async def test_substitution_closes_the_old_drivers_socket(running, line, open_trip_socket):
-    socket = await open_trip_socket(running.driver)
+async def test_substitution_closes_the_old_drivers_socket(running_trip, line, open_trip_socket):
+    socket = await open_trip_socket(running_trip.driver)
 
-    await sync_to_async(lambda: running.substitute(DriverFactory(), line.vehicle))()
+    await sync_to_async(lambda: running_trip.substitute(DriverFactory(), line.vehicle))()
 
     assert await receive_close_code(socket) == CloseCode.ACCESS_ENDED

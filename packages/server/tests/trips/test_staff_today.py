@@ -8,19 +8,19 @@ from tests.trips.support import DISTANT_POINT, FIRST_STOP
 
 
 @pytest.fixture
-def client(outbound, create_client):
-    return create_client(outbound.staff)
+def client(outbound_trip, create_client):
+    return create_client(outbound_trip.staff)
 
 
 def list_rows(client, trip_filter="all"):
     return client.get("/staff/trips", {"filter": trip_filter}).json()["results"]
 
 
-def test_exceptions_come_before_running_and_scheduled_trips(running, client, set_time):
+def test_exceptions_come_before_running_and_scheduled_trips(running_trip, client, set_time):
     overdue_trip = TripFactory()
     TripFactory(status="finished")
     set_time("2027-01-10T07:06")
-    running.send_position(DISTANT_POINT)
+    running_trip.send_position(DISTANT_POINT)
 
     rows = list_rows(client)
 
@@ -28,7 +28,7 @@ def test_exceptions_come_before_running_and_scheduled_trips(running, client, set
     assert [row["status"] for row in rows[1:]] == ["running", "scheduled", "finished"]
 
 
-def test_counts_equal_the_lengths_of_the_filtered_lists(running, client, set_time):
+def test_counts_equal_the_lengths_of_the_filtered_lists(running_trip, client, set_time):
     set_time("2027-01-10T07:06")
 
     counts = client.get("/staff/trips/counts").json()
@@ -37,28 +37,30 @@ def test_counts_equal_the_lengths_of_the_filtered_lists(running, client, set_tim
     assert counts == {name: len(list_rows(client, name)) for name in counts}
 
 
-def test_trip_that_runs_long_past_its_end_is_not_ended(running, client, set_time):
+def test_trip_that_runs_long_past_its_end_is_not_ended(running_trip, client, set_time):
     set_time("2027-01-10T08:31")
 
     assert list_rows(client, "attention")[0]["exception"] == "not_ended"
 
 
-def test_trip_that_started_late_gets_its_whole_duration(outbound, client, set_time):
+def test_trip_that_started_late_gets_its_whole_duration(outbound_trip, client, set_time):
     set_time("2027-01-10T08:00")
-    outbound.start()
+    outbound_trip.start()
     set_time("2027-01-10T09:14")
 
     assert list_rows(client, "running")[0]["exception"] == "stale"
 
 
-def test_late_trip_is_on_time_again_after_its_overdue_pickup(running, riders, client, set_time):
+def test_late_trip_is_on_time_again_after_its_overdue_pickup(
+    running_trip, riders, client, set_time
+):
     set_time("2027-01-10T07:21")
-    running.send_position(FIRST_STOP)
+    running_trip.send_position(FIRST_STOP)
     assert list_rows(client, "running")[0]["exception"] == "late"
 
-    running.mark(riders[0], "boarded")
+    running_trip.mark(riders[0], "boarded")
     set_time("2027-01-10T07:21:05")
-    running.send_position(FIRST_STOP)
+    running_trip.send_position(FIRST_STOP)
 
     assert list_rows(client, "running")[0]["exception"] is None
 
@@ -69,17 +71,17 @@ def test_trips_without_riders_are_hidden(client):
     assert empty_trip.id not in [row["id"] for row in list_rows(client)]
 
 
-def test_row_counts_the_boarded_riders(running, riders, client):
-    running.mark(riders[0], "boarded")
+def test_row_counts_the_boarded_riders(running_trip, riders, client):
+    running_trip.mark(riders[0], "boarded")
 
     (row,) = list_rows(client, "running")
 
     assert (row["boardedCount"], row["riderCount"]) == (1, 3)
 
 
-def test_map_has_the_running_trips_with_a_position(running, client):
+def test_map_has_the_running_trips_with_a_position(running_trip, client):
     TripFactory(is_running=True)
-    running.send_position(DISTANT_POINT)
+    running_trip.send_position(DISTANT_POINT)
 
     (row,) = client.get("/staff/trips/map").json()
 

@@ -8,11 +8,11 @@ from maqadi.trips.services import traces
 from tests.trips.support import DISTANT_POINT, FIRST_STOP, SECOND_STOP, drive_south
 
 
-def test_segment_times_are_learned_from_a_finished_trip(running, line, set_time):
+def test_segment_times_are_learned_from_a_finished_trip(running_trip, line, set_time):
     line.route_to_dest = polyline.encode([DISTANT_POINT, FIRST_STOP, SECOND_STOP])
     line.save()
-    drive_south(running, set_time, DISTANT_POINT[0], 12)
-    running.end()
+    drive_south(running_trip, set_time, DISTANT_POINT[0], 12)
+    running_trip.end()
 
     traces.process_ended_traces()
 
@@ -28,11 +28,11 @@ def test_changed_route_is_learned_again(line):
     assert SegmentTimes.objects.get().seconds == []
 
 
-def test_chunks_are_merged_after_the_trip(running, set_time):
-    running.send_position(DISTANT_POINT)
+def test_chunks_are_merged_after_the_trip(running_trip, set_time):
+    running_trip.send_position(DISTANT_POINT)
     traces.save_running_trip_positions()
-    drive_south(running, set_time, DISTANT_POINT[0], 2)
-    running.end()
+    drive_south(running_trip, set_time, DISTANT_POINT[0], 2)
+    running_trip.end()
 
     traces.process_ended_traces()
 
@@ -40,9 +40,9 @@ def test_chunks_are_merged_after_the_trip(running, set_time):
 
 
 @pytest.mark.parametrize(("date", "is_kept"), [("2027-02-08", True), ("2027-02-10", False)])
-def test_trace_is_kept_for_thirty_days(running, set_time, date, is_kept):
-    running.send_position(DISTANT_POINT)
-    running.end()
+def test_trace_is_kept_for_thirty_days(running_trip, set_time, date, is_kept):
+    running_trip.send_position(DISTANT_POINT)
+    running_trip.end()
     set_time(f"{date}T07:00")
 
     traces.purge_old_traces()

@@ -105,7 +105,10 @@ def list_today_keys(
 
 def count_today_trips() -> dict[str, int]:
     return filter_today_trips().aggregate(
-        **{name.value: Count("id", filter=item) for name, item in FILTER_CONDITIONS.items()}
+        **{
+            name.value: Count("id", filter=condition)
+            for name, condition in FILTER_CONDITIONS.items()
+        }
     )
 
 

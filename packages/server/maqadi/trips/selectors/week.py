@@ -61,11 +61,6 @@ def load_changeable_legs(
     }
 
 
-def is_leg_upcoming(line: Line, service_date: date, direction: str) -> bool:
-    planned_start_at, _ = compute_leg_times(line, service_date, direction)
-    return planned_start_at > get_current_time()
-
-
 def list_ride_days(rider: User, first_date: date, day_count: int) -> list[RideDay]:
     dates = [first_date + timedelta(days=offset) for offset in range(day_count)]
     subscriptions = (
@@ -93,6 +88,14 @@ def list_ride_days(rider: User, first_date: date, day_count: int) -> list[RideDa
     skipped_rides = SkippedRide.objects.filter(rider=rider, service_date__range=date_range)
     skips = set(skipped_rides.values_list("service_date", "direction"))
     changeable_legs = load_changeable_legs(rider, line_ids, date_range)
+    now = get_current_time()
+
+    def is_changeable(line: Line, service_date: date, direction: str) -> bool:
+        leg = (line.id, service_date, direction)
+        if leg in changeable_legs:
+            return changeable_legs[leg]
+        planned_start_at, _ = compute_leg_times(line, service_date, direction)
+        return planned_start_at > now
 
     def build_ride_day(service_date: date) -> RideDay:
         line = lines_by_date.get(service_date)
@@ -103,13 +106,9 @@ def list_ride_days(rider: User, first_date: date, day_count: int) -> list[RideDa
             return RideDay(service_date, RideDayState.OFF)
         if {(line.id, service_date), (None, service_date)} & closed_dates:
             return RideDay(service_date, RideDayState.CLOSED)
-        skipped = [item for item in DIRECTIONS if (service_date, item) in skips]
+        skipped = [direction for direction in DIRECTIONS if (service_date, direction) in skips]
         changeable = [
-            direction
-            for direction in DIRECTIONS
-            if changeable_legs.get(
-                (line.id, service_date, direction), is_leg_upcoming(line, service_date, direction)
-            )
+            direction for direction in DIRECTIONS if is_changeable(line, service_date, direction)
         ]
         state = RideDayState.SKIPPED if skipped == DIRECTIONS else RideDayState.RIDING
         return RideDay(service_date, state, skipped, changeable)
