@@ -93,8 +93,11 @@ test('stop passed, then skipped', async ({ openApp, server }) => {
   const trip = await driveToSecondPickup(server);
   const rider = await openApp('activeRider');
   await openLiveTrip(rider);
-  for (const pickup of trip.pickups.slice(2, 5)) {
-    await trip.moveVehicle(pickup);
+  await trip.moveVehicle(trip.activeRiderPickup);
+  const driver = await server.signIn('driver');
+  for (const [index, { lat, lng }] of trip.pickups.slice(3, 5).entries()) {
+    await server.setClock(`2027-01-10T07:${13 + index}:20+03:00`);
+    await driver.post(`/driver/trips/${trip.id}/positions`, { lat, lng });
   }
   await captureHeading(rider, 'تجاوز السائق نقطتك', 'stop-passed');
   const riderApi = await server.signIn('activeRider');

@@ -60,6 +60,7 @@ export const liveTripStrings = {
   noDriver: 'لم يُحدَّد السائق بعد',
   callDriver: 'اتصل بالسائق',
   share: 'مشاركة الرحلة',
+  shortShare: 'مشاركة',
   emergency: 'طوارئ',
   support: 'الدعم',
   home: 'الرئيسية',

@@ -28,8 +28,10 @@ export function PaymentSummary({ terms, pickup, startDate }: PaymentSummaryProps
         value={joinDetails(line.name, t('common.seats.label', { number: seatNumber }))}
       />
       {pickup && <ValueRow label={t('requests.detail.pickup')} value={formatPickup(pickup)} />}
-      <ValueRow label={t('requests.detail.times')} value={formatRideTimes(line)} />
-      <ValueRow label={t('payments.operatingDays')} value={formatWeekdays(line.operatingDays)} />
+      <ValueRow
+        label={t('requests.detail.times')}
+        value={joinDetails(formatWeekdays(line.operatingDays), formatRideTimes(line))}
+      />
       <ValueRow label={t('payments.starts')} value={formatDay(startDate)} />
       <ValueRow label={t('payments.ends')} value={formatDay(endDate)} />
       <ValueRow

@@ -23,12 +23,9 @@ const PICKUP_ZOOM = 15;
 export function RequestTimeline({ request }: { request: SeatRequest }) {
   const formatDateTime = useDateTimeFormatter();
   const steps = listRequestSteps(request).map(({ title, state, at }): Step => {
-    if (state === 'current' && request.holdExpiresAt) {
-      const deadline = formatDateTime(request.holdExpiresAt);
-      const detail = t('requests.steps.heldUntil', { deadline });
-      return { title, state, detail, detailTone: 'warning' };
-    }
-    return { title, state, detail: at && formatDateTime(at) };
+    // The wait for the payment starts at the assignment.
+    const reachedAt = at ?? (state === 'current' ? request.assignedAt : null);
+    return { title, state, detail: reachedAt && formatDateTime(reachedAt) };
   });
   return (
     <Card>

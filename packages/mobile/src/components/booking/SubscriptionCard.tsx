@@ -3,9 +3,13 @@ import type { Subscription } from '../../api';
 import { countDaysBetween, formatDate, formatRelativeDate } from '../../helpers/dates';
 import { countRemainingDays } from '../../helpers/periods';
 import { formatScheduleTimes } from '../../helpers/rideDays';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../strings';
 import { radius, spacing } from '../../theme';
 import { AppText, Column, createThemedStyles, HeroCard, ProgressBar, Row } from '../ui';
+
+/** A longer line name takes three lines at the title's size. */
+const MAX_TITLE_LENGTH = 36;
 
 interface SubscriptionCardProps {
   subscription: Pick<Subscription, 'line' | 'seatNumber' | 'startDate' | 'endDate'>;
@@ -24,6 +28,13 @@ export function SubscriptionCard({
   const styles = useStyles();
   const { line, seatNumber, startDate, endDate } = subscription;
   const remainingDayCount = countRemainingDays(subscription, today);
+  const isCompact = useIsNarrowWindow() || line.name.length > MAX_TITLE_LENGTH;
+  const hasTimesRow = isCompact || line.endsNextDay;
+  const times = (
+    <AppText variant="caption" color="onHeroSecondary">
+      {formatScheduleTimes(line)}
+    </AppText>
+  );
   return (
     <HeroCard onPress={onPress}>
       <Row align="flex-start">
@@ -31,12 +42,10 @@ export function SubscriptionCard({
           <AppText variant="caption" color="onHeroSecondary">
             {t(isForStaff ? 'riders.detail.subscription' : 'subscription.monthly')}
           </AppText>
-          <AppText variant="title" color="onFill">
+          <AppText variant={isCompact ? 'heading' : 'title'} weight="bold" color="onFill">
             {line.name}
           </AppText>
-          <AppText variant="caption" color="onHeroSecondary">
-            {formatScheduleTimes(line)}
-          </AppText>
+          {!hasTimesRow && times}
         </Column>
         <Column gap="none" align="center" style={styles.seat}>
           <AppText variant="micro" color="onFill">
@@ -47,6 +56,7 @@ export function SubscriptionCard({
           </AppText>
         </Column>
       </Row>
+      {hasTimesRow && times}
       <ProgressBar
         isOnHero
         label={t('subscription.progress')}

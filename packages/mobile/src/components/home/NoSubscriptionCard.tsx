@@ -1,26 +1,8 @@
-// Home's empty state, and the three steps that lead to a seat.
-import Armchair from 'lucide-react-native/icons/armchair';
-import Navigation from 'lucide-react-native/icons/navigation';
+// Home's empty state.
 import Plus from 'lucide-react-native/icons/plus';
-import Wallet from 'lucide-react-native/icons/wallet';
 
 import { t } from '../../strings';
-import {
-  AppText,
-  Button,
-  Card,
-  Column,
-  Illustration,
-  ListCard,
-  ListRow,
-  SectionTitle,
-} from '../ui';
-
-const STEPS = [
-  ['request', Armchair],
-  ['pay', Wallet],
-  ['ride', Navigation],
-] as const;
+import { AppText, Button, Card, Column, Illustration } from '../ui';
 
 interface NoSubscriptionCardProps {
   hasRiddenBefore: boolean;
@@ -41,24 +23,5 @@ export function NoSubscriptionCard({ hasRiddenBefore, onNewRequest }: NoSubscrip
       </Column>
       <Button label={t('home.actions.newRequest')} icon={Plus} onPress={onNewRequest} />
     </Card>
-  );
-}
-
-export function HowItWorks() {
-  return (
-    <>
-      <SectionTitle title={t('home.steps.title')} />
-      <ListCard>
-        {STEPS.map(([step, icon]) => (
-          <ListRow
-            key={step}
-            icon={icon}
-            tone="accent"
-            title={t(`home.steps.${step}.title`)}
-            subtitle={t(`home.steps.${step}.message`)}
-          />
-        ))}
-      </ListCard>
-    </>
   );
 }

@@ -1,12 +1,10 @@
 // The largest text of the live trip, with its detail line and a status pill or countdown.
 
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText, Column, Row } from '../ui';
-
-/** Below this width the headline uses a smaller size, so that the usual ETA fits one line. */
-const NARROW_WINDOW_WIDTH = 360;
 
 interface RideHeadlineProps {
   title: string;
@@ -18,7 +16,7 @@ interface RideHeadlineProps {
 }
 
 export function RideHeadline({ title, detail, pill, trailing }: RideHeadlineProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row>
       <Column flex={1} gap="none">

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 
-import { HowItWorks } from '../../components/home/NoSubscriptionCard';
+import { HowItWorks } from '../../components/home/HowItWorks';
 import { RideDayStrip } from '../../components/schedule/RideDayStrip';
 import {
   ActionTile,

@@ -27,7 +27,8 @@ import { useLiveRide } from '../../hooks/useRiderTrip';
 import type { RiderScreenProps } from '../../navigation/parameters';
 import { parseApiError } from '../../services/apiError';
 import { t } from '../../strings';
-import { LiveEta, LiveMap } from './liveTrip/LiveParts';
+import { LiveEta } from './liveTrip/LiveEta';
+import { LiveMap } from './liveTrip/LiveMap';
 import { RideActions } from './liveTrip/RideActions';
 
 function RideStatus({ ride }: { ride: Ride }) {

@@ -18,6 +18,7 @@ import {
 import { useCity } from '../../context/CityContext';
 import { formatCityTime } from '../../helpers/cityTime';
 import { formatMoney } from '../../helpers/numbers';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePaymentTerms, useStartPayment } from '../../hooks/usePayments';
 import { useRequest } from '../../hooks/useRequests';
 import type { RiderScreenProps } from '../../navigation/parameters';
@@ -68,6 +69,7 @@ interface PaymentFormProps {
 function PaymentForm({ terms, pickup, initialStartDate, onSessionOpen }: PaymentFormProps) {
   const { subscriptionId, isRenewal, earliestStartDate, latestStartDate, openPayment } = terms;
   const { timeZone } = useCity();
+  const isNarrow = useIsNarrowWindow();
   const [pickedDate, setPickedDate] = useState(initialStartDate);
   // The notice of an open session was accepted when that session started.
   const [acceptsNoRefund, setAcceptsNoRefund] = useState(openPayment !== null);
@@ -103,7 +105,7 @@ function PaymentForm({ terms, pickup, initialStartDate, onSessionOpen }: Payment
         <Notice icon={RefreshCw} message={t('payments.renewalStart')} />
       ) : (
         <DateCalendar
-          title={t(openPayment ? 'payments.startDate' : 'payments.selectStartDate')}
+          title={t(openPayment || isNarrow ? 'payments.startDate' : 'payments.selectStartDate')}
           value={startDate}
           minDate={earliestStartDate}
           maxDate={latestStartDate}

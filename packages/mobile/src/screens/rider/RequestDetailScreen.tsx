@@ -1,12 +1,14 @@
 // One request with its steps and assignment, and the action that its status allows.
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Headset from 'lucide-react-native/icons/headset';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import type { SeatRequest } from '../../api';
 import { RequestFacts, RequestTimeline } from '../../components/booking/RequestDetails';
+import { useDateTimeFormatter } from '../../components/booking/useDateTimeFormatter';
 import {
   Button,
   CardSkeleton,
@@ -27,6 +29,7 @@ import { t } from '../../strings';
 export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'RequestDetail'>) {
   const { requestId } = route.params;
   const query = useRequest(requestId);
+  const formatDateTime = useDateTimeFormatter();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const cancel = useCancelRequest({
     onSuccess: () => {
@@ -73,6 +76,15 @@ export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'Req
                 tone="warning"
                 title={t('requests.detail.holdReleasedTitle')}
                 message={t('requests.detail.holdReleasedMessage')}
+              />
+            )}
+            {request.holdExpiresAt && (
+              <Notice
+                tone="warning"
+                icon={Hourglass}
+                message={t('requests.steps.heldUntil', {
+                  deadline: formatDateTime(request.holdExpiresAt),
+                })}
               />
             )}
             <RequestFacts request={request} />

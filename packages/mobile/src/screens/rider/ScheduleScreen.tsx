@@ -18,7 +18,8 @@ import {
   SectionTitle,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { formatShiftTimes } from '../../helpers/rideDays';
+import { addDays } from '../../helpers/dates';
+import { formatShiftTimes, selectWeek } from '../../helpers/rideDays';
 import { formatWeekdays } from '../../helpers/weekdays';
 import { useSchedule, useUpdateScheduleDay } from '../../hooks/useSchedule';
 import type { RiderScreenProps } from '../../navigation/parameters';
@@ -97,7 +98,14 @@ export function ScheduleScreen({ navigation }: RiderScreenProps<'Schedule'>) {
             <>
               <SectionTitle title={t('schedule.upcoming.title')} />
               <Column gap="xs">
-                <RideDayStrip days={upcoming} today={today} onSelect={setSelectedDate} />
+                <RideDayStrip
+                  days={[
+                    ...selectWeek(upcoming, today),
+                    ...selectWeek(upcoming, addDays(today, DAYS_PER_WEEK)),
+                  ]}
+                  today={today}
+                  onSelect={setSelectedDate}
+                />
                 <AppText variant="caption" color="textSecondary">
                   {t('schedule.upcoming.hint')}
                 </AppText>

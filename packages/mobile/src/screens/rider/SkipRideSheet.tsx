@@ -9,6 +9,7 @@ import type { RideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
 import { formatWeekday } from '../../helpers/weekdays';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSkipRides, useUndoSkippedRides } from '../../hooks/useSchedule';
 import { showToast } from '../../services/toast';
 import { t } from '../../strings';
@@ -43,6 +44,7 @@ export function SkipRideSheet({ day, line, onClose }: SkipRideSheetProps) {
   const undo = useUndoSkippedRides({
     onSuccess: () => closeWithToast(t('schedule.rideDay.restored')),
   });
+  const isNarrow = useIsNarrowWindow();
   const hasRides = state === 'riding' || state === 'skipped';
   const canSkipBoth =
     changeableDirections.length === DIRECTIONS.length && skippedDirections.length === 0;
@@ -61,7 +63,7 @@ export function SkipRideSheet({ day, line, onClose }: SkipRideSheetProps) {
     return (
       <ListRow
         key={direction}
-        icon={DIRECTION_ICONS[direction]}
+        icon={isNarrow ? undefined : DIRECTION_ICONS[direction]}
         tone={isSkipped ? 'warning' : 'neutral'}
         title={title}
         subtitle={joinDetails(

@@ -3,7 +3,7 @@ import Bus from 'lucide-react-native/icons/bus';
 import Navigation from 'lucide-react-native/icons/navigation';
 
 import type { Home, RiderTrip } from '../../../api';
-import { NextRideRow, OtherTripRow } from '../../../components/home/TripLines';
+import { NextRideRow, OtherTripRow } from '../../../components/home/TripRows';
 import { ArrivalCountdown } from '../../../components/liveTrip/ArrivalCountdown';
 import { buildRideHeadline, RidePill } from '../../../components/liveTrip/RideEta';
 import { AppText, Button, Card, Column, IconTile, Row } from '../../../components/ui';

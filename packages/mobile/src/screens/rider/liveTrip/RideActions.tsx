@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { ActionTile, Row } from '../../../components/ui';
 import { isEndedPhase, type Ride } from '../../../helpers/ridePhase';
 import { useDialer } from '../../../hooks/useDialer';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { RiderNavigation } from '../../../navigation/parameters';
 import { t } from '../../../strings';
 import { ShareSheet } from './ShareSheet';
@@ -18,6 +19,7 @@ import { ShareSheet } from './ShareSheet';
 export function RideActions({ ride }: { ride: Ride }) {
   const navigation = useNavigation<RiderNavigation>();
   const dialNumber = useDialer();
+  const isNarrow = useIsNarrowWindow();
   const [isShareOpen, setIsShareOpen] = useState(false);
   const isEnded = isEndedPhase(ride.phase);
   const driverPhone = ride.status === 'running' ? ride.driver?.phone : null;
@@ -26,7 +28,7 @@ export function RideActions({ ride }: { ride: Ride }) {
       {driverPhone ? (
         <ActionTile
           icon={Phone}
-          label={t('liveTrip.callDriver')}
+          label={t(isNarrow ? 'common.call' : 'liveTrip.callDriver')}
           tone={ride.phase === 'arrived' ? 'accent' : 'neutral'}
           onPress={() => dialNumber(driverPhone)}
         />
@@ -49,7 +51,7 @@ export function RideActions({ ride }: { ride: Ride }) {
       ) : (
         <ActionTile
           icon={Share2}
-          label={t('liveTrip.share')}
+          label={t(isNarrow ? 'liveTrip.shortShare' : 'liveTrip.share')}
           onPress={() => setIsShareOpen(true)}
         />
       )}

@@ -1,12 +1,10 @@
-// The two parts of the live trip that subscribe to positions: the map and the ETA.
+// The live trip's map, which subscribes to positions so that the screen does not.
 
 import { useMemo } from 'react';
 
 import { buildMapContent } from '../../../components/liveTrip/mapContent';
-import { RideEta } from '../../../components/liveTrip/RideEta';
 import type { MapPadding } from '../../../components/ui';
 import { useAppearance } from '../../../context/AppearanceContext';
-import { useCity } from '../../../context/CityContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { parseRouteShape } from '../../../helpers/geometry';
 import type { Ride } from '../../../helpers/ridePhase';
@@ -15,17 +13,6 @@ import { useOwnLocation } from '../../../hooks/useOwnLocation';
 import { useRiderProgress } from '../../../hooks/useRiderTrip';
 import { useSignal } from '../../../hooks/useSignal';
 import { t } from '../../../strings';
-
-export function LiveEta({ ride }: { ride: Ride }) {
-  const { today, timeZone } = useCity();
-  const progress = useRiderProgress(ride.id);
-  const signal = useSignal(progress);
-  return (
-    progress && (
-      <RideEta ride={ride} progress={progress} signal={signal} today={today} timeZone={timeZone} />
-    )
-  );
-}
 
 interface LiveMapProps {
   ride: Ride;

@@ -1,0 +1,8 @@
+// Whether the phone is narrow enough for screens to use their compact layout.
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}

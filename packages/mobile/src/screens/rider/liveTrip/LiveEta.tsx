@@ -1,0 +1,18 @@
+// The live trip's ETA, which subscribes to positions so that the screen does not.
+
+import { RideEta } from '../../../components/liveTrip/RideEta';
+import { useCity } from '../../../context/CityContext';
+import type { Ride } from '../../../helpers/ridePhase';
+import { useRiderProgress } from '../../../hooks/useRiderTrip';
+import { useSignal } from '../../../hooks/useSignal';
+
+export function LiveEta({ ride }: { ride: Ride }) {
+  const { today, timeZone } = useCity();
+  const progress = useRiderProgress(ride.id);
+  const signal = useSignal(progress);
+  return (
+    progress && (
+      <RideEta ride={ride} progress={progress} signal={signal} today={today} timeZone={timeZone} />
+    )
+  );
+}
