@@ -3,11 +3,12 @@
 import { normalizeDigits } from './numbers';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const NO_BREAK_SPACE = '\u00a0';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-/** Keeps the groups of `text` in stored order inside an Arabic sentence. */
+/** Keeps the groups of `text` in stored order, and on one line, inside an Arabic sentence. */
 export function isolateLeftToRight(text: string): string {
-  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+  return `${LEFT_TO_RIGHT_ISOLATE}${text.replaceAll(' ', NO_BREAK_SPACE)}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
 /** Formats `+9647701234567` as an isolated `0770 123 4567`. */

@@ -42,12 +42,12 @@ describe('numbers', () => {
 
 describe('left-to-right isolation', () => {
   test('a phone number is grouped inside an isolate', () => {
-    expect(formatPhone('+9647701234567')).toBe('\u20660770 123 4567\u2069');
+    expect(formatPhone('+9647701234567')).toBe('\u20660770\u00a0123\u00a04567\u2069');
   });
 
   test('a plate stays isolated inside an Arabic sentence', () => {
     const sentence = t('common.plate', { plate: isolateLeftToRight('11 A 12345') });
-    expect(sentence).toBe('رقم اللوحة \u206611 A 12345\u2069');
+    expect(sentence).toBe('رقم اللوحة \u206611\u00a0A\u00a012345\u2069');
   });
 });
 
