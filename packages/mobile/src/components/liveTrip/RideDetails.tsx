@@ -10,6 +10,7 @@ import type { TripDriver, Vehicle } from '../../api';
 import { formatCityTime } from '../../helpers/cityTime';
 import { getPickupName, type Ride } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../strings';
 import { AppText, Avatar, Card, Column, DetailRow, Icon, Plate, Row } from '../ui';
 
@@ -21,10 +22,11 @@ interface RideDriverProps {
 }
 
 export function RideDriver({ ride: { driver, vehicle } }: RideDriverProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row isWrapping gap="sm">
-      <Row style={styles.identity}>
-        {driver && <Avatar name={driver.displayName} />}
+    <Row isWrapping gap="sm" style={isNarrow && styles.narrowRow}>
+      <Row style={[styles.identity, isNarrow && styles.narrowIdentity]}>
+        {driver && !isNarrow && <Avatar name={driver.displayName} />}
         <Column flex={1} gap="none">
           <Row gap="xs">
             <AppText variant="heading">{driver?.displayName ?? t('liveTrip.noDriver')}</AppText>
@@ -68,5 +70,10 @@ export function RideDetails({ ride, timeZone }: { ride: Ride; timeZone: string }
   );
 }
 
-// The plate wraps to its own line when the name would get less than the basis.
-const styles = StyleSheet.create({ identity: { flexGrow: 1, flexBasis: 190 } });
+const styles = StyleSheet.create({
+  // The plate wraps to its own line when the name would get less than the basis.
+  identity: { flexGrow: 1, flexBasis: 190 },
+  narrowIdentity: { flexBasis: 105 },
+  // A wrapped plate goes above the name, so that it shows in the collapsed sheet.
+  narrowRow: { flexWrap: 'wrap-reverse' },
+});
