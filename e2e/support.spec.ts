@@ -34,7 +34,7 @@ test('a rider opens a thread, staff reply and close it, and a new message reopen
   await sendMessage(staff, 'سنصلحه اليوم');
   await expect(findMessage(rider, 'سنصلحه اليوم')).toBeVisible();
 
-  await staff.getByRole('button', { name: 'إنهاء' }).click();
+  await staff.getByRole('button', { name: 'إغلاق' }).click();
   await expect(rider.getByText('أغلق الفريق هذه المحادثة')).toBeVisible();
 
   await sendMessage(rider, 'ما زال يهتز');

@@ -141,7 +141,7 @@ test('drivers and vehicles', async ({ openApp }) => {
   const page = await openApp('staff');
   await openMenuItem(page, 'السائقون والمركبات');
   await captureText(page, 'drivers', 'بانتظار التوثيق');
-  await getButton(page, 'حيدر كريم').click();
+  await getButton(page, /^حيدر كريم/).click();
   await getButton(page, 'أوقف السائق').click();
   await captureText(page, 'driver-deactivation', 'إيقاف هذا السائق؟');
   await submitSheet(page, 'أوقف السائق');

@@ -49,6 +49,10 @@ async function applyVariant(page: Page, variant: Variant, isTall: boolean): Prom
   await waitForStableRender(page);
 }
 
+export function emulateSmallPhone(page: Page): Promise<void> {
+  return applyVariant(page, VARIANTS[2], false);
+}
+
 async function listSeriousFindings(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -36,10 +36,6 @@ export function isTripOpen({ status }: { status: TripStatus }): boolean {
   return status === 'scheduled' || status === 'running';
 }
 
-export function isPickupUnresolved({ status }: TripPickup): boolean {
-  return status === 'waiting' || status === 'near' || status === 'arrived';
-}
-
 export function describeTripStatus(row: StaffTripRow): { label: string; tone: Tone } {
   if (row.exception === null) {
     return { label: t(`today.statuses.${row.status}`), tone: STATUS_TONES[row.status] };

@@ -10,7 +10,7 @@ import type { Point, StaffEmergency } from '../../api';
 import { formatDistance } from '../../helpers/numbers';
 import { formatPhone, isolateLeftToRight, joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
-import { Column, DetailRow, IconButton, ListCard, ListRow, Plate, Row } from '../ui';
+import { Column, DetailRow, IconButton, ListCard, ListRow, Row } from '../ui';
 
 interface EmergencyDetailsProps {
   emergency: StaffEmergency;
@@ -81,9 +81,8 @@ export function EmergencyDetails({
       {vehicle && (
         <DetailRow
           icon={Bus}
-          label={joinDetails(t('emergencies.staff.vehicle'), vehicle.colour)}
-          value={vehicle.model}
-          trailing={<Plate plate={vehicle.plate} />}
+          label={joinDetails(t('emergencies.staff.vehicle'), vehicle.model, vehicle.colour)}
+          value={isolateLeftToRight(vehicle.plate)}
         />
       )}
       {isRider && !!reporter.phone && (

@@ -10,7 +10,8 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useCity } from '../../context/CityContext';
 import { formatCityTime } from '../../helpers/cityTime';
 import { joinDetails } from '../../helpers/text';
-import { isPickupUnresolved, isTripOpen } from '../../helpers/tripStatus';
+import { isAwaitingPickup } from '../../helpers/driverTrips';
+import { isTripOpen } from '../../helpers/tripStatus';
 import { t } from '../../strings';
 import { radius, spacing, type Tone, TONE_COLORS } from '../../theme';
 import { CallButton } from '../management/CallButton';
@@ -45,7 +46,7 @@ function formatOutlook(
     return t(`today.pickupStatuses.${pickup.status}`);
   }
   if (!isTripOpen(trip)) {
-    return trip.startedAt && isPickupUnresolved(pickup) ? t('today.trip.unresolved') : null;
+    return trip.startedAt && isAwaitingPickup(pickup) ? t('today.trip.unresolved') : null;
   }
   if (progress?.isPassed) {
     return t('today.trip.passed');

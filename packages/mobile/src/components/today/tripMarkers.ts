@@ -1,7 +1,8 @@
 // The markers of staff's maps.
 
 import type { StaffTrip, StaffTripRow } from '../../api';
-import { getVehicleTone, isPickupUnresolved } from '../../helpers/tripStatus';
+import { isAwaitingPickup } from '../../helpers/driverTrips';
+import { getVehicleTone } from '../../helpers/tripStatus';
 import type { MapMarker } from '../../services/device';
 
 export function buildVehicleMarkers(rows: readonly StaffTripRow[]): MapMarker[] {
@@ -22,7 +23,7 @@ export function buildVehicleMarkers(rows: readonly StaffTripRow[]): MapMarker[] 
 export function buildStopMarkers(trip: StaffTrip): MapMarker[] {
   const isHome = trip.direction === 'home';
   const remainingPickups = trip.pickups.filter(
-    pickup => isPickupUnresolved(pickup) || (isHome && pickup.status === 'boarded'),
+    pickup => isAwaitingPickup(pickup) || (isHome && pickup.status === 'boarded'),
   );
   const nextPickup = trip.status === 'running' ? remainingPickups[0] : undefined;
   return [

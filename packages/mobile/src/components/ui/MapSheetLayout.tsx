@@ -30,6 +30,8 @@ interface MapSheetLayoutProps {
   /** The part of the sheet that is always visible. */
   summary: ReactNode;
   footer?: ReactNode;
+  /** True when the summary matters more than the map, which may then shrink further. */
+  isSummaryPreferred?: boolean;
   /** The part of the sheet that dragging reveals. */
   children?: ReactNode;
 }
@@ -51,6 +53,7 @@ export function MapSheetLayout({
   actions,
   summary,
   footer,
+  isSummaryPreferred = false,
   children,
 }: MapSheetLayoutProps) {
   const styles = useStyles();
@@ -67,7 +70,9 @@ export function MapSheetLayout({
   const collapsedHeight = Math.round(
     Math.min(
       SHEET_HANDLE_HEIGHT + summaryHeight,
-      computeCollapsedLimit(areaHeight, controlsHeight),
+      isSummaryPreferred
+        ? areaHeight * COLLAPSED_LIMIT_FRACTIONS.maximum
+        : computeCollapsedLimit(areaHeight, controlsHeight),
     ),
   );
   const expandedHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, areaHeight - controlsHeight);

@@ -25,7 +25,7 @@ interface RunningTripProps {
 }
 
 export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
-  const { passedRiderIds } = useTrackingState();
+  const { passedRiderIds, locationStatus } = useTrackingState();
   const openNavigation = useNavigationApp();
   const [selectedRiderId, setSelectedRiderId] = useState<string | null>(null);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
@@ -55,6 +55,7 @@ export function RunningTrip({ trip, onEmergency, onEnded }: RunningTripProps) {
         step={step}
         pickups={listOtherPickups(trip, step)}
         passedRiderIds={passedRiderIds}
+        hasAlert={locationStatus === 'denied' || handoverPoint !== null}
         listFooter={
           <>
             <CallOperationsButton />

@@ -21,6 +21,8 @@ interface TripLayoutProps {
   /** The riders listed under `children`. */
   pickups: TripPickup[];
   passedRiderIds?: readonly string[];
+  /** True when an alert in `children` needs extra height above the buttons. */
+  hasAlert?: boolean;
   children: ReactNode;
   listFooter?: ReactNode;
   onSelectRider: (riderId: string) => void;
@@ -32,6 +34,7 @@ export function TripLayout({
   step,
   pickups,
   passedRiderIds,
+  hasAlert,
   children,
   listFooter,
   onSelectRider,
@@ -45,6 +48,7 @@ export function TripLayout({
   };
   return (
     <MapSheetLayout
+      isSummaryPreferred={hasAlert}
       renderMap={padding => (
         <TripMap
           trip={trip}

@@ -131,11 +131,13 @@ function Review({ request, navigation }: ReviewProps) {
       <ListRow
         leading={<Avatar name={rider.fullName} />}
         title={rider.fullName}
-        subtitle={joinDetails(
-          rider.riderType && t(`account.riderTypes.${rider.riderType}`),
+        subtitle={[
           formatRequestRoute(request),
-          formatRideTimes(request),
-        )}
+          joinDetails(
+            formatRideTimes(request),
+            rider.riderType && t(`account.riderTypes.${rider.riderType}`),
+          ),
+        ].join('\n')}
         onPress={() => navigation.navigate('RiderDetail', { riderId: rider.id })}
       />
       <StatusNotice request={request} />

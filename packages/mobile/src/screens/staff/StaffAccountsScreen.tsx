@@ -22,7 +22,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { workAccountSchema } from '../../helpers/fleetSchemas';
-import { formatPhone } from '../../helpers/text';
+import { formatPhone, joinDetails } from '../../helpers/text';
 import {
   useCreateStaffAccount,
   useSetStaffAccountActive,
@@ -48,17 +48,10 @@ export function StaffAccountsScreen() {
           <Card onPress={() => setSelectedAccount(account)}>
             <ListRow
               leading={<Avatar name={account.fullName} />}
-              title={account.fullName}
+              title={joinDetails(account.fullName, account.id === user.id && t('fleet.staff.you'))}
               subtitle={formatPhone(account.phone)}
               trailing={
-                <>
-                  {account.id === user.id && (
-                    <StatusPill label={t('fleet.staff.you')} tone="accent" />
-                  )}
-                  {!account.isActive && (
-                    <StatusPill label={t('fleet.staff.inactive')} tone="danger" />
-                  )}
-                </>
+                !account.isActive && <StatusPill label={t('fleet.staff.inactive')} tone="danger" />
               }
               hasChevron
             />

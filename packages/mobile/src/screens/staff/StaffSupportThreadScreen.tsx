@@ -1,19 +1,10 @@
 // A support thread for staff, with the rider's line beside it.
-import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet } from 'react-native';
 
 import type { SupportRider } from '../../api';
-import {
-  Button,
-  Card,
-  Column,
-  IconButton,
-  ListRow,
-  Notice,
-  Row,
-  showToast,
-} from '../../components/ui';
+import { CallButton } from '../../components/management/CallButton';
+import { AppText, Button, Card, Notice, Row, showToast, Touchable } from '../../components/ui';
 import { joinDetails } from '../../helpers/text';
-import { useDialer } from '../../hooks/useDialer';
 import {
   useCloseSupportThread,
   useReopenSupportThread,
@@ -21,38 +12,35 @@ import {
 } from '../../hooks/useSupport';
 import type { StaffScreenProps } from '../../navigation/parameters';
 import { t } from '../../strings';
-import { spacing } from '../../theme';
+import { spacing, touchTarget } from '../../theme';
 import { SupportChat } from '../shared/SupportChat';
 
+/** Each fact is one line, so that long names leave room for the messages. */
 function RiderSummary({ rider, onPress }: { rider: SupportRider; onPress: () => void }) {
-  const openDialer = useDialer();
   const [period] = rider.paidPeriods;
+  const facts = period
+    ? [
+        period.lineName,
+        joinDetails(
+          t('common.seats.label', { number: period.seatNumber }),
+          t('support.inbox.driver', { name: period.driverName }),
+        ),
+      ]
+    : [t('support.inbox.noSubscription')];
   return (
-    <Card style={{ paddingVertical: spacing.sm }}>
+    <Card style={styles.card}>
       <Row>
-        <Column flex={1}>
-          <ListRow
-            title={rider.fullName}
-            subtitle={
-              period
-                ? [
-                    period.lineName,
-                    joinDetails(
-                      t('common.seats.label', { number: period.seatNumber }),
-                      t('support.inbox.driver', { name: period.driverName }),
-                    ),
-                  ].join('\n')
-                : t('support.inbox.noSubscription')
-            }
-            hasChevron={false}
-            onPress={onPress}
-          />
-        </Column>
-        <IconButton
-          icon={Phone}
-          label={t('support.inbox.call')}
-          onPress={() => openDialer(rider.phone)}
-        />
+        <Touchable onPress={onPress} style={styles.link}>
+          <AppText variant="label" color="accent" numberOfLines={1}>
+            {rider.fullName}
+          </AppText>
+          {facts.map(fact => (
+            <AppText key={fact} variant="caption" color="textSecondary" numberOfLines={1}>
+              {fact}
+            </AppText>
+          ))}
+        </Touchable>
+        <CallButton name={rider.fullName} phone={rider.phone} />
       </Row>
     </Card>
   );
@@ -102,3 +90,8 @@ export function StaffSupportThreadScreen({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  link: { flex: 1, minHeight: touchTarget.minimum },
+});

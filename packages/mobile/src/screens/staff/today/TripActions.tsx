@@ -11,7 +11,8 @@ import { useForm } from 'react-hook-form';
 import type { StaffTrip } from '../../../api';
 import { Button, ConfirmationSheet, FormTextField, Notice, Row } from '../../../components/ui';
 import { cancellationSchema, MAX_CANCEL_NOTE_LENGTH } from '../../../helpers/tripSchemas';
-import { isPickupUnresolved, isTripOpen } from '../../../helpers/tripStatus';
+import { isAwaitingPickup } from '../../../helpers/driverTrips';
+import { isTripOpen } from '../../../helpers/tripStatus';
 import { useCancelTrip, useFinishTrip, useReopenTrip } from '../../../hooks/useStaffTrips';
 import type { StaffNavigation } from '../../../navigation/parameters';
 import { getErrorMessage } from '../../../services/errorMessages';
@@ -51,7 +52,7 @@ export function TripActions({ trip }: { trip: StaffTrip }) {
   const finish = useFinishTrip(buildCallbacks('finish'));
   const reopen = useReopenTrip(buildCallbacks('reopen'));
   const path = { tripId: trip.id };
-  const unresolvedNames = trip.pickups.filter(isPickupUnresolved).map(pickup => pickup.fullName);
+  const unresolvedNames = trip.pickups.filter(isAwaitingPickup).map(pickup => pickup.fullName);
 
   return (
     <>
