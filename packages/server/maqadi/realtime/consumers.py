@@ -51,9 +51,6 @@ async def run_database_call(
 class GroupConsumer(AsyncWebsocketConsumer):
     """A socket whose first message is `{"type": "authenticate", "token": ...}`."""
 
-    # No layer has this alias, so Channels opens no subscription per socket; the hub has them.
-    channel_layer_alias = "none"
-
     def __init__(self) -> None:
         super().__init__()
         self.joined_groups: list[str] = []
@@ -95,18 +92,22 @@ class GroupConsumer(AsyncWebsocketConsumer):
             await super().close(code and int(code), reason)
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        """Handle the socket's events in one plain loop.
+
+        Channels' own loop subscribes each socket to the layer, creates a task for each event and
+        switches to a thread to close database connections; the hub and `run_database_call` make
+        all three needless.
+        """
+        self.scope, self.base_send = scope, send
         try:
-            await super().__call__(scope, receive, send)
+            while (event := await receive())["type"] != "websocket.disconnect":
+                await getattr(self, get_handler_name(event))(event)
         finally:
             self.is_closed = True
             if self.heartbeat_task:
                 self.heartbeat_task.cancel()
             for group in self.joined_groups:
                 hub.remove_member(group, self)
-
-    async def dispatch(self, message: Any) -> None:
-        """Skip the thread hop in which Channels closes database connections for each message."""
-        await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         await self.accept()
