@@ -28,12 +28,14 @@ interface DriverRowProps {
 }
 
 export function DriverRow({ driver, onPress }: DriverRowProps) {
+  const isAssignable = driver.isActive && driver.isVerified;
   return (
     <ListRow
       leading={<Avatar name={driver.displayName} />}
       title={driver.displayName}
       subtitle={driver.lines ? describeLines(driver.lines) : null}
-      trailing={!(driver.isActive && driver.isVerified) && <DriverStatusPill driver={driver} />}
+      trailing={!isAssignable && <DriverStatusPill driver={driver} />}
+      hasChevron={isAssignable}
       onPress={onPress}
     />
   );
@@ -58,6 +60,7 @@ export function VehicleRow({ vehicle, onPress }: VehicleRowProps) {
       trailing={
         !vehicle.isActive && <StatusPill label={t('fleet.vehicles.inactive')} tone="danger" />
       }
+      hasChevron={vehicle.isActive}
       onPress={onPress}
     />
   );
