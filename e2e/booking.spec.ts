@@ -6,9 +6,6 @@ import {
   fetchLatestRequest,
   fetchSeatStatus,
   FIRST_LINE,
-  getButton,
-  getHeading,
-  getVisibleText,
   openLatestRequest,
   openMyRequests,
   openNewRequest,
@@ -17,6 +14,7 @@ import {
   pickPlace,
   SECOND_LINE,
 } from './support/booking';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 import { pickHour } from './support/schedule';
 import { enterCode, submitPhone, waitForCodeScreen } from './support/signIn';
 

@@ -2,13 +2,12 @@
 import { expect, test, updateDevice, waitForDeviceEvent } from './support';
 import {
   dragSheetUp,
-  getButton,
-  getHeading,
   getNextTrip,
   HOME_TRIP_TIME,
   startNextTrip,
   substituteDriver,
 } from './support/driver';
+import { getExactButton, getExactHeading } from './support/locators';
 import type { Server } from './support/server';
 
 async function getServerPosition(server: Server) {
@@ -18,15 +17,15 @@ async function getServerPosition(server: Server) {
 test('a driver runs the trip out from Start to End', async ({ openApp, server }) => {
   const { api, trip } = await getNextTrip(server);
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'ابدأ الرحلة').click();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
   for (const { fullName } of trip.pickups) {
-    await expect(getHeading(driver, fullName)).toBeVisible();
-    await getButton(driver, 'وصلت').click();
-    await getButton(driver, 'صعد').click();
+    await expect(getExactHeading(driver, fullName)).toBeVisible();
+    await getExactButton(driver, 'وصلت').click();
+    await getExactButton(driver, 'صعد').click();
   }
-  await expect(getHeading(driver, trip.destinationName)).toBeVisible();
-  await getButton(driver, 'إنهاء الرحلة').click();
-  await getButton(driver, 'أنهِ الرحلة').click();
+  await expect(getExactHeading(driver, trip.destinationName)).toBeVisible();
+  await getExactButton(driver, 'إنهاء الرحلة').click();
+  await getExactButton(driver, 'أنهِ الرحلة').click();
 
   await expect(driver.getByText('رحلتك التالية · رحلة العودة')).toBeVisible();
   expect(await api.get(`/driver/trips/${trip.id}`)).toMatchObject({
@@ -40,8 +39,8 @@ test('without the location permission, Start leads to the settings', async ({
   server,
 }) => {
   const driver = await openApp('driver', { locationPermission: 'denied' });
-  await getButton(driver, 'ابدأ الرحلة').click();
-  await getButton(driver, 'افتح الإعدادات').click();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
+  await getExactButton(driver, 'افتح الإعدادات').click();
 
   await waitForDeviceEvent(driver, 'openSettings');
   expect((await getNextTrip(server)).trip.status).toBe('scheduled');
@@ -50,9 +49,9 @@ test('without the location permission, Start leads to the settings', async ({
 test('Near notifies the rider', async ({ openApp, server }) => {
   await startNextTrip(server, ['boarded', 'boarded']);
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'اقتربت').click();
+  await getExactButton(driver, 'اقتربت').click();
 
-  await expect(getButton(driver, 'تم التنبيه')).toBeDisabled();
+  await expect(getExactButton(driver, 'تم التنبيه')).toBeDisabled();
   await expect
     .poll(() => server.listPushes('activeRider'))
     .toContainEqual(expect.objectContaining({ type: 'driver_near' }));
@@ -61,7 +60,7 @@ test('Near notifies the rider', async ({ openApp, server }) => {
 test('positions continue on another screen', async ({ openApp, server }) => {
   await startNextTrip(server);
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'رجوع').click();
+  await getExactButton(driver, 'رجوع').click();
   await driver.getByRole('tab', { name: 'حسابي' }).click();
   await updateDevice(driver, { position: { lat: 33.32, lng: 44.34 } });
 
@@ -70,8 +69,8 @@ test('positions continue on another screen', async ({ openApp, server }) => {
 
 test('reopening the app resumes the trip and its positions', async ({ openApp, server }) => {
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'ابدأ الرحلة').click();
-  await getButton(driver, 'وصلت').click();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
+  await getExactButton(driver, 'وصلت').click();
   await expect(driver.getByRole('timer')).toBeVisible();
   await driver.reload();
 
@@ -94,11 +93,11 @@ test('a no-show is corrected to boarded', async ({ openApp, server }) => {
   const { fullName } = trip.pickups[7];
   await server.setClock('2027-01-10T07:45:00+03:00');
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'لم يحضر').click();
-  await expect(getHeading(driver, trip.destinationName)).toBeVisible();
-  await dragSheetUp(driver, getHeading(driver, trip.destinationName));
+  await getExactButton(driver, 'لم يحضر').click();
+  await expect(getExactHeading(driver, trip.destinationName)).toBeVisible();
+  await dragSheetUp(driver, getExactHeading(driver, trip.destinationName));
   await driver.getByRole('button', { name: new RegExp(`${fullName}.*لم يحضر`) }).click();
-  await getButton(driver, 'حضر وصعد').click();
+  await getExactButton(driver, 'حضر وصعد').click();
 
   await expect(driver.getByText('صعد 8 من 8', { exact: true })).toBeVisible();
 });
@@ -106,8 +105,8 @@ test('a no-show is corrected to boarded', async ({ openApp, server }) => {
 test("Call and Navigate use the next rider's phone and pickup", async ({ openApp, server }) => {
   const [{ phone, point }] = (await startNextTrip(server)).pickups;
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'اتصال').click();
-  await getButton(driver, 'الاتجاهات').click();
+  await getExactButton(driver, 'اتصال').click();
+  await getExactButton(driver, 'الاتجاهات').click();
 
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain(phone);
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'openNavigation'))).toContain(
@@ -121,14 +120,17 @@ test('End trip lists the unresolved riders, who can be marked from there', async
 }) => {
   const trip = await startNextTrip(server, Array(6).fill('boarded'));
   const driver = await openApp('driver', { position: null });
-  await dragSheetUp(driver, getHeading(driver, trip.pickups[6].fullName));
-  await getButton(driver, 'إنهاء الرحلة').click();
+  await dragSheetUp(driver, getExactHeading(driver, trip.pickups[6].fullName));
+  await getExactButton(driver, 'إنهاء الرحلة').click();
   const riderRows = driver
     .getByRole('dialog', { name: 'إنهاء الرحلة؟' })
     .getByRole('button', { name: /مقعد/ });
   await expect(riderRows).toHaveCount(2);
   await riderRows.last().click();
-  await getButton(driver.getByRole('dialog', { name: trip.pickups[7].fullName }), 'صعد').click();
+  await getExactButton(
+    driver.getByRole('dialog', { name: trip.pickups[7].fullName }),
+    'صعد',
+  ).click();
 
   await expect(riderRows).toHaveCount(1);
 });
@@ -137,23 +139,23 @@ test('the trip home has one Arrived, then boardings and drop-offs', async ({ ope
   await server.reset({ now: HOME_TRIP_TIME });
   const { trip } = await getNextTrip(server);
   const driver = await openApp('driver', { position: null });
-  await getButton(driver, 'ابدأ الرحلة').click();
-  await getButton(driver, 'وصلت').click();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
+  await getExactButton(driver, 'وصلت').click();
   for (const { fullName } of trip.pickups) {
-    await getButton(driver, `صعد: ${fullName}`).click();
+    await getExactButton(driver, `صعد: ${fullName}`).click();
   }
   for (const { fullName } of trip.pickups) {
-    await expect(getHeading(driver, fullName)).toBeVisible();
-    await getButton(driver, 'نزل').click();
+    await expect(getExactHeading(driver, fullName)).toBeVisible();
+    await getExactButton(driver, 'نزل').click();
   }
 
-  await expect(getHeading(driver, 'اكتملت المحطات')).toBeVisible();
+  await expect(getExactHeading(driver, 'اكتملت المحطات')).toBeVisible();
 });
 
 test('a cancellation reaches the driver in the middle of the trip', async ({ openApp, server }) => {
   const trip = await startNextTrip(server);
   const driver = await openApp('driver');
-  await expect(getButton(driver, 'وصلت')).toBeVisible();
+  await expect(getExactButton(driver, 'وصلت')).toBeVisible();
   await (
     await server.signIn('staff')
   ).post(`/staff/trips/${trip.id}/cancel`, { note: 'الطريق مغلق' });
@@ -167,8 +169,8 @@ test('a substitution moves the running trip to the new driver', async ({ openApp
   await expect.poll(() => getServerPosition(server)).not.toBeNull();
   const substitute = await openApp(await substituteDriver(server, trip));
 
-  await expect(getHeading(driver, 'الرحلة ليست في قائمتك')).toBeVisible();
-  await expect(getHeading(substitute, trip.pickups[1].fullName)).toBeVisible();
+  await expect(getExactHeading(driver, 'الرحلة ليست في قائمتك')).toBeVisible();
+  await expect(getExactHeading(substitute, trip.pickups[1].fullName)).toBeVisible();
   await expect(substitute.getByRole('img', { name: 'آخر موقع للمركبة السابقة' })).toBeAttached();
 });
 
@@ -189,17 +191,17 @@ test("tomorrow's pickups and phone numbers open offline after a restart", async 
     .click();
   await expect(driver.getByText(/غداً/)).toBeVisible();
   await driver.getByRole('button', { name: new RegExp(`${fullName} مقعد`) }).click();
-  await getButton(driver, 'اتصال').click();
+  await getExactButton(driver, 'اتصال').click();
 
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain(phone);
 });
 
 test('the driver calls the operations team without a connection', async ({ openApp }) => {
   const driver = await openApp('driver');
-  await expect(getButton(driver, 'ابدأ الرحلة')).toBeVisible();
+  await expect(getExactButton(driver, 'ابدأ الرحلة')).toBeVisible();
   await updateDevice(driver, { network: 'offline' });
 
-  await getButton(driver, 'اتصل بالعمليات').click();
+  await getExactButton(driver, 'اتصل بالعمليات').click();
 
   expect(JSON.stringify(await waitForDeviceEvent(driver, 'dial'))).toContain('+9647700000099');
 });

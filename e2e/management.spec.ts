@@ -1,9 +1,9 @@
 // Staff manage lines, seats, the fleet, accounts and refunds against the real server.
 import type { SubscriptionOverview } from '../packages/mobile/src/api/types.gen';
 import { expect, type Server, test } from './support';
-import { getButton, getHeading, getVisibleText, SECOND_LINE } from './support/booking';
+import { SECOND_LINE } from './support/booking';
+import { getButton, getField, getHeading, getVisibleText } from './support/locators';
 import {
-  getField,
   goBack,
   openLine,
   openMenuItem,

@@ -5,13 +5,12 @@ import {
   assignSeat,
   enterRoute,
   FIRST_LINE,
-  getButton,
-  getHeading,
   openNewRequest,
   openPay,
   openReview,
   payAtGateway,
 } from './support/booking';
+import { getButton, getHeading } from './support/locators';
 import {
   fillDriver,
   fillLine,

@@ -1,6 +1,6 @@
 // Staff's records lead to one another: trip, line, rider, driver, thread, request and emergency.
 import { expect, test } from './support';
-import { getButton, getHeading } from './support/booking';
+import { getButton, getHeading } from './support/locators';
 import { DemoTrip } from './support/demoTrip';
 import { postEmergency } from './support/emergencies';
 import { openLine, openMenuItem, openRider } from './support/management';

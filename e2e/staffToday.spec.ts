@@ -1,32 +1,28 @@
 // Staff watch today's trips, and cancel, finish, reopen and substitute them.
 import { expect, test, waitForDeviceEvent } from './support';
 import { DemoTrip } from './support/demoTrip';
-import {
-  BUSY_MORNING,
-  FIRST_LINE_NAME,
-  openStaffTrip,
-  selectSubstitute,
-} from './support/staffToday';
+import { BUSY_MORNING, openStaffTrip, selectSubstitute } from './support/staffToday';
+import { FIRST_LINE } from './support/booking';
 
 test('a count tile filters the list', async ({ openApp, server }) => {
   await server.reset({ now: BUSY_MORNING });
   const page = await openApp('staff');
-  await expect(page.getByRole('button', { name: FIRST_LINE_NAME })).toContainText('لم تبدأ');
+  await expect(page.getByRole('button', { name: FIRST_LINE })).toContainText('لم تبدأ');
 
   await page.getByRole('radio', { name: 'رحلات جارية' }).click();
 
   await expect(page.getByRole('button', { name: 'الدورة' })).toContainText('متأخرة');
-  await expect(page.getByRole('button', { name: FIRST_LINE_NAME })).toBeHidden();
+  await expect(page.getByRole('button', { name: FIRST_LINE })).toBeHidden();
 });
 
 test('a trip leaves the exceptions when its driver starts it', async ({ openApp, server }) => {
   await server.reset({ now: BUSY_MORNING });
   const page = await openApp('staff');
-  await expect(page.getByRole('button', { name: FIRST_LINE_NAME })).toBeVisible();
+  await expect(page.getByRole('button', { name: FIRST_LINE })).toBeVisible();
 
   await (await DemoTrip.load(server)).start();
 
-  await expect(page.getByRole('button', { name: FIRST_LINE_NAME })).toBeHidden();
+  await expect(page.getByRole('button', { name: FIRST_LINE })).toBeHidden();
 });
 
 test('the timeline follows the driver', async ({ openApp, server }) => {

@@ -5,15 +5,13 @@ import {
   fetchLatestRequest,
   fetchSeatStatus,
   FIRST_LINE,
-  getButton,
   getGatewayButton,
-  getHeading,
-  getVisibleText,
   openGateway,
   openPay,
   openSubscription,
   payAtGateway,
 } from './support/booking';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 
 for (const [year, expected] of [
   [2027, 'الأحد 28 شباط'],

@@ -2,13 +2,12 @@
 import { capture, expect, test, updateDevice } from '../support';
 import {
   dragSheetUp,
-  getButton,
-  getHeading,
   getNextTrip,
   HOME_TRIP_TIME,
   startNextTrip,
   substituteDriver,
 } from '../support/driver';
+import { getExactButton, getExactHeading } from '../support/locators';
 
 test('today and the trips before they start', async ({ openApp, server }) => {
   const { trip } = await getNextTrip(server);
@@ -17,21 +16,21 @@ test('today and the trips before they start', async ({ openApp, server }) => {
   await capture(driver, 'today');
   await capture(driver, 'today-whole', { isTall: true });
 
-  await getButton(driver, 'ابدأ الرحلة').click();
-  await expect(getButton(driver, 'افتح الإعدادات')).toBeInViewport();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
+  await expect(getExactButton(driver, 'افتح الإعدادات')).toBeInViewport();
   await capture(driver, 'permission');
-  await getButton(driver, 'تراجع').click();
+  await getExactButton(driver, 'تراجع').click();
 
   await updateDevice(driver, { locationPermission: 'granted' });
   await driver
     .getByRole('button', { name: /^رحلة العودة/ })
     .first()
     .click();
-  await expect(getHeading(driver, `العودة من ${trip.destinationName}`)).toBeInViewport();
+  await expect(getExactHeading(driver, `العودة من ${trip.destinationName}`)).toBeInViewport();
   await capture(driver, 'trip-scheduled');
 
-  await getButton(driver, 'ابدأ الرحلة').click();
-  await expect(getButton(driver, 'ابدأ الآن')).toBeInViewport();
+  await getExactButton(driver, 'ابدأ الرحلة').click();
+  await expect(getExactButton(driver, 'ابدأ الآن')).toBeInViewport();
   await capture(driver, 'early-start');
 });
 
@@ -47,8 +46,8 @@ test('the trip out', async ({ openApp, server }) => {
   await updateDevice(driver, { network: 'online' });
   await expect(driver.getByText('موقعك يُرسل')).toBeVisible();
 
-  await getButton(driver, 'وصلت').click();
-  await expect(getButton(driver, 'صعد')).toBeEnabled();
+  await getExactButton(driver, 'وصلت').click();
+  await expect(getExactButton(driver, 'صعد')).toBeEnabled();
   await capture(driver, 'arrived');
 
   await driver
@@ -56,12 +55,12 @@ test('the trip out', async ({ openApp, server }) => {
     .click();
   await expect(driver.getByRole('dialog')).toBeInViewport();
   await capture(driver, 'pickup-sheet');
-  await getButton(driver, 'إغلاق').click();
+  await getExactButton(driver, 'إغلاق').click();
   await expect(driver.getByRole('dialog')).toBeHidden();
 
-  await dragSheetUp(driver, getHeading(driver, trip.pickups[2].fullName));
+  await dragSheetUp(driver, getExactHeading(driver, trip.pickups[2].fullName));
   await capture(driver, 'all-pickups');
-  await getButton(driver, 'إنهاء الرحلة').click();
+  await getExactButton(driver, 'إنهاء الرحلة').click();
   await expect(driver.getByRole('dialog')).toBeInViewport();
   await capture(driver, 'end-unresolved');
 });
@@ -69,7 +68,7 @@ test('the trip out', async ({ openApp, server }) => {
 test('the destination and the finished trip', async ({ openApp, server }) => {
   const trip = await startNextTrip(server, Array(8).fill('boarded'));
   const driver = await openApp('driver', { position: trip.pickups[7].point });
-  await expect(getHeading(driver, trip.destinationName)).toBeInViewport();
+  await expect(getExactHeading(driver, trip.destinationName)).toBeInViewport();
   await capture(driver, 'destination');
 
   await (await server.signIn('driver')).post(`/driver/trips/${trip.id}/end`);
@@ -81,23 +80,23 @@ test('the trip home', async ({ openApp, server }) => {
   await server.reset({ now: HOME_TRIP_TIME });
   const trip = await startNextTrip(server);
   const driver = await openApp('driver', { position: trip.destination });
-  await expect(getButton(driver, 'تم التنبيه')).toBeVisible();
+  await expect(getExactButton(driver, 'تم التنبيه')).toBeVisible();
   await capture(driver, 'home-approach');
 
-  await getButton(driver, 'وصلت').click();
-  await expect(getButton(driver, `صعد: ${trip.pickups[0].fullName}`)).toBeEnabled();
+  await getExactButton(driver, 'وصلت').click();
+  await expect(getExactButton(driver, `صعد: ${trip.pickups[0].fullName}`)).toBeEnabled();
   await capture(driver, 'home-boarding');
 
   await startNextTrip(server, Array(trip.pickups.length).fill('boarded'));
-  await expect(getButton(driver, 'نزل')).toBeVisible();
+  await expect(getExactButton(driver, 'نزل')).toBeVisible();
   await capture(driver, 'home-dropoff');
 
   await startNextTrip(server, Array(trip.pickups.length).fill('dropped_off'));
-  await expect(getHeading(driver, 'اكتملت المحطات')).toBeVisible();
+  await expect(getExactHeading(driver, 'اكتملت المحطات')).toBeVisible();
   await capture(driver, 'home-complete');
 
-  await getButton(driver, 'إنهاء الرحلة').click();
-  await getButton(driver, 'أنهِ الرحلة').click();
+  await getExactButton(driver, 'إنهاء الرحلة').click();
+  await getExactButton(driver, 'أنهِ الرحلة').click();
   await expect(driver.getByText('انتهى يومك')).toBeVisible();
   await capture(driver, 'today-done');
 });
@@ -108,11 +107,11 @@ test('a withdrawn permission and a cancellation', async ({ openApp, server }) =>
   await expect(driver.getByText('الموقع متوقف')).toBeVisible();
   await capture(driver, 'trip-permission-denied');
 
-  await getButton(driver, 'رجوع').click();
-  await expect(getButton(driver, 'تابع الرحلة')).toBeVisible();
+  await getExactButton(driver, 'رجوع').click();
+  await expect(getExactButton(driver, 'تابع الرحلة')).toBeVisible();
   await capture(driver, 'today-running');
 
-  await getButton(driver, 'تابع الرحلة').click();
+  await getExactButton(driver, 'تابع الرحلة').click();
   await (
     await server.signIn('staff')
   ).post(`/staff/trips/${trip.id}/cancel`, { note: 'جسر الجادرية مغلق اليوم.' });
@@ -125,7 +124,7 @@ test('a substitution', async ({ openApp, server }) => {
   const driver = await openApp('driver', { position: trip.pickups[1].point });
   await expect(driver.getByText(/^بعد /)).toBeVisible();
   const substitutePhone = await substituteDriver(server, trip);
-  await expect(getHeading(driver, 'الرحلة ليست في قائمتك')).toBeVisible();
+  await expect(getExactHeading(driver, 'الرحلة ليست في قائمتك')).toBeVisible();
   await capture(driver, 'trip-reassigned');
 
   const substitute = await openApp(substitutePhone, { position: trip.pickups[4].point });
@@ -136,20 +135,20 @@ test('a substitution', async ({ openApp, server }) => {
 test('today without trips', async ({ openApp, server }) => {
   await server.reset({ now: '2027-01-15T07:00:00+03:00' });
   const driver = await openApp('driver');
-  await expect(getHeading(driver, 'لا رحلات اليوم')).toBeVisible();
+  await expect(getExactHeading(driver, 'لا رحلات اليوم')).toBeVisible();
   await capture(driver, 'today-empty');
 });
 
 test('today while loading', async ({ openApp, context }) => {
   await context.route('**/driver/trips', () => {});
   const driver = await openApp('driver');
-  await expect(getButton(driver, 'طوارئ')).toBeVisible();
+  await expect(getExactButton(driver, 'طوارئ')).toBeVisible();
   await capture(driver, 'today-loading');
 });
 
 test('today after an error', async ({ openApp, context }) => {
   await context.route('**/driver/trips', route => route.fulfill({ status: 503 }));
   const driver = await openApp('driver');
-  await expect(getButton(driver, 'أعد المحاولة')).toBeVisible();
+  await expect(getExactButton(driver, 'أعد المحاولة')).toBeVisible();
   await capture(driver, 'today-error');
 });

@@ -2,7 +2,7 @@
 import type { BrowserContext } from '@playwright/test';
 
 import { capture, expect, test } from '../support';
-import { getButton, getHeading } from '../support/booking';
+import { getButton, getHeading } from '../support/locators';
 import { emulateSmallPhone } from '../support/capture';
 import { startNextTrip } from '../support/driver';
 import { postEmergency } from '../support/emergencies';

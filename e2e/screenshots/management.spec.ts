@@ -1,12 +1,10 @@
 // Screenshots of the staff's management screens.
 import { capture, expect, type Page, test } from '../support';
-import { getButton, getVisibleText } from '../support/booking';
+import { getButton, getField, getSheetButton, getVisibleText } from '../support/locators';
 import {
   fillDriver,
   fillLine,
   fillVehicle,
-  getField,
-  getSheetButton,
   goBack,
   installService,
   NEW_DRIVER,

@@ -2,16 +2,14 @@
 import { capture, expect, test } from '../support';
 import {
   fetchLatestRequest,
-  getButton,
   getGatewayButton,
-  getHeading,
-  getVisibleText,
   openGateway,
   openNewRequest,
   openPay,
   openSubscription,
   payAtGateway,
 } from '../support/booking';
+import { getButton, getHeading, getVisibleText } from '../support/locators';
 
 test('pay and succeed', async ({ openApp }) => {
   const page = await openApp('awaitingPaymentRider');

@@ -1,6 +1,7 @@
 // Screenshots of the staff's request queue and review.
 import { capture, expect, test } from '../support';
-import { getButton, getHeading, getVisibleText, openQueue, openReview } from '../support/booking';
+import { openQueue, openReview } from '../support/booking';
+import { getButton, getHeading, getVisibleText } from '../support/locators';
 
 test('queues', async ({ openApp }) => {
   const page = await openApp('staff');

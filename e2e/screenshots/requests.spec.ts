@@ -2,14 +2,12 @@
 import { capture, expect, test } from '../support';
 import {
   enterRoute,
-  getButton,
-  getHeading,
-  getVisibleText,
   openLatestRequest,
   openMyRequests,
   openNewRequest,
   pickPlace,
 } from '../support/booking';
+import { getButton, getHeading, getVisibleText } from '../support/locators';
 import { pickHour } from '../support/schedule';
 
 test('new request: places', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 // Screenshots of the rider's screens while their first response is pending.
 import { capture, expect, test } from '../support';
-import { getButton, getHeading } from '../support/booking';
+import { getButton, getHeading } from '../support/locators';
 
 const SCREENS = [
   { name: 'schedule', path: '**/schedule', tab: 'جدولي', title: 'جدولي' },

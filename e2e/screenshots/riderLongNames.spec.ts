@@ -1,6 +1,7 @@
 // Screenshots of the rider's screens with five-part names and a long line name.
 import { capture, expect, test } from '../support';
-import { getButton, getHeading, openPay, openSubscription } from '../support/booking';
+import { openPay, openSubscription } from '../support/booking';
+import { getButton, getHeading } from '../support/locators';
 import { DemoTrip } from '../support/demoTrip';
 import { openLiveTrip } from '../support/liveTrip';
 

@@ -1,6 +1,7 @@
 // The loading states of staff's tabs and record screens.
 import { capture, expect, type Page, test } from '../support';
-import { FIRST_LINE, getButton } from '../support/booking';
+import { FIRST_LINE } from '../support/booking';
+import { getButton } from '../support/locators';
 import { openMenuItem } from '../support/management';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();

@@ -6,24 +6,12 @@ import type {
   SeatRequest,
   SeatRequestPage,
 } from '../../packages/mobile/src/api/types.gen';
+import { getButton, getHeading } from './locators';
 import type { Login } from './personas';
 import type { Server } from './server';
 
 export const FIRST_LINE = 'المنصور ← جامعة بغداد';
 export const SECOND_LINE = 'اليرموك ← جامعة بغداد';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name });
-}
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name });
-}
-
-/** Screens lower in the stack stay in the DOM, so text is matched on the visible one only. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export async function openMyRequests(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'طلباتي' }).click();

@@ -12,7 +12,7 @@ export async function updateDevice(page: Page, changes: Partial<DeviceState>): P
 }
 
 /** Lists what the app has requested of the operating system, oldest first. */
-export async function listDeviceEvents<Kind extends DeviceEvent['kind']>(
+async function listDeviceEvents<Kind extends DeviceEvent['kind']>(
   page: Page,
   kind: Kind,
 ): Promise<EventOfKind<Kind>[]> {

@@ -11,14 +11,6 @@ import type { ApiClient, Server } from './server';
 /** Five minutes before line 1 leaves the university. */
 export const HOME_TRIP_TIME = '2027-01-10T14:25:00+03:00';
 
-export function getButton(parent: Page | Locator, name: string): Locator {
-  return parent.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
-
 /** Returns the demo driver's API client and next trip. */
 export async function getNextTrip(server: Server): Promise<{ api: ApiClient; trip: DriverTrip }> {
   const api = await server.signIn('driver');

@@ -2,7 +2,7 @@
 export { expect, type Page } from '@playwright/test';
 
 export { capture } from './capture';
-export { listDeviceEvents, tapNotification, updateDevice, waitForDeviceEvent } from './device';
+export { tapNotification, updateDevice, waitForDeviceEvent } from './device';
 export { test } from './fixtures';
 export { PERSONAS } from './personas';
-export { type ApiClient, type Server, START_TIME } from './server';
+export { type Server } from './server';

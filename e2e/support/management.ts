@@ -2,9 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { FIRST_LINE, getButton, getHeading, pickPlace } from './booking';
+import { FIRST_LINE, pickPlace } from './booking';
+import { getButton, getField, getHeading, getSheetButton } from './locators';
 import { PERSONAS } from './personas';
 import type { Server } from './server';
 
@@ -24,14 +25,6 @@ export async function installService(server: Server): Promise<void> {
       env: { ...process.env, DJANGO_SETTINGS_MODULE: 'dev.e2e_settings' },
     },
   );
-}
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole('textbox', { name: label });
-}
-
-export function getSheetButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('dialog').getByRole('button', { name });
 }
 
 /** Taps the sheet's button and waits for every sheet to close. */

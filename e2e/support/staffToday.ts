@@ -1,11 +1,12 @@
 // Steps that the tests and screenshots of staff's trip screens share.
 import { expect, type Page } from '@playwright/test';
 
+import { FIRST_LINE } from './booking';
+
 /** At this time the demo has a late, a silent and an unstarted trip. */
 export const BUSY_MORNING = '2027-01-10T07:20:00+03:00';
-export const FIRST_LINE_NAME = 'المنصور ← جامعة بغداد';
 
-export async function openStaffTrip(page: Page, lineName = FIRST_LINE_NAME): Promise<void> {
+export async function openStaffTrip(page: Page, lineName = FIRST_LINE): Promise<void> {
   await page.getByRole('button', { name: 'رحلات اليوم' }).click();
   await expect(page.getByRole('heading', { name: 'رحلات اليوم' })).toBeVisible();
   await page.getByRole('button', { name: lineName }).filter({ hasNotText: 'العودة' }).click();

@@ -3,7 +3,8 @@ import L from 'leaflet';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { Coordinates, MapMarker } from '../../src/services/device';
+import type { MapMarker } from '../../src/services/device';
+import type { GeoPoint } from '../../src/helpers/geometry';
 import type { Colors } from '../../src/theme';
 import { MarkerSymbol } from './MarkerSymbol';
 
@@ -21,7 +22,7 @@ interface LeafletMarkerProps {
 }
 
 /** Returns the function that cancels the animation. */
-function animateMarker(layer: L.Marker, target: Coordinates): () => void {
+function animateMarker(layer: L.Marker, target: GeoPoint): () => void {
   const origin = layer.getLatLng();
   const startTime = performance.now();
   let frameId = requestAnimationFrame(function drawFrame() {

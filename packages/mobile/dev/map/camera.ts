@@ -1,7 +1,8 @@
 // Converts between the app's camera, which targets the unpadded area, and Leaflet's view.
 import L from 'leaflet';
 
-import type { Coordinates, MapCamera, MapPadding } from '../../src/services/device';
+import type { MapCamera, MapPadding } from '../../src/services/device';
+import type { GeoPoint } from '../../src/helpers/geometry';
 
 const FIT_MARGIN_PIXELS = 40;
 const MAX_FIT_ZOOM = 16;
@@ -11,7 +12,7 @@ function getCenterOffset({ top, right, bottom, left }: MapPadding): L.Point {
   return L.point((left - right) / 2, (top - bottom) / 2);
 }
 
-export function getVisibleCenter(map: L.Map, padding: MapPadding): Coordinates {
+export function getVisibleCenter(map: L.Map, padding: MapPadding): GeoPoint {
   const centerPoint = map.getSize().divideBy(2).add(getCenterOffset(padding));
   const { lat, lng } = map.containerPointToLatLng(centerPoint);
   return { lat, lng };

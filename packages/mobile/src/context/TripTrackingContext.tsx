@@ -6,7 +6,7 @@ import type { TripProgress } from '../api';
 import { getDriverTripsOptions } from '../api/@tanstack/react-query.gen';
 import { findRunningTrip } from '../helpers/driverTrips';
 import { getServerTime } from '../services/citySettings';
-import type { Coordinates } from '../services/device';
+import type { GeoPoint } from '../helpers/geometry';
 import { sendPosition } from '../services/positionSender';
 import { invalidateTopics } from '../services/queryClient';
 import { type LocationStatus, useBackgroundLocation } from './useBackgroundLocation';
@@ -23,7 +23,7 @@ interface TrackingState {
 interface TrackingFeed {
   tripId: number | null;
   /** The phone's own position, which needs no network. */
-  position?: Coordinates;
+  position?: GeoPoint;
   progress?: TripProgress;
   /** Server time at which a position last reached the server, or at which the tracking began. */
   deliveredAt: number;

@@ -6,7 +6,7 @@ import utc from 'dayjs/plugin/utc';
 
 import { t } from '../strings';
 import { DATE_FORMAT, formatRelativeDate } from './dates';
-import { formatDuration } from './durations';
+import { formatLargestUnit } from './durations';
 import { formatTimeOfDay } from './timeOfDay';
 
 dayjs.extend(utc);
@@ -49,7 +49,7 @@ export function formatTimeAgo(instant: Instant, now: Instant, timeZone: string):
     return t('common.time.now');
   }
   if (elapsedSeconds < RELATIVE_TIME_LIMIT_SECONDS) {
-    return t('common.time.ago', { duration: formatDuration(elapsedSeconds) });
+    return t('common.time.ago', { duration: formatLargestUnit(elapsedSeconds) });
   }
   return formatCityDateTime(instant, now, timeZone);
 }

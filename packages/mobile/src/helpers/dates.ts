@@ -40,7 +40,10 @@ export function getWeekStart(date: string): string {
 }
 
 /** Day and month, optionally preceded by the weekday and followed by the year. */
-export function formatDate(date: string, { withWeekday = false, withYear = false } = {}): string {
+export function formatCalendarDate(
+  date: string,
+  { withWeekday = false, withYear = false } = {},
+): string {
   const day = dayjs.utc(date);
   return [
     withWeekday && formatWeekday(day.day()),
@@ -68,7 +71,7 @@ export function formatRelativeDate(date: string, today: string): string {
       return t('common.time.tomorrow');
     default: {
       const isSameYear = dayjs.utc(date).isSame(dayjs.utc(today), 'year');
-      return formatDate(date, { withWeekday: isSameYear, withYear: !isSameYear });
+      return formatCalendarDate(date, { withWeekday: isSameYear, withYear: !isSameYear });
     }
   }
 }

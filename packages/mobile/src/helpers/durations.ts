@@ -8,7 +8,7 @@ const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_DAY = 86_400;
 
 /** Formats the largest whole unit only: seconds, minutes, hours or days. */
-export function formatDuration(seconds: number): string {
+export function formatLargestUnit(seconds: number): string {
   if (seconds < SECONDS_PER_MINUTE) {
     return t('common.seconds', { count: Math.max(0, Math.floor(seconds)) });
   }

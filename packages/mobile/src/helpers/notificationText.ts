@@ -2,7 +2,7 @@
 import type { Notification } from '../api';
 import { t } from '../strings';
 import { formatCityTime, getCityDate } from './cityTime';
-import { formatDate } from './dates';
+import { formatCalendarDate } from './dates';
 import { formatMinutes } from './durations';
 import { isolateLeftToRight, joinDetails } from './text';
 
@@ -16,7 +16,7 @@ interface NotificationText {
 
 // Dates are absolute: "tomorrow" would be wrong when the notification is read later.
 function formatDeadline(deadline: string, timeZone: string): string {
-  const date = formatDate(getCityDate(deadline, timeZone), { withWeekday: true });
+  const date = formatCalendarDate(getCityDate(deadline, timeZone), { withWeekday: true });
   return t('notifications.details.holdDeadline', {
     dateTime: `${date} ${formatCityTime(deadline, timeZone)}`,
   });
@@ -28,7 +28,7 @@ export function buildNotificationText(
 ): NotificationText {
   const { lineName, seatNumber, personName, plate, etaMinutes, deadline, text } = payload;
   const dayCount = payload.dayCount ?? 1;
-  const date = payload.date && formatDate(payload.date, { withWeekday: true });
+  const date = payload.date && formatCalendarDate(payload.date, { withWeekday: true });
   return {
     title: t(`notifications.types.${type}.title`),
     message: text || t(`notifications.types.${type}.message`),

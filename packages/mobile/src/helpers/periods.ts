@@ -1,6 +1,6 @@
 // Days of a paid period, which covers `startDate` up to the day before `endDate`.
 import { t } from '../strings';
-import { addDays, countDaysBetween, formatDate, getWeekday } from './dates';
+import { addDays, countDaysBetween, formatCalendarDate, getWeekday } from './dates';
 
 interface Period {
   startDate: string;
@@ -19,5 +19,8 @@ export function countRemainingDays({ startDate, endDate }: Period, today: string
 }
 
 export function formatPeriod({ startDate, endDate }: Period): string {
-  return t('common.time.range', { start: formatDate(startDate), end: formatDate(endDate) });
+  return t('common.time.range', {
+    start: formatCalendarDate(startDate),
+    end: formatCalendarDate(endDate),
+  });
 }

@@ -15,7 +15,7 @@ const ACTIVE_PHASES = ['scheduled', 'approaching', 'arrived', 'onBoard'] as cons
 export type EndedPhase = 'droppedOff' | 'finished' | 'noShow' | 'skipped' | 'cancelled';
 export type RidePhase = (typeof ACTIVE_PHASES)[number] | EndedPhase;
 
-export interface Ride extends Omit<RiderTrip, 'progress'> {
+export interface RideState extends Omit<RiderTrip, 'progress'> {
   phase: RidePhase;
   countdownEndsAt: string | null;
 }
@@ -46,7 +46,7 @@ export function isEndedPhase(phase: RidePhase): phase is EndedPhase {
   return !ACTIVE_PHASES.some(activePhase => activePhase === phase);
 }
 
-export function selectRide({ progress, ...trip }: RiderTrip): Ride {
+export function selectRide({ progress, ...trip }: RiderTrip): RideState {
   return {
     ...trip,
     status: progress.status,
@@ -56,12 +56,12 @@ export function selectRide({ progress, ...trip }: RiderTrip): Ride {
 }
 
 /** The rider's landmark outbound, and the destination on the trip home. May be empty. */
-export function getPickupName(ride: Ride): string {
+export function getPickupName(ride: RideState): string {
   return ride.direction === 'home' ? ride.destinationName : ride.pickupNote;
 }
 
 /** The delay at this rider's pickup while it is awaited; otherwise the delay of the trip. */
-export function getRiderDelayMinutes(ride: Ride, progress: RiderProgress): number {
+export function getRiderDelayMinutes(ride: RideState, progress: RiderProgress): number {
   return ride.phase === 'approaching' && progress.expectedAt
     ? Math.round(countSecondsBetween(ride.pickupAt, progress.expectedAt) / 60)
     : progress.delayMinutes;
@@ -73,7 +73,7 @@ function clampLegProgress(fraction: number): number {
 
 /** Returns the completed fractions of the leg to the pickup and of the leg to the drop-off. */
 export function computeLegProgress(
-  ride: Ride,
+  ride: RideState,
   { position, expectedAt }: RiderProgress,
 ): [number, number] {
   if (ride.phase === 'onBoard') {

@@ -52,10 +52,7 @@ export function formatBoardedCount({ boardedCount, riderCount }: StaffTripRow): 
 
 /** The one fact that staff need next to the trip's status. */
 export function formatTripProgress(row: StaffTripRow, timeZone: string): string {
-  // A no-break space keeps the period's letter on the line of its time.
-  const formatAt = (instant: string) => ({
-    time: formatCityTime(instant, timeZone).replace(' ', '\u00a0'),
-  });
+  const formatAt = (instant: string) => ({ time: formatCityTime(instant, timeZone) });
   if (row.exception === 'stale') {
     return row.positionUpdatedAt
       ? t('today.details.lastPosition', formatAt(row.positionUpdatedAt))

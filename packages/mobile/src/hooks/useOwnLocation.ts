@@ -3,13 +3,13 @@
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
-import type { Coordinates } from '../services/device';
+import type { GeoPoint } from '../helpers/geometry';
 
 /** Prompts for the permission each time that `promptCount` rises above 0, and never before. */
-export function useOwnLocation(promptCount: number): Coordinates | null {
+export function useOwnLocation(promptCount: number): GeoPoint | null {
   const { location } = useDevice();
   const [isGranted, setIsGranted] = useState(false);
-  const [position, setPosition] = useState<Coordinates | null>(null);
+  const [position, setPosition] = useState<GeoPoint | null>(null);
 
   useEffect(() => {
     const permission = promptCount > 0 ? location.requestPermission() : location.getPermission();

@@ -28,7 +28,7 @@ const CHANNEL_IDS_BY_TYPE: Partial<Record<NotificationType, NotificationChannelI
   emergency_acknowledged: 'emergency',
 };
 
-export function isArrivalNotification({ type }: Notification): boolean {
+function isArrivalNotification({ type }: Notification): boolean {
   return type === 'driver_near' || type === 'driver_arrived';
 }
 

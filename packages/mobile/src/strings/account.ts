@@ -23,5 +23,3 @@ export const accountStrings = {
     queuedReportMessage: 'إن خرجت الآن فلن يصل إلى الفريق إلا عند دخولك التالي بهذا الحساب.',
   },
 } as const;
-
-export const accountErrors = {} as const;

@@ -105,5 +105,3 @@ export const commonStrings = {
   riderCount_many: '{{count}} راكباً',
   riderCount_other: '{{count}} راكب',
 } as const;
-
-export const commonErrors = {} as const;

@@ -106,5 +106,3 @@ export const driverStrings = {
     confirm: 'أنهِ الرحلة',
   },
 } as const;
-
-export const driverErrors = {} as const;

@@ -8,7 +8,6 @@ export const fleetStrings = {
   noResultsMessage: 'جرّب كلمة أقصر أو تحقّق من الأرقام.',
   validation: {
     required: 'هذا الحقل مطلوب.',
-    tooLong: 'الحد الأقصى {{maxLength}} حرفاً.',
     range: 'أدخل رقماً من {{minimum}} إلى {{maximum}}.',
   },
   account: {

@@ -54,5 +54,3 @@ export const homeStrings = {
   },
   week: 'أسبوعك',
 } as const;
-
-export const homeErrors = {} as const;

@@ -6,23 +6,23 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import type { ErrorCode } from '../api';
-import { accountErrors, accountStrings } from './account';
+import { accountStrings } from './account';
 import { accountDeletionErrors, accountDeletionStrings } from './accountDeletion';
 import { appErrors, appStrings } from './app';
 import { authErrors, authStrings } from './auth';
-import { commonErrors, commonStrings } from './common';
-import { driverErrors, driverStrings } from './driver';
+import { commonStrings } from './common';
+import { driverStrings } from './driver';
 import { emergenciesErrors, emergenciesStrings } from './emergencies';
 import { fleetErrors, fleetStrings } from './fleet';
-import { homeErrors, homeStrings } from './home';
+import { homeStrings } from './home';
 import { linesErrors, linesStrings } from './lines';
-import { liveTripErrors, liveTripStrings } from './liveTrip';
-import { notificationsErrors, notificationsStrings } from './notifications';
+import { liveTripStrings } from './liveTrip';
+import { notificationsStrings } from './notifications';
 import { paymentsErrors, paymentsStrings } from './payments';
 import { ratingsErrors, ratingsStrings } from './ratings';
 import { requestsErrors, requestsStrings } from './requests';
 import { ridersErrors, ridersStrings } from './riders';
-import { scheduleErrors, scheduleStrings } from './schedule';
+import { scheduleStrings } from './schedule';
 import { shareErrors, shareStrings } from './share';
 import { subscriptionErrors, subscriptionStrings } from './subscription';
 import { supportErrors, supportStrings } from './support';
@@ -54,23 +54,16 @@ const translation = {
 
 /** The annotation makes tsc fail when the server adds an error code that has no Arabic text. */
 export const ERROR_TEXTS: Record<ErrorCode, string> = {
-  ...accountErrors,
   ...accountDeletionErrors,
   ...appErrors,
   ...authErrors,
-  ...commonErrors,
-  ...driverErrors,
   ...emergenciesErrors,
   ...fleetErrors,
-  ...homeErrors,
   ...linesErrors,
-  ...liveTripErrors,
-  ...notificationsErrors,
   ...paymentsErrors,
   ...ratingsErrors,
   ...requestsErrors,
   ...ridersErrors,
-  ...scheduleErrors,
   ...shareErrors,
   ...subscriptionErrors,
   ...supportErrors,

@@ -75,5 +75,3 @@ export const liveTripStrings = {
     arrivedMessage: 'اخرج الآن، السائق بانتظارك',
   },
 } as const;
-
-export const liveTripErrors = {} as const;

@@ -56,5 +56,3 @@ export const notificationsStrings = {
     support_message: { title: 'رسالة دعم جديدة', message: 'افتح المحادثة للرد.' },
   },
 } as const;
-
-export const notificationsErrors = {} as const;

@@ -68,5 +68,3 @@ export const scheduleStrings = {
     restored: 'عدت إلى قائمة السائق',
   },
 } as const;
-
-export const scheduleErrors = {} as const;

@@ -12,7 +12,7 @@ import {
   addDays,
   addOneMonth,
   countDaysBetween,
-  formatDate,
+  formatCalendarDate,
   formatRelativeDate,
   getWeekday,
   getWeekStart,
@@ -70,7 +70,7 @@ describe('calendar dates', () => {
   });
 
   test('a date uses the Iraqi month name', () => {
-    expect(formatDate('2027-11-02', { withWeekday: true })).toBe('الثلاثاء 2 تشرين الثاني');
+    expect(formatCalendarDate('2027-11-02', { withWeekday: true })).toBe('الثلاثاء 2 تشرين الثاني');
   });
 
   test('a date in another year includes the year', () => {

@@ -6,7 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 
 import type { PaidPeriod } from '../../api';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { formatPeriod } from '../../helpers/periods';
 import { formatPickup } from '../../helpers/pickup';
 import { formatWeekdays } from '../../helpers/weekdays';
@@ -48,7 +48,7 @@ export function PaidLineDetails({ period, prepaidPeriod, renewalOpensDate }: Pai
           icon={RefreshCw}
           label={t('subscription.renewalOpens')}
           value={t('subscription.renewalOpensOn', {
-            date: formatDate(renewalOpensDate, { withWeekday: true }),
+            date: formatCalendarDate(renewalOpensDate, { withWeekday: true }),
           })}
         />
       )}

@@ -1,6 +1,6 @@
 // What a month costs and covers, before it is paid.
 import type { AssignedPickup, PaymentTerms } from '../../api';
-import { addOneMonth, formatDate } from '../../helpers/dates';
+import { addOneMonth, formatCalendarDate } from '../../helpers/dates';
 import { formatMoney } from '../../helpers/numbers';
 import { getLastRidingDate } from '../../helpers/periods';
 import { formatPickup } from '../../helpers/pickup';
@@ -20,7 +20,7 @@ interface PaymentSummaryProps {
 export function PaymentSummary({ terms, pickup, startDate }: PaymentSummaryProps) {
   const { line, seatNumber, amountIqd } = terms;
   const endDate = addOneMonth(startDate);
-  const formatDay = (date: string) => formatDate(date, { withWeekday: true });
+  const formatDay = (date: string) => formatCalendarDate(date, { withWeekday: true });
   return (
     <Card gap="sm">
       <ValueRow

@@ -4,7 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { Payment } from '../../api';
 import { useCity } from '../../context/CityContext';
 import { formatCityTime, getCityDate } from '../../helpers/cityTime';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { formatMoney } from '../../helpers/numbers';
 import { formatPeriod } from '../../helpers/periods';
 import { isolateLeftToRight, joinDetails } from '../../helpers/text';
@@ -46,7 +46,7 @@ export function ReceiptCard({ payment }: { payment: Payment }) {
       <ValueRow
         label={t('payments.receipt.paidAt')}
         value={joinDetails(
-          formatDate(getCityDate(paidAt, timeZone), { withYear: true }),
+          formatCalendarDate(getCityDate(paidAt, timeZone), { withYear: true }),
           formatCityTime(paidAt, timeZone),
         )}
       />

@@ -1,6 +1,6 @@
 // The hero card of a paid period: its line, seat and remaining days.
 import type { Subscription } from '../../api';
-import { countDaysBetween, formatDate, formatRelativeDate } from '../../helpers/dates';
+import { countDaysBetween, formatCalendarDate, formatRelativeDate } from '../../helpers/dates';
 import { countRemainingDays } from '../../helpers/periods';
 import { formatScheduleTimes } from '../../helpers/rideDays';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -69,7 +69,7 @@ export function SubscriptionCard({
             : t('subscription.daysLeft', { count: remainingDayCount })}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
-          {t('subscription.endsOn', { date: formatDate(endDate) })}
+          {t('subscription.endsOn', { date: formatCalendarDate(endDate) })}
         </AppText>
       </Row>
     </HeroCard>

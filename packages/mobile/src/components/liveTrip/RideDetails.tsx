@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TripDriver, Vehicle } from '../../api';
 import { formatCityTime } from '../../helpers/cityTime';
-import { getPickupName, type Ride } from '../../helpers/ridePhase';
+import { getPickupName, type RideState } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../strings';
@@ -48,7 +48,7 @@ export function RideDriver({ ride: { driver, vehicle } }: RideDriverProps) {
   );
 }
 
-export function RideDetails({ ride, timeZone }: { ride: Ride; timeZone: string }) {
+export function RideDetails({ ride, timeZone }: { ride: RideState; timeZone: string }) {
   return (
     <Card>
       <DetailRow

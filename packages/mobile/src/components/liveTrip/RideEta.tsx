@@ -4,7 +4,7 @@ import type { RiderProgress } from '../../api';
 import { formatCityTime, getCityDate } from '../../helpers/cityTime';
 import { formatRelativeDate } from '../../helpers/dates';
 import { formatMinutes } from '../../helpers/durations';
-import { getPickupName, getRiderDelayMinutes, type Ride } from '../../helpers/ridePhase';
+import { getPickupName, getRiderDelayMinutes, type RideState } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { t } from '../../strings';
 import { StatusPill } from '../ui';
@@ -15,7 +15,7 @@ import { StopTrack } from './StopTrack';
 export type Signal = 'live' | 'stale' | 'offline';
 
 interface RideEtaProps {
-  ride: Ride;
+  ride: RideState;
   progress: RiderProgress;
   signal: Signal;
   today: string;

@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 
-import type { EndedPhase, Ride } from '../../helpers/ridePhase';
+import type { EndedPhase, RideState } from '../../helpers/ridePhase';
 import { t } from '../../strings';
 import type { Tone } from '../../theme';
 import { AppText, Column, type IconComponent, IconTile, Notice, Row } from '../ui';
@@ -19,7 +19,7 @@ const SYMBOLS: Record<EndedPhase, { icon: IconComponent; tone: Tone }> = {
   cancelled: { icon: Ban, tone: 'danger' },
 };
 
-export function RideOutcome({ ride, phase }: { ride: Ride; phase: EndedPhase }) {
+export function RideOutcome({ ride, phase }: { ride: RideState; phase: EndedPhase }) {
   const isCancelled = phase === 'cancelled';
   return (
     <>

@@ -9,21 +9,21 @@ import { View } from 'react-native';
 
 import type { RiderProgress } from '../../api';
 import { formatCityTime } from '../../helpers/cityTime';
-import { computeLegProgress, type Ride } from '../../helpers/ridePhase';
+import { computeLegProgress, type RideState } from '../../helpers/ridePhase';
 import { t } from '../../strings';
 import { radius } from '../../theme';
 import { AppText, Column, createThemedStyles, Icon, type IconComponent, Row } from '../ui';
 
 const ICON_COLORS = { done: 'onFill', next: 'accent', upcoming: 'textSecondary' } as const;
 
-interface Stop {
+interface TrackStop {
   label: string;
   time: string | null;
   icon: IconComponent;
   state: keyof typeof ICON_COLORS;
 }
 
-function buildStops(ride: Ride, expectedAt: string | null): Stop[] {
+function buildStops(ride: RideState, expectedAt: string | null): TrackStop[] {
   const isOnBoard = ride.phase === 'onBoard';
   const isStarted = ride.phase !== 'scheduled';
   const isHome = ride.direction === 'home';
@@ -53,7 +53,7 @@ function buildStops(ride: Ride, expectedAt: string | null): Stop[] {
 }
 
 interface StopTrackProps {
-  ride: Ride;
+  ride: RideState;
   progress: RiderProgress;
   /** False hides the estimated time of the next stop. */
   isLive: boolean;

@@ -2,7 +2,7 @@
 
 import type { RiderProgress } from '../../api';
 import type { GeoPoint } from '../../helpers/geometry';
-import { isEndedPhase, type Ride } from '../../helpers/ridePhase';
+import { isEndedPhase, type RideState } from '../../helpers/ridePhase';
 import { cutRouteSection } from '../../helpers/routeSection';
 import type { MapMarker } from '../../services/device';
 import { t } from '../../strings';
@@ -14,7 +14,7 @@ interface MapContent {
 }
 
 interface MapInputs {
-  ride: Ride;
+  ride: RideState;
   lineRoute: GeoPoint[];
   progress: RiderProgress | undefined;
   isLive: boolean;

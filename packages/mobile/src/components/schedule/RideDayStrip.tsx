@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RideDay } from '../../api';
 import { useAppearance } from '../../context/AppearanceContext';
-import { addDays, formatDate, getDayOfMonth, getWeekStart } from '../../helpers/dates';
+import { addDays, formatCalendarDate, getDayOfMonth, getWeekStart } from '../../helpers/dates';
 import { formatShortWeekday, WEEKDAYS_FROM_SATURDAY } from '../../helpers/weekdays';
 import { t } from '../../strings';
 import { radius, spacing, touchTarget, type ColorName } from '../../theme';
@@ -40,7 +40,7 @@ function RideDayCell({ day, isToday, onPress }: RideDayCellProps) {
   return (
     <Touchable
       aria-label={t('common.labelWithValue', {
-        label: formatDate(day.date, { withWeekday: true }),
+        label: formatCalendarDate(day.date, { withWeekday: true }),
         value: t(`schedule.rideDay.states.${state}`),
       })}
       onPress={onPress}

@@ -21,7 +21,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const TICK_INTERVAL_MS = 250;
 const WARNING_SECONDS = 30;
 const RING_RADIUS = 46;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const RING = { cx: 50, cy: 50, r: RING_RADIUS, strokeWidth: 8, fill: 'none' };
 
 interface CountdownRingProps {
@@ -55,7 +55,7 @@ export function CountdownRing({
     );
   }, [fraction, remainingSeconds, totalSeconds]);
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()),
+    strokeDashoffset: RING_LENGTH * (1 - fraction.get()),
   }));
 
   const time = formatCountdown(remainingSeconds);
@@ -73,7 +73,7 @@ export function CountdownRing({
             {...RING}
             animatedProps={animatedProps}
             stroke={remainingSeconds > WARNING_SECONDS ? colors.success : colors.warning}
-            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+            strokeDasharray={[RING_LENGTH, RING_LENGTH]}
             strokeLinecap="round"
             transform="rotate(-90 50 50)"
           />

@@ -9,7 +9,7 @@ import {
   addDays,
   addOneMonth,
   countDaysBetween,
-  formatDate,
+  formatCalendarDate,
   formatMonth,
   getDayOfMonth,
   getMonthStart,
@@ -64,7 +64,7 @@ function DayCell({ date, ...props }: DateCalendarProps & { date: string }) {
   return (
     <Touchable
       {...getSelectionProps(isSelected)}
-      aria-label={formatDate(date, { withWeekday: true })}
+      aria-label={formatCalendarDate(date, { withWeekday: true })}
       disabled={isDisabled}
       onPress={() => props.onChange(date)}
       style={[styles.day, isSelected && styles.selectedDay]}

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
 import { t } from '../../strings';
 import { Button } from './Button';
@@ -67,7 +67,7 @@ export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: 
         {...fieldProps}
         icon={CalendarDays}
         placeholder={t('common.time.selectDate')}
-        valueText={value && formatDate(value, { withWeekday: true })}
+        valueText={value && formatCalendarDate(value, { withWeekday: true })}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label}>

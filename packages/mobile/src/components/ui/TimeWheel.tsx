@@ -18,7 +18,7 @@ import type { ChoiceProps } from './Choices';
 import { createThemedStyles } from './createThemedStyles';
 import { getSelectionProps, Touchable } from './Touchable';
 
-const ITEM_HEIGHT = touchTarget.minimum;
+const WHEEL_ROW_HEIGHT = touchTarget.minimum;
 const SIDE_ITEM_COUNT = 2;
 
 const HOUR_OPTIONS = Array.from({ length: HOURS_PER_PERIOD }, (_, hour) => ({
@@ -35,7 +35,7 @@ function WheelColumn({ label, options, value, onChange }: ChoiceProps<number>) {
   const scrollView = useRef<ScrollView>(null);
 
   function scrollToIndex(index: number): void {
-    scrollView.current?.scrollTo({ y: index * ITEM_HEIGHT, animated: false });
+    scrollView.current?.scrollTo({ y: index * WHEEL_ROW_HEIGHT, animated: false });
   }
 
   function selectIndex(index: number): void {
@@ -51,14 +51,16 @@ function WheelColumn({ label, options, value, onChange }: ChoiceProps<number>) {
         ref={scrollView}
         nestedScrollEnabled
         decelerationRate="fast"
-        snapToInterval={ITEM_HEIGHT}
+        snapToInterval={WHEEL_ROW_HEIGHT}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.columnContent}
         onContentSizeChange={() =>
           scrollToIndex(options.findIndex(option => option.value === value))
         }
-        onScroll={event => selectIndex(Math.round(event.nativeEvent.contentOffset.y / ITEM_HEIGHT))}
+        onScroll={event =>
+          selectIndex(Math.round(event.nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))
+        }
       >
         {options.map((option, index) => {
           const isSelected = option.value === value;
@@ -138,12 +140,12 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     start: 0,
     end: 0,
-    top: SIDE_ITEM_COUNT * ITEM_HEIGHT,
-    height: ITEM_HEIGHT,
+    top: SIDE_ITEM_COUNT * WHEEL_ROW_HEIGHT,
+    height: WHEEL_ROW_HEIGHT,
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
-  column: { flex: 1, height: (2 * SIDE_ITEM_COUNT + 1) * ITEM_HEIGHT },
-  columnContent: { paddingVertical: SIDE_ITEM_COUNT * ITEM_HEIGHT },
-  item: { height: ITEM_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  column: { flex: 1, height: (2 * SIDE_ITEM_COUNT + 1) * WHEEL_ROW_HEIGHT },
+  columnContent: { paddingVertical: SIDE_ITEM_COUNT * WHEEL_ROW_HEIGHT },
+  item: { height: WHEEL_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

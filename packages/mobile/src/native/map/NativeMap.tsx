@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapProps } from '../../services/device';
 import { PALETTES } from '../../theme';
-import { computeRegion, convertToCoordinates, convertToLatLng } from './camera';
+import { computeRegion, convertToGeoPoint, convertToLatLng } from './camera';
 import { NativeMarker } from './NativeMarker';
 
 const CAMERA_DURATION_MS = 400;
@@ -40,7 +40,7 @@ function MapSurface(props: MapProps) {
 
   function reportCenter(visibleRegion: Region): void {
     if (hasUserMovedRef.current) {
-      props.onCenterChange?.(convertToCoordinates(visibleRegion));
+      props.onCenterChange?.(convertToGeoPoint(visibleRegion));
     }
   }
 
@@ -61,7 +61,7 @@ function MapSurface(props: MapProps) {
       onRegionChangeComplete={reportCenter}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {
-          props.onPress?.(convertToCoordinates(nativeEvent.coordinate));
+          props.onPress?.(convertToGeoPoint(nativeEvent.coordinate));
         }
       }}
       onPanDrag={() => {

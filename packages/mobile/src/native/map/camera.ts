@@ -1,18 +1,19 @@
 // Converts the app's coordinates and camera to those of react-native-maps.
 import type { LatLng, Region } from 'react-native-maps';
 
-import type { Coordinates, MapCamera } from '../../services/device';
+import type { MapCamera } from '../../services/device';
+import type { GeoPoint } from '../../helpers/geometry';
 
 const TILE_SIZE_POINTS = 256;
 const FIT_MARGIN_RATIO = 1.4;
 // About 500 m, so that one point or two close points do not zoom in to a single building.
 const MIN_FIT_SPAN_DEGREES = 0.005;
 
-export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+export function convertToLatLng({ lat, lng }: GeoPoint): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-export function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
+export function convertToGeoPoint({ latitude, longitude }: LatLng): GeoPoint {
   return { lat: latitude, lng: longitude };
 }
 

@@ -21,7 +21,7 @@ import {
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { useSession } from '../../context/SessionContext';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { findRunningTrip, regroupTrips } from '../../helpers/driverTrips';
 import { useDriverTrips } from '../../hooks/useDriverTrips';
 import type { DriverScreenProps } from '../../navigation/parameters';
@@ -110,7 +110,7 @@ export function DriverTodayScreen({ navigation }: DriverScreenProps<'DriverToday
 
   return (
     <Screen
-      eyebrow={formatDate(today, { withWeekday: true })}
+      eyebrow={formatCalendarDate(today, { withWeekday: true })}
       title={t('driver.today.greeting', { name: user.firstName })}
       headerAction={
         <Row gap="sm">

@@ -18,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
 import { useQueuedEmergencyCount } from '../../context/EmergencyQueueContext';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { selectWeek } from '../../helpers/rideDays';
 import { useGreeting } from '../../hooks/useGreeting';
 import { useHome } from '../../hooks/useHome';
@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
 
   return (
     <Screen
-      eyebrow={formatDate(today, { withWeekday: true })}
+      eyebrow={formatCalendarDate(today, { withWeekday: true })}
       title={greeting}
       headerAction={<CountedNotificationsButton unreadCount={home?.unreadNotificationCount ?? 0} />}
       onRefresh={query.refetch}

@@ -21,7 +21,7 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { getPickupName, isEndedPhase, type Ride } from '../../helpers/ridePhase';
+import { getPickupName, isEndedPhase, type RideState } from '../../helpers/ridePhase';
 import { joinDetails } from '../../helpers/text';
 import { useLiveRide } from '../../hooks/useRiderTrip';
 import type { RiderScreenProps } from '../../navigation/parameters';
@@ -31,7 +31,7 @@ import { LiveEta } from './liveTrip/LiveEta';
 import { LiveMap } from './liveTrip/LiveMap';
 import { RideActions } from './liveTrip/RideActions';
 
-function RideStatus({ ride }: { ride: Ride }) {
+function RideStatus({ ride }: { ride: RideState }) {
   if (isEndedPhase(ride.phase)) {
     return <RideOutcome ride={ride} phase={ride.phase} />;
   }
@@ -50,7 +50,7 @@ function RideStatus({ ride }: { ride: Ride }) {
   );
 }
 
-function LiveRide({ ride }: { ride: Ride }) {
+function LiveRide({ ride }: { ride: RideState }) {
   const { timeZone } = useCity();
   const [recenterCount, setRecenterCount] = useState(0);
   return (

@@ -19,7 +19,7 @@ import {
   showToast,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { type RequestFormValues, requestSchema } from '../../helpers/requestSchema';
 import { useRequestEligibility, useSubmitRequest } from '../../hooks/useRequests';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -91,7 +91,9 @@ function BlockedState({ navigation, eligibility }: BlockedStateProps) {
       <EmptyState
         illustration="seat"
         title={t('requests.blocked.paid_period.title')}
-        message={t('requests.blocked.paid_period.message', { date: formatDate(allowedFromDate) })}
+        message={t('requests.blocked.paid_period.message', {
+          date: formatCalendarDate(allowedFromDate),
+        })}
         actionLabel={t('requests.blocked.paid_period.action')}
         onAction={() => navigation.replace('NewSupportThread')}
       />
@@ -172,7 +174,7 @@ function RequestForm({ navigation, paidUntilDate }: RequestFormProps) {
           <Notice
             message={
               paidUntilDate
-                ? t('requests.form.startsAfterPeriod', { date: formatDate(paidUntilDate) })
+                ? t('requests.form.startsAfterPeriod', { date: formatCalendarDate(paidUntilDate) })
                 : t('requests.form.noPaymentYet')
             }
           />

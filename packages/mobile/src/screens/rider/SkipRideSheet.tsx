@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 
 import type { Direction, RideDay } from '../../api';
 import { Button, ListCard, ListRow, Sheet } from '../../components/ui';
-import { addDays, formatDate, getWeekday } from '../../helpers/dates';
+import { addDays, formatCalendarDate, getWeekday } from '../../helpers/dates';
 import type { RideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
@@ -93,7 +93,7 @@ export function SkipRideSheet({ day, line, onClose }: SkipRideSheetProps) {
     <Sheet
       isOpen
       onClose={onClose}
-      title={formatDate(date, { withWeekday: true })}
+      title={formatCalendarDate(date, { withWeekday: true })}
       message={t(`schedule.rideDay.messages.${hasRides ? 'riding' : state}`)}
     >
       {hasRides && <ListCard>{DIRECTIONS.map(renderDirection)}</ListCard>}

@@ -22,7 +22,7 @@ import {
   SectionTitle,
   showToast,
 } from '../../components/ui';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { useReceipts } from '../../hooks/usePayments';
 import { useLeaveLine, useSubscriptionOverview } from '../../hooks/useSubscription';
 import type { RiderScreenProps } from '../../navigation/parameters';
@@ -128,7 +128,7 @@ function PaidLines({ overview, navigation }: OverviewProps) {
             tone="warning"
             title={t('subscription.renewalDueTitle')}
             message={t('subscription.renewalDueMessage', {
-              date: formatDate(renewal.lastDate, { withWeekday: true }),
+              date: formatCalendarDate(renewal.lastDate, { withWeekday: true }),
             })}
           />
         )}

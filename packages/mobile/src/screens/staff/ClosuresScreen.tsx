@@ -14,7 +14,7 @@ import {
   PaginatedList,
   Screen,
 } from '../../components/ui';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import type { LineScope } from '../../helpers/lineNoticeSchemas';
 import { joinDetails } from '../../helpers/text';
 import { useClosures, useDeleteClosure } from '../../hooks/useClosures';
@@ -32,7 +32,10 @@ export function ClosuresScreen({ route }: StaffScreenProps<'Closures'>) {
 }
 
 function describeClosure({ date, lineName }: Closure) {
-  return { date: formatDate(date, { withWeekday: true }), scope: lineName ?? t('lines.scope.all') };
+  return {
+    date: formatCalendarDate(date, { withWeekday: true }),
+    scope: lineName ?? t('lines.scope.all'),
+  };
 }
 
 function ClosureList({ scope }: { scope: LineScope }) {

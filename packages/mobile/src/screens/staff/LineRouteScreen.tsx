@@ -26,7 +26,7 @@ import {
 } from '../../components/ui';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useDevice } from '../../context/DeviceContext';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { encodeRouteShape, type GeoPoint, parseRouteShape } from '../../helpers/geometry';
 import { formatDistance } from '../../helpers/numbers';
 import { computeRouteLengthMeters, getLineRoute } from '../../helpers/routeShapes';
@@ -184,7 +184,7 @@ function TraceList({
               <ListRow
                 key={tripId}
                 icon={Route}
-                title={formatDate(serviceDate, { withWeekday: true })}
+                title={formatCalendarDate(serviceDate, { withWeekday: true })}
                 subtitle={formatDistance(computeRouteLengthMeters(trace))}
                 onPress={() => onSelect(trace)}
               />

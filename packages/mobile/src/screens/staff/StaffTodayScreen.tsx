@@ -12,7 +12,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useCity } from '../../context/CityContext';
-import { formatDate } from '../../helpers/dates';
+import { formatCalendarDate } from '../../helpers/dates';
 import { useGreeting } from '../../hooks/useGreeting';
 import { useStaffTripCounts } from '../../hooks/useStaffTrips';
 import type { StaffScreenProps } from '../../navigation/parameters';
@@ -35,7 +35,7 @@ export function StaffTodayScreen({ navigation }: StaffScreenProps<'StaffToday'>)
   const query = useStaffTripCounts();
   return (
     <Screen
-      eyebrow={formatDate(today, { withWeekday: true })}
+      eyebrow={formatCalendarDate(today, { withWeekday: true })}
       title={greeting}
       headerAction={
         <Row gap="sm">

@@ -1,11 +1,7 @@
 // Interface of the device's location services.
+import type { GeoPoint } from '../../helpers/geometry';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
-
-export interface LocationFix extends Coordinates {
+export interface LocationFix extends GeoPoint {
   accuracyMeters: number;
   /** Epoch milliseconds of the measurement, on the device's clock. */
   timestamp: number;

@@ -1,12 +1,12 @@
 // Props of the declarative map component. A map only displays: it neither searches nor routes.
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Coordinates } from './location';
+import type { GeoPoint } from '../../helpers/geometry';
 
 interface MarkerBase {
   /** Stable between renders: a marker with the same id moves instead of being recreated. */
   id: string;
-  position: Coordinates;
+  position: GeoPoint;
   accessibilityLabel?: string;
 }
 
@@ -29,10 +29,10 @@ export type MapMarker = MarkerBase &
 export type MapCamera = (
   | {
       kind: 'center';
-      center: Coordinates;
+      center: GeoPoint;
       /** Web Mercator level; 15 shows streets. */ zoom: number;
     }
-  | { kind: 'fit'; points: Coordinates[] }
+  | { kind: 'fit'; points: GeoPoint[] }
 ) & {
   /** Change it to move the camera back to the same target, as a recentre button does. */
   revision?: number;
@@ -50,14 +50,14 @@ export interface MapProps {
   camera: MapCamera;
   isDark: boolean;
   markers?: MapMarker[];
-  route?: Coordinates[];
+  route?: GeoPoint[];
   padding?: MapPadding;
   /** False disables gestures, for a map inside a scrolling page. Default: true. */
   isInteractive?: boolean;
-  onPress?: (position: Coordinates) => void;
+  onPress?: (position: GeoPoint) => void;
   onMarkerPress?: (markerId: string) => void;
   /** Called with the centre of the unpadded area when a user's gesture ends. */
-  onCenterChange?: (center: Coordinates) => void;
+  onCenterChange?: (center: GeoPoint) => void;
   accessibilityLabel?: string;
   /** Default: fills its parent. */
   style?: StyleProp<ViewStyle>;

@@ -1,5 +1,5 @@
 // Interfaces of the operating system's share sheet, clipboard, photo picker and other apps.
-import type { Coordinates } from './location';
+import type { GeoPoint } from '../../helpers/geometry';
 
 export interface ShareAdapter {
   /** Opens the share sheet. Resolves when the user dismisses it, too. */
@@ -34,6 +34,6 @@ export interface PhotoAdapter {
 export interface LinksAdapter {
   openDialer(phoneNumber: string): Promise<void>;
   openUrl(url: string): Promise<void>;
-  openNavigation(destination: Coordinates): Promise<void>;
+  openNavigation(destination: GeoPoint): Promise<void>;
   openSettings(): Promise<void>;
 }

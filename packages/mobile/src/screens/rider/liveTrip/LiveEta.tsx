@@ -2,11 +2,11 @@
 
 import { RideEta } from '../../../components/liveTrip/RideEta';
 import { useCity } from '../../../context/CityContext';
-import type { Ride } from '../../../helpers/ridePhase';
+import type { RideState } from '../../../helpers/ridePhase';
 import { useRiderProgress } from '../../../hooks/useRiderTrip';
 import { useSignal } from '../../../hooks/useSignal';
 
-export function LiveEta({ ride }: { ride: Ride }) {
+export function LiveEta({ ride }: { ride: RideState }) {
   const { today, timeZone } = useCity();
   const progress = useRiderProgress(ride.id);
   const signal = useSignal(progress);

@@ -7,7 +7,7 @@ import type { MapPadding } from '../../../components/ui';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { parseRouteShape } from '../../../helpers/geometry';
-import type { Ride } from '../../../helpers/ridePhase';
+import type { RideState } from '../../../helpers/ridePhase';
 import { useFollowCamera } from '../../../hooks/useFollowCamera';
 import { useOwnLocation } from '../../../hooks/useOwnLocation';
 import { useRiderProgress } from '../../../hooks/useRiderTrip';
@@ -15,7 +15,7 @@ import { useSignal } from '../../../hooks/useSignal';
 import { t } from '../../../strings';
 
 interface LiveMapProps {
-  ride: Ride;
+  ride: RideState;
   padding: MapPadding;
   /** The number of presses of the recenter button. */
   recenterCount: number;

@@ -9,14 +9,14 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 
 import { ActionTile, Row } from '../../../components/ui';
-import { isEndedPhase, type Ride } from '../../../helpers/ridePhase';
+import { isEndedPhase, type RideState } from '../../../helpers/ridePhase';
 import { useDialer } from '../../../hooks/useDialer';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { RiderNavigation } from '../../../navigation/parameters';
 import { t } from '../../../strings';
 import { ShareSheet } from './ShareSheet';
 
-export function RideActions({ ride }: { ride: Ride }) {
+export function RideActions({ ride }: { ride: RideState }) {
   const navigation = useNavigation<RiderNavigation>();
   const dialNumber = useDialer();
   const isNarrow = useIsNarrowWindow();
