@@ -140,7 +140,7 @@ test('acceptance 03: assigning seat 4 pushes the rider and shows awaiting paymen
   ]);
 });
 
-test('a seat that a colleague takes is deselected', async ({ openApp, server }) => {
+test('a seat that another staff member takes is deselected', async ({ openApp, server }) => {
   const staff = await openApp('staff');
   await openReview(staff, 'فاطمة محمد');
   await staff.getByRole('radio', { name: 'مقعد 7: شاغر' }).click();

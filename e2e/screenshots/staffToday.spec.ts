@@ -81,7 +81,7 @@ test('a running trip', async ({ openApp, server }) => {
   await captureWithText(page, 'trip-reopen', 'إعادة فتح الرحلة؟');
 });
 
-test('a silent trip and its cancellation', async ({ openApp, server }) => {
+test('a stale trip and its cancellation', async ({ openApp, server }) => {
   await server.reset({ now: BUSY_MORNING });
   const page = await openApp('staff');
   await openStaffTrip(page, 'زيونة ← جامعة النهرين');

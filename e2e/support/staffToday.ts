@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { FIRST_LINE } from './booking';
 
-/** At this time the demo has a late, a silent and an unstarted trip. */
+/** At this time the demo has a late, a stale and an unstarted trip. */
 export const BUSY_MORNING = '2027-01-10T07:20:00+03:00';
 
 export async function openStaffTrip(page: Page, lineName = FIRST_LINE): Promise<void> {

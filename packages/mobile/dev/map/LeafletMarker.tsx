@@ -1,4 +1,4 @@
-// One marker of the map stand-in. A vehicle glides to each new position.
+// One marker of the map stand-in. A vehicle animates to each new position.
 import L from 'leaflet';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';

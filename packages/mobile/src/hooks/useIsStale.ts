@@ -1,4 +1,4 @@
-// Whether a running trip has been silent for too long, without waiting for a server message.
+// Whether a running trip's position is stale, without waiting for a server message.
 
 import { useEffect, useState } from 'react';
 

@@ -32,7 +32,7 @@ interface SocketOptions {
 }
 
 export interface SocketConnection {
-  /** Returns false, and drops the message, while the socket is disconnected or silent. */
+  /** Returns false, and drops the message, while the socket is disconnected or unresponsive. */
   send(message: object): boolean;
   close(): void;
 }

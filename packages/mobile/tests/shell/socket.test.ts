@@ -39,7 +39,7 @@ test('a message is delivered parsed', () => {
   expect(handlers.onMessage).toHaveBeenLastCalledWith({ type: 'changed', topics: ['trips'] });
 });
 
-test('a silent socket is replaced after the heartbeat timeout', async () => {
+test('an unresponsive socket is replaced after the heartbeat timeout', async () => {
   await jest.advanceTimersByTimeAsync(SOCKET_HEARTBEAT_TIMEOUT_MS + 10);
 
   expect(FakeSocket.instances).toHaveLength(2);
@@ -94,7 +94,7 @@ test('a message sent while disconnected is reported as dropped', () => {
   expect(connection.send({ type: 'position' })).toBe(false);
 });
 
-test('a silent socket drops messages even while timers are suspended', () => {
+test('an unresponsive socket drops messages even while timers are suspended', () => {
   jest.setSystemTime(Date.now() + SOCKET_HEARTBEAT_TIMEOUT_MS);
 
   expect(connection.send({ type: 'position' })).toBe(false);

@@ -50,7 +50,7 @@ test('a fresh position clears the stale exception before the next refetch', () =
   expect(summarizeTrip(buildTrip([], { exception: 'stale' }), false).exception).toBeNull();
 });
 
-test('a forgotten trip stays not ended although it is silent', () => {
+test('an overdue trip stays not ended although it is stale', () => {
   expect(summarizeTrip(buildTrip([], { exception: 'not_ended' }), true).exception).toBe(
     'not_ended',
   );

@@ -72,7 +72,7 @@ class BookingMachine(RuleBasedStateMachine):
 
     @initialize()
     def start_near_deadlines(self):
-        """Start on a month's last evening, with payments at stake for a renewal and a hold."""
+        """Start on a month's last evening, with payments due for a renewal and a hold."""
         self.request_and_assign(0, 1)
         self.pay_or_renew(0, True)
         self.advance_time(timedelta(30), True)

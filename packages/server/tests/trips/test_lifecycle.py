@@ -94,7 +94,7 @@ def test_yesterdays_trip_cannot_be_reopened(running_trip, set_time):
 
 
 @pytest.mark.parametrize(("now", "expected"), [("09:59", "running"), ("10:00", "finished")])
-def test_forgotten_trip_finishes_three_hours_after_its_start(running_trip, set_time, now, expected):
+def test_running_trip_finishes_three_hours_after_its_start(running_trip, set_time, now, expected):
     set_time(f"2027-01-10T{now}")
 
     close_timed_out_trips()

@@ -1,4 +1,4 @@
-// A ring that drains until a deadline. Its timer re-renders this component only.
+// A ring that counts down to a deadline. Its timer re-renders this component only.
 
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -13,7 +13,7 @@ interface MarkerBase {
 export type MapMarker = MarkerBase &
   (
     | {
-        /** Glides to each new position. */
+        /** Animates to each new position. */
         kind: 'vehicle';
         /** 'stale' is grey and 'late' has the warning colour. Default: 'normal'. */
         tone?: 'normal' | 'late' | 'stale';

@@ -31,7 +31,7 @@ class TripException(models.TextChoices):
 
 
 def find_stale_trip_ids(now: datetime) -> list[int]:
-    """PostgreSQL's copy of a position lags, so Redis confirms each trip that looks silent."""
+    """PostgreSQL's copy of a position lags, so Redis confirms each trip that looks stale."""
     deadline = now - timedelta(seconds=STALE_AFTER_SECONDS)
     silent_trips = Trip.objects.filter(
         Q(last_at__lte=deadline) | Q(last_at=None, started_at__lte=deadline),

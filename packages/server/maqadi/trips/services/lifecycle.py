@@ -193,7 +193,7 @@ def filter_timed_out_trips() -> QuerySet[Trip]:
 
 
 def close_timed_out_trips() -> None:
-    """Finish forgotten trips and cancel unstarted ones, without a push: they may have run."""
+    """Finish timed-out trips and cancel unstarted ones, without a push: they may have run."""
     for trip_id in list(filter_timed_out_trips().values_list("id", flat=True)):
         with transaction.atomic():
             for trip in lock_trips(filter_timed_out_trips().filter(id=trip_id)):
