@@ -5,6 +5,15 @@ import pgtrigger.compiler
 import pgtrigger.migrations
 from django.db import migrations, models
 
+# Creating the trigger locks out inserts until the migration commits, so each rating counts once.
+BACKFILL_TOTALS_SQL = """
+    INSERT INTO ratings_ratingtotal
+        (line_id, driver_id, rating_count, punctuality, conduct, cleanliness)
+    SELECT line_id, driver_id, COUNT(*), SUM(punctuality), SUM(conduct), SUM(cleanliness)
+    FROM ratings_rating
+    GROUP BY line_id, driver_id
+"""
+
 
 class Migration(migrations.Migration):
 
@@ -42,4 +51,5 @@ class Migration(migrations.Migration):
             model_name='ratingtotal',
             constraint=models.UniqueConstraint(fields=('line', 'driver'), name='rating_total_unique'),
         ),
+        migrations.RunSQL(BACKFILL_TOTALS_SQL, reverse_sql=migrations.RunSQL.noop),
     ]
