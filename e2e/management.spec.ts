@@ -67,7 +67,7 @@ test('a route is drawn by tapping the map', async ({ openApp }) => {
   await expect(routeRow).not.toHaveText(previousText, { useInnerText: true });
 });
 
-test('an edited pickup is shown and the rider is told', async ({ openApp, server }) => {
+test('an edited pickup is shown, recorded and sent to the rider', async ({ openApp, server }) => {
   const page = await openApp('staff');
   await openLine(page);
   await page.getByRole('radio', { name: 'مقعد 4: مشغول' }).click();
@@ -77,6 +77,8 @@ test('an edited pickup is shown and the rider is told', async ({ openApp, server
 
   await expect(getButton(page, 'زهراء علي')).toContainText('أمام المخبز');
   await expectRiderPush(server, 'pickup_changed');
+  await page.getByRole('radio', { name: 'مقعد 4: مشغول' }).click();
+  await expect(page.getByRole('dialog').getByText(/النقطة الدالّة:.*أمام المخبز/)).toBeVisible();
 });
 
 test('a rider found by phone moves to another line with unchanged dates', async ({

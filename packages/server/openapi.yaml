@@ -1675,6 +1675,7 @@ paths:
         schema:
           enum:
           - line
+          - pickup
           - driver
           - vehicle
           - refund
@@ -4571,8 +4572,13 @@ components:
       - driver_id
       - vehicle_id
       - rider_id
+      - pickup_lat
+      - pickup_lng
+      - pickup_time
+      - pickup_note
       - is_active
       - display_name
+      - phone
       - is_verified
       - plate
       - seat_count

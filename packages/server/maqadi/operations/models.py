@@ -7,6 +7,8 @@ from maqadi.operations.history.models import (
     TrackedLine,
     TrackedPayment,
     TrackedSeat,
+    TrackedSeatRequest,
+    TrackedUser,
     TrackedVehicle,
 )
 
@@ -17,5 +19,7 @@ __all__ = [
     "TrackedLine",
     "TrackedPayment",
     "TrackedSeat",
+    "TrackedSeatRequest",
+    "TrackedUser",
     "TrackedVehicle",
 ]

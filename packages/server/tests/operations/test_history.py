@@ -1,6 +1,7 @@
 """The record of who changed what and when."""
 
 import pytest
+from django.apps import apps
 
 from tests.bookings.factories import PaymentFactory, SubscriptionFactory
 from tests.emergencies.factories import create_emergency
@@ -22,6 +23,15 @@ def list_changes(client, subject, record_id):
         for entry in list_entries(client, subject, record_id)
         for change in entry["changes"]
     ]
+
+
+def edit_pickup(client, request_id, *, lat=33.31, pickup_time="07:10", pickup_note="قرب الجامع"):
+    body = {
+        "pickup": {"lat": lat, "lng": 44.35},
+        "pickupTime": pickup_time,
+        "pickupNote": pickup_note,
+    }
+    assert client.put(f"/staff/requests/{request_id}/pickup", body).status_code == 204
 
 
 def test_entry_names_the_staff_member_and_the_time(staff_client, staff):
@@ -57,6 +67,39 @@ def test_move_records_both_seats_and_omits_the_riders_own_payment(staff_client):
         ("rider_id", None, "زهراء علي"),
         ("rider_id", "زهراء علي", None),
     ]
+
+
+def test_pickup_edit_is_recorded(staff_client):
+    request_id = SubscriptionFactory().request_id
+    edit_pickup(staff_client, request_id)
+
+    edit_pickup(staff_client, request_id, lat=33.32, pickup_time="07:20", pickup_note="")
+
+    assert list_changes(staff_client, "pickup", request_id)[:3] == [
+        ("pickup_lat", "33.31", "33.32"),
+        ("pickup_time", "07:10:00", "07:20:00"),
+        ("pickup_note", "قرب الجامع", ""),
+    ]
+
+
+def test_account_deletion_clears_only_that_riders_pickup_history(staff_client, create_client):
+    subscription, other_subscription = SubscriptionFactory.create_batch(2)
+    edit_pickup(staff_client, subscription.request_id)
+
+    create_client(subscription.rider).post("/me/deletion")
+
+    events = apps.get_model("operations.PickupEvent").objects.all()
+    assert {event.pgh_obj_id for event in events} == {other_subscription.request_id}
+
+
+def test_driver_phone_change_is_recorded(staff_client):
+    driver = DriverFactory()
+    body = {"phone": "07705550001", "fullName": driver.display_name, "isVerified": True}
+
+    staff_client.put(f"/staff/drivers/{driver.id}", body)
+
+    expected_changes = [("phone", driver.user.phone, "+9647705550001")]
+    assert list_changes(staff_client, "driver", driver.id) == expected_changes
 
 
 @pytest.mark.parametrize("subject", ["driver", "vehicle"])

@@ -1,5 +1,6 @@
 """Deleting a rider's account. The user row stays, anonymous, because payments reference it."""
 
+from django.apps import apps
 from django.db import transaction
 from django.db.models import Q
 
@@ -72,6 +73,8 @@ def _erase_request_locations(rider: User) -> None:
         pickup_note="",
         staff_note="",
     )
+    # The update above also writes pickup events, so this must follow it.
+    apps.get_model("operations.PickupEvent").objects.filter(pgh_obj__rider=rider).delete()
 
 
 def _anonymize_user(rider: User) -> None:

@@ -11,14 +11,16 @@ from django.db.models import Model, QuerySet, TextChoices
 from pghistory.models import Events
 
 from maqadi.accounts.models import User
-from maqadi.bookings.models import Payment
+from maqadi.bookings.models import Payment, SeatRequest
 from maqadi.common.errors import NotFoundError
 from maqadi.emergencies.models import Emergency
 from maqadi.lines.models import Driver, Line, Vehicle
+from maqadi.operations.history.models import BEFORE_UPDATE_LABEL
 
 
 class HistorySubject(TextChoices):
     LINE = "line"
+    PICKUP = "pickup"
     DRIVER = "driver"
     VEHICLE = "vehicle"
     REFUND = "refund"
@@ -37,8 +39,13 @@ class HistoryField(TextChoices):
     DRIVER = "driver_id"
     VEHICLE = "vehicle_id"
     RIDER = "rider_id"
+    PICKUP_LAT = "pickup_lat"
+    PICKUP_LNG = "pickup_lng"
+    PICKUP_TIME = "pickup_time"
+    PICKUP_NOTE = "pickup_note"
     IS_ACTIVE = "is_active"
     DISPLAY_NAME = "display_name"
+    PHONE = "phone"
     IS_VERIFIED = "is_verified"
     PLATE = "plate"
     SEAT_COUNT = "seat_count"
@@ -49,7 +56,8 @@ class HistoryField(TextChoices):
 # The record's model, and the event models whose rows reference it.
 SUBJECT_SOURCES: dict[str, tuple[type[Model], tuple[str, ...]]] = {
     HistorySubject.LINE: (Line, ("operations.LineEvent", "operations.SeatEvent")),
-    HistorySubject.DRIVER: (Driver, ("operations.DriverEvent",)),
+    HistorySubject.PICKUP: (SeatRequest, ("operations.PickupEvent",)),
+    HistorySubject.DRIVER: (Driver, ("operations.DriverEvent", "operations.DriverPhoneEvent")),
     HistorySubject.VEHICLE: (Vehicle, ("operations.VehicleEvent",)),
     HistorySubject.REFUND: (Payment, ("operations.RefundEvent",)),
     HistorySubject.EMERGENCY: (Emergency, ("operations.EmergencyEvent",)),
@@ -87,11 +95,14 @@ def filter_staff_events(*, subject: str, record_id: str) -> QuerySet[Events]:
         record = model._default_manager.get(pk=record_id)
     except (ValueError, ValidationError) as error:
         raise NotFoundError(f"record_id is not the id of a {subject}.") from error
+    # `references` takes records of one model, and both event models of a driver reference its user.
+    referenced_record = record.user if isinstance(record, Driver) else record
     all_events = Events.objects.across(*event_models)  # type: ignore[no-untyped-call]
-    events: QuerySet[Events] = all_events.references(record)
+    events: QuerySet[Events] = all_events.references(referenced_record)
     return (
         events.filter(pgh_context__has_key="user")
         .exclude(pgh_model="operations.SeatEvent", pgh_label="insert")
+        .exclude(pgh_label=BEFORE_UPDATE_LABEL)
         .order_by("-pgh_created_at", "-pgh_id")
     )
 

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import type { AssignedPickup, LineSummary, ScheduleDifference, SeatHolder } from '../../../api';
 import { PickupFields } from '../../../components/booking/PickupFields';
 import { useDateTimeFormatter } from '../../../components/booking/useDateTimeFormatter';
+import { ChangeHistory } from '../../../components/history/ChangeHistory';
 import { PersonRow } from '../../../components/management/PersonRow';
 import {
   ActionTile,
@@ -138,6 +139,7 @@ export function SeatHolderSheet({ line, seatNumber, holder, onClose }: SeatHolde
           onPress={() => navigation.push('RiderDetail', { riderId: rider.id })}
         />
       </Row>
+      <ChangeHistory subject="pickup" recordId={requestId} />
     </Sheet>
   );
 }
