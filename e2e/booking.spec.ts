@@ -145,10 +145,10 @@ test('a seat that another staff member takes is deselected', async ({ openApp, s
   await openReview(staff, 'فاطمة محمد');
   await staff.getByRole('radio', { name: 'مقعد 7: شاغر' }).click();
   const { id, start } = await fetchLatestRequest(server, 'underReviewRider');
-  const colleague = await server.signIn('staff');
+  const otherStaff = await server.signIn('staff');
 
   const body = { lineId: 1, seatNumber: 7, pickup: start, pickupTime: '07:10' };
-  await colleague.post(`/staff/requests/${id}/assign`, body);
+  await otherStaff.post(`/staff/requests/${id}/assign`, body);
 
   await expect(staff.getByRole('radio', { name: 'مقعد 7: محجوز' })).toBeVisible();
   await expect(getButton(staff, 'اختر مقعداً')).toBeDisabled();

@@ -62,7 +62,7 @@ test('an open page says that the rider arrived when the outbound trip ends', asy
   await expect(page.locator('.vehicle')).toBeHidden();
 });
 
-test('the ETA gives way to the time of the last position after 90 s of silence', async ({
+test('the ETA gives way to the time of the last position after 90 s without one', async ({
   page,
   server,
 }) => {

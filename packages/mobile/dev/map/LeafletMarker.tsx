@@ -8,7 +8,7 @@ import type { GeoPoint } from '../../src/helpers/geometry';
 import type { Colors } from '../../src/theme';
 import { MarkerSymbol } from './MarkerSymbol';
 
-const GLIDE_DURATION_MS = 2000;
+const MOVE_DURATION_MS = 2000;
 const Z_INDEX_OFFSETS: Partial<Record<MapMarker['kind'], number>> = {
   vehicle: 1000,
   emergency: 2000,
@@ -26,7 +26,7 @@ function animateMarker(layer: L.Marker, target: GeoPoint): () => void {
   const origin = layer.getLatLng();
   const startTime = performance.now();
   let frameId = requestAnimationFrame(function drawFrame() {
-    const ratio = Math.min(1, (performance.now() - startTime) / GLIDE_DURATION_MS);
+    const ratio = Math.min(1, (performance.now() - startTime) / MOVE_DURATION_MS);
     layer.setLatLng([
       origin.lat + (target.lat - origin.lat) * ratio,
       origin.lng + (target.lng - origin.lng) * ratio,

@@ -16,7 +16,7 @@ export const homeStrings = {
     ride: { title: 'تتبّع سائقك', message: 'ننبّهك حين يقترب، ويتابعك أهلك برابط.' },
   },
   request: {
-    eyebrow: 'طلبك',
+    overline: 'طلبك',
     progress: 'الخطوة {{step}} من {{stepCount}}',
     submitted: { title: 'استلمنا طلبك', message: 'سيراجعه الفريق وننبّهك فور تخصيص مقعدك.' },
     under_review: { title: 'نبحث لك عن مقعد', message: 'يراجع الفريق الخطوط القريبة منك الآن.' },

@@ -46,7 +46,7 @@ describe('states', () => {
     expect(screen.queryByText(/يصل خلال/)).toBeNull();
   });
 
-  test('a position after a silence restores the ETA', async () => {
+  test('a position after a gap restores the ETA', async () => {
     await openLiveTrip({ isStale: true, etaMinutes: null });
     await receiveProgress({ position: NEXT_POSITION, etaMinutes: 4 });
     expect(screen.getByText('يصل خلال 4 دقائق')).toBeOnTheScreen();

@@ -42,7 +42,7 @@ class Tile:
         # Line widths grow more slowly than the map's scale, as on real maps.
         self.line_scale = 1.6 ** (zoom - 15)
         corners = [
-            convert_to_grid(self._unproject(complex(*corner)))
+            convert_to_grid(self._unproject_pixel(complex(*corner)))
             for corner in product((0, TILE_PIXELS), repeat=2)
         ]
         self.columns = _build_covering_range([corner.real for corner in corners])
@@ -78,7 +78,7 @@ class Tile:
         return f'<path d="{path}" fill="{self.palette.park}"/>'
 
     def _draw_river(self) -> str:
-        pixels = [self._project(point) for point in TIGRIS_COURSE]
+        pixels = [self._project_point(point) for point in TIGRIS_COURSE]
         curves = "".join(
             f"Q{_format_pixel(control)} {_format_pixel((control + end) / 2)}"
             for control, end in pairwise(pixels)
@@ -89,7 +89,7 @@ class Tile:
         labels = "".join(
             f'<text x="{pixel.real:.1f}" y="{pixel.imag - 24:.1f}">{name}</text>'
             for name, point in locations.items()
-            if abs(pixel := self._project(point)) < 2 * TILE_PIXELS
+            if abs(pixel := self._project_point(point)) < 2 * TILE_PIXELS
         )
         return (
             f'<g fill="{self.palette.label}" stroke="{self.palette.land}" stroke-width="3"'
@@ -102,14 +102,14 @@ class Tile:
         return f'<path d="{path}" fill="none" stroke="{colour}" stroke-width="{stroke_width:.1f}"/>'
 
     def _build_grid_path(self, positions: list[tuple[int, int]]) -> str:
-        pixels = [self._project(convert_to_point(complex(x, y))) for x, y in positions]
+        pixels = [self._project_point(convert_to_point(complex(x, y))) for x, y in positions]
         return "M" + "L".join(map(_format_pixel, pixels))
 
-    def _project(self, point: Point) -> complex:
+    def _project_point(self, point: Point) -> complex:
         x, y = (point.lng + 180) / 360, (1 - asinh(tan(radians(point.lat))) / pi) / 2
         return complex(x, y) * self.world_pixels - self.origin
 
-    def _unproject(self, pixel: complex) -> Point:
+    def _unproject_pixel(self, pixel: complex) -> Point:
         world = (pixel + self.origin) / self.world_pixels
         return Point(degrees(atan(sinh(pi * (1 - 2 * world.imag)))), world.real * 360 - 180)
 

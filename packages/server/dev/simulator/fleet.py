@@ -25,13 +25,13 @@ from maqadi.trips.services.locking import lock_trips
 from maqadi.trips.timetable import exclude_withdrawn_pickups
 
 UNSTARTED_LINE_NAME = DEMO_LINES[2].name
-SILENT_LINE_NAME = DEMO_LINES[3].name
+STALE_LINE_NAME = DEMO_LINES[3].name
 LINE_DELAYS = {DEMO_LINES[4].name: timedelta(minutes=15)}
 # Line 1 is left to the dev panel and to the demo driver.
 FLEET_LINE_NAMES = [line.name for line in DEMO_LINES[1:] if line.name != UNSTARTED_LINE_NAME]
 
 START_LEAD = timedelta(minutes=5)
-SILENCE_DURATION = timedelta(minutes=4)
+STALE_POSITION_AGE = timedelta(minutes=4)
 TRACE_INTERVAL_SECONDS = 15
 
 
@@ -98,12 +98,12 @@ def advance_trip(trip: Trip) -> None:
         return
     previous_statuses = [trip.status, *(pickup.status for pickup in pickups)]
     is_starting = trip.started_at is None
-    is_silent = trip.line.name == SILENT_LINE_NAME
+    is_stale = trip.line.name == STALE_LINE_NAME
     trip.started_at = run.start_at
     trip.status = TripStatus.RUNNING if now < run.end_at else TripStatus.FINISHED
     trip.finished_at = None if now < run.end_at else run.end_at
-    if is_silent and is_starting:
-        trip.last_at = max(now - SILENCE_DURATION, run.start_at)
+    if is_stale and is_starting:
+        trip.last_at = max(now - STALE_POSITION_AGE, run.start_at)
         trip.last_lat, trip.last_lng = run.get_point(trip.last_at)
     trip.save()
     if is_starting:
@@ -115,7 +115,7 @@ def advance_trip(trip: Trip) -> None:
         )
     if previous_statuses != [trip.status, *(pickup.status for pickup in pickups)]:
         announce_trip_change(trip, pickups)
-    if trip.status == TripStatus.RUNNING and not is_silent:
+    if trip.status == TripStatus.RUNNING and not is_stale:
         transaction.on_commit(lambda: move_vehicle(trip, run.get_point(now)))
 
 

@@ -104,7 +104,7 @@ CELERY_TASK_IGNORE_RESULT = True
 # Publishing fails within a second; rows in PostgreSQL record the work that must still happen.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_CONSUMER = "maqadi.config.worker_consumer:ReconnectingConsumer"
-# A worker serves both queues unless `--queues` names one; production adds one for emergencies.
+# A worker serves both queues unless `--queues` names one, as each does in production.
 CELERY_TASK_QUEUES: dict[str, dict[str, str]] = {
     "celery": {},
     "emergencies": {"routing_key": "emergencies"},

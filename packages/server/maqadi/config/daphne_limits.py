@@ -23,9 +23,11 @@ class BoundedWebRequest(http_protocol.WebRequest):  # type: ignore[misc]
     def gotLength(self, length: int | None) -> None:  # noqa: N802
         super().gotLength(length)
         if length is None:
-            self._refuse(MalformedRequestError("a body needs a Content-Length header"))
+            self._refuse_request(MalformedRequestError("a body needs a Content-Length header"))
         elif length > MAX_BODY_BYTES:
-            self._refuse(BodyTooLargeError(f"Content-Length {length} exceeds {MAX_BODY_BYTES}"))
+            self._refuse_request(
+                BodyTooLargeError(f"Content-Length {length} exceeds {MAX_BODY_BYTES}")
+            )
 
     def handleContentChunk(self, data: bytes) -> None:  # noqa: N802
         if not self.is_refused:
@@ -35,7 +37,7 @@ class BoundedWebRequest(http_protocol.WebRequest):  # type: ignore[misc]
         if not self.is_refused:
             super().process()
 
-    def _refuse(self, error: ApiError) -> None:
+    def _refuse_request(self, error: ApiError) -> None:
         self.is_refused = True
         response = build_error_response(error)
         response["Content-Length"] = len(response.content)

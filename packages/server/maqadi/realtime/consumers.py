@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 20
 HEARTBEAT_TEXT = encode_message({"type": "heartbeat"})
-MAX_MESSAGE_BYTES = 1024
+MAX_MESSAGE_LENGTH = 1024
 RATE_WINDOW_SECONDS = 10
 MAX_MESSAGES_PER_WINDOW = 100
 
@@ -122,14 +122,14 @@ class GroupConsumer(AsyncWebsocketConsumer):
             if self.is_authenticated:
                 await self.handle_message(message)
             else:
-                await self._authenticate(message)
+                await self._authenticate_socket(message)
         except SocketRefusedError as error:
             await self.close(error.close_code)
         except (OperationalError, RedisError, OSError) as error:
             logger.warning("Closing a socket because a service is unavailable: %r", error)
             await self.close(CloseCode.SERVICE_UNAVAILABLE)
 
-    async def _authenticate(self, message: dict[str, Any]) -> None:
+    async def _authenticate_socket(self, message: dict[str, Any]) -> None:
         token = message.get("token")
         if message.get("type") != "authenticate" or not isinstance(token, str):
             raise SocketRefusedError(CloseCode.INVALID_MESSAGE)
@@ -181,7 +181,7 @@ class AccountConsumer(UserConsumer):
 
 
 def _parse_message(text: str | None) -> dict[str, Any]:
-    if text is None or len(text) > MAX_MESSAGE_BYTES:
+    if text is None or len(text) > MAX_MESSAGE_LENGTH:
         raise SocketRefusedError(CloseCode.INVALID_MESSAGE)
     try:
         message = json.loads(text)

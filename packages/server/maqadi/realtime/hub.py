@@ -25,7 +25,7 @@ class GroupSubscription:
     def __init__(self, group: str) -> None:
         self.group = group
         self.members: set[GroupMember] = set()
-        self.subscribe_task = asyncio.create_task(self._subscribe())
+        self.subscribe_task = asyncio.create_task(self._subscribe_group())
         self.forward_task = asyncio.create_task(self._forward_events())
 
     async def forward_event(self, event: GroupEvent) -> None:
@@ -35,7 +35,7 @@ class GroupSubscription:
             except Exception:
                 logger.exception("A member of group %s failed to handle an event", self.group)
 
-    async def _subscribe(self) -> str:
+    async def _subscribe_group(self) -> str:
         async with asyncio.timeout(LAYER_TIMEOUT_SECONDS):
             channel = await get_layer().new_channel()
             await get_layer().group_add(self.group, channel)

@@ -3,7 +3,7 @@
 import pytest
 
 from tests.accounts.factories import RiderFactory
-from tests.bookings.steps import assign, pay, run_booking_jobs, submit
+from tests.bookings.steps import assign_request, create_request, pay_month, run_booking_jobs
 from tests.lines.factories import LineFactory
 
 
@@ -30,13 +30,13 @@ def rider_client(create_client, rider):
 @pytest.fixture
 def held_request(rider, line):
     """Holds seat 4 until 13 January 09:00."""
-    return assign(submit(rider), line)
+    return assign_request(create_request(rider), line)
 
 
 @pytest.fixture
 def subscription(held_request):
     """Seat 4, paid from 10 January until 10 February."""
-    return pay(held_request)
+    return pay_month(held_request)
 
 
 @pytest.fixture
@@ -51,4 +51,4 @@ def run_jobs_at(set_time):
 
 @pytest.fixture
 def seat_request(rider):
-    return submit(rider)
+    return create_request(rider)

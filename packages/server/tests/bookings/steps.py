@@ -23,13 +23,13 @@ DETAILS = RequestDetails(
 )
 
 
-def submit(rider):
+def create_request(rider):
     return submit_request(rider, DETAILS)
 
 
-def assign(request, line, seat_number=4):
+def assign_request(request, line, seat_number=4):
     assign_seat(request, SeatAssignment(line.id, seat_number, DETAILS.start, time(7, 15)))
-    return reload(request)
+    return reload_row(request)
 
 
 def open_session(request, start_date=None):
@@ -40,10 +40,10 @@ def open_session(request, start_date=None):
 def deliver_result(payment, is_successful=True):
     result = GatewayResult(payment.gateway_session_id, payment.amount_iqd, is_successful)
     results.record_gateway_result(result)
-    return reload(payment)
+    return reload_row(payment)
 
 
-def pay(request, start_date=None):
+def pay_month(request, start_date=None):
     """Pay the first month or the renewal of `request` and return its subscription."""
     return deliver_result(open_session(request, start_date)).subscription
 
@@ -54,5 +54,5 @@ def run_booking_jobs():
     tasks.send_renewal_reminders()
 
 
-def reload(instance):
+def reload_row(instance):
     return type(instance).objects.get(pk=instance.pk)

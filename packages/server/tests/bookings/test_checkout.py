@@ -11,7 +11,7 @@ from maqadi.bookings.models import Payment, Subscription
 from maqadi.bookings.services.requests import cancel_request
 from maqadi.lines.models import Line
 from tests.bookings.factories import PaymentFactory, SubscriptionFactory
-from tests.bookings.steps import assign, deliver_result, open_session, submit
+from tests.bookings.steps import assign_request, create_request, deliver_result, open_session
 
 
 @pytest.fixture
@@ -39,7 +39,7 @@ def test_one_pending_subscription_is_reused(get_terms):
 
 def test_start_days_follow_the_city_date(rider, rider_client, line, set_time):
     set_time("2027-01-30T21:30:00Z")
-    request = assign(submit(rider), line)
+    request = assign_request(create_request(rider), line)
 
     terms = rider_client.put(f"/requests/{request.id}/pending-subscription").json()
 
@@ -47,7 +47,7 @@ def test_start_days_follow_the_city_date(rider, rider_client, line, set_time):
 
 
 def test_unassigned_request_cannot_be_paid(rider, rider_client):
-    response = rider_client.put(f"/requests/{submit(rider).id}/pending-subscription")
+    response = rider_client.put(f"/requests/{create_request(rider).id}/pending-subscription")
 
     assert response.json()["code"] == "subscription_not_payable"
 

@@ -18,7 +18,13 @@ from maqadi.operations.leaving.services import leave_line
 from maqadi.operations.line_setup.services import set_line_active
 from maqadi.operations.seating.services import move_rider
 from tests.bookings.factories import SeatRequestFactory
-from tests.bookings.steps import assign, deliver_result, open_session, reload, submit
+from tests.bookings.steps import (
+    assign_request,
+    create_request,
+    deliver_result,
+    open_session,
+    reload_row,
+)
 from tests.helpers import list_push_types, run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -58,7 +64,7 @@ def run_race(*functions):
 def test_one_seat_for_two_requests_gets_one_holder(line):
     requests = SeatRequestFactory.create_batch(2)
 
-    status_codes = run_race(*(partial(assign, request, line) for request in requests))
+    status_codes = run_race(*(partial(assign_request, request, line) for request in requests))
 
     assert status_codes == [200, 409]
     holder = SeatRequest.objects.get(status="awaiting_payment").rider
@@ -67,16 +73,18 @@ def test_one_seat_for_two_requests_gets_one_holder(line):
 
 
 def test_two_seats_for_one_request_hold_one(rider, line):
-    request = submit(rider)
+    request = create_request(rider)
 
-    status_codes = run_race(partial(assign, request, line, 4), partial(assign, request, line, 5))
+    status_codes = run_race(
+        partial(assign_request, request, line, 4), partial(assign_request, request, line, 5)
+    )
 
     assert status_codes == [200, 409]
     assert line.seats.filter(rider=rider).count() == 1
 
 
 def test_double_submission_creates_one_request(rider):
-    assert run_race(partial(submit, rider), partial(submit, rider)) == [200, 409]
+    assert run_race(partial(create_request, rider), partial(create_request, rider)) == [200, 409]
 
 
 def test_double_tap_on_pay_opens_one_session(held_request):
@@ -98,7 +106,7 @@ def test_payment_during_a_release_is_applied_or_flagged(held_request, set_time, 
 
     run_race(partial(deliver_result, payment), partial(release, held_request))
 
-    payment = reload(payment)
+    payment = reload_row(payment)
     outcome = (
         payment.subscription.status,
         payment.subscription.seat.status,
@@ -106,7 +114,7 @@ def test_payment_during_a_release_is_applied_or_flagged(held_request, set_time, 
         Notification.objects.filter(type="payment_succeeded").exists(),
     )
     assert outcome in [("active", "taken", False, True), ("cancelled", "free", True, False)]
-    assert (reload(held_request).status == "active") is not bool(payment.refund_reason)
+    assert (reload_row(held_request).status == "active") is not bool(payment.refund_reason)
     assert not (outcome[3] and Notification.objects.filter(type="hold_expired").exists())
 
 
@@ -121,7 +129,7 @@ def test_move_during_leaving_keeps_no_seat(subscription, line):
 def test_assignment_and_deactivation_exclude_each_other(rider, line):
     deactivate = partial(set_line_active, line.id, is_active=False)
 
-    assert run_race(partial(assign, submit(rider), line), deactivate) == [200, 409]
+    assert run_race(partial(assign_request, create_request(rider), line), deactivate) == [200, 409]
 
 
 def test_payment_during_a_deletion_is_recorded_and_keeps_no_seat(held_request, rider):
@@ -129,4 +137,7 @@ def test_payment_during_a_deletion_is_recorded_and_keeps_no_seat(held_request, r
 
     run_race(partial(deliver_result, payment), partial(delete_account, rider))
 
-    assert (reload(payment).status, reload(held_request.seat).status) == ("succeeded", "free")
+    assert (reload_row(payment).status, reload_row(held_request.seat).status) == (
+        "succeeded",
+        "free",
+    )

@@ -2,7 +2,7 @@
 
 from maqadi.notifications.models import Notification
 from tests.bookings.steps import (
-    pay,
+    pay_month,
 )
 
 
@@ -25,7 +25,7 @@ def test_no_reminder_is_sent_at_night(subscription, run_jobs_at):
 
 def test_no_reminder_follows_a_renewal(subscription, set_time, run_jobs_at):
     set_time("2027-02-03")
-    pay(subscription.request)
+    pay_month(subscription.request)
 
     run_jobs_at("2027-02-07T10:00")
 

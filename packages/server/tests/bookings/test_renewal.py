@@ -7,12 +7,12 @@ import pytest
 from maqadi.bookings.errors import RenewalInProgressError, RenewalUnavailableError
 from maqadi.bookings.services.checkout import prepare_payment
 from tests.bookings.steps import (
-    assign,
+    assign_request,
+    create_request,
     deliver_result,
     open_session,
-    pay,
-    reload,
-    submit,
+    pay_month,
+    reload_row,
 )
 from tests.helpers import list_notification_types
 
@@ -28,15 +28,15 @@ def last_minute_session(subscription, set_time, run_jobs_at):
 
 def test_renewal_of_a_short_month_keeps_the_seat(rider, line, set_time, run_jobs_at):
     set_time("2027-01-31T09:00")
-    first = pay(assign(submit(rider), line))
+    first = pay_month(assign_request(create_request(rider), line))
     set_time("2027-02-25T09:00")
-    renewal = pay(first.request)
+    renewal = pay_month(first.request)
 
     run_jobs_at("2027-02-28T00:05")
 
     assert first.end_date == renewal.start_date == date(2027, 2, 28)
     assert renewal.end_date == date(2027, 3, 28)
-    assert (reload(first).status, reload(renewal).status) == ("expired", "active")
+    assert (reload_row(first).status, reload_row(renewal).status) == ("expired", "active")
     seat = line.seats.get(number=4)
     assert (seat.status, seat.rider) == ("taken", rider)
     assert "subscription_expired" not in list_notification_types(rider)
@@ -52,7 +52,7 @@ def test_renewal_is_refused_outside_the_last_seven_days(subscription, set_time, 
 
 def test_renewal_cannot_be_paid_twice(subscription, set_time):
     set_time("2027-02-03")
-    pay(subscription.request)
+    pay_month(subscription.request)
 
     with pytest.raises(RenewalUnavailableError):
         prepare_payment(subscription.request)
@@ -61,7 +61,7 @@ def test_renewal_cannot_be_paid_twice(subscription, set_time):
 def test_renewal_keeps_the_edited_schedule(subscription, rider, set_time, run_jobs_at):
     rider.schedule_days.filter(weekday=2).update(is_enabled=False)
     set_time("2027-02-03")
-    pay(subscription.request)
+    pay_month(subscription.request)
 
     run_jobs_at("2027-02-10")
 
@@ -70,7 +70,7 @@ def test_renewal_keeps_the_edited_schedule(subscription, rider, set_time, run_jo
 
 def test_open_request_excludes_a_renewal(subscription, rider, set_time):
     set_time("2027-02-03")
-    submit(rider)
+    create_request(rider)
 
     with pytest.raises(RenewalUnavailableError):
         prepare_payment(subscription.request)
@@ -81,16 +81,19 @@ def test_open_renewal_session_excludes_a_request(subscription, rider, set_time):
     open_session(subscription.request)
 
     with pytest.raises(RenewalInProgressError):
-        submit(rider)
+        create_request(rider)
 
 
 def test_request_cancels_a_renewal_that_was_only_viewed(subscription, rider, set_time):
     set_time("2027-02-03")
     renewal = prepare_payment(subscription.request).subscription
 
-    submit(rider)
+    create_request(rider)
 
-    assert (reload(renewal).status, reload(subscription.seat).status) == ("cancelled", "taken")
+    assert (reload_row(renewal).status, reload_row(subscription.seat).status) == (
+        "cancelled",
+        "taken",
+    )
 
 
 def test_overview_names_the_day_on_which_renewal_opens(subscription, rider_client):
@@ -120,5 +123,5 @@ def test_renewal_that_fails_after_midnight_frees_the_seat(last_minute_session):
 def test_renewal_that_expires_after_midnight_frees_the_seat(last_minute_session, run_jobs_at):
     run_jobs_at("2027-02-10T00:10")
 
-    renewal = reload(last_minute_session).subscription
+    renewal = reload_row(last_minute_session).subscription
     assert (renewal.status, renewal.seat.status) == ("cancelled", "free")

@@ -4,7 +4,7 @@ import pytest
 
 from maqadi.bookings.models import SeatRequest
 from tests.bookings.factories import AssignedRequestFactory, SeatRequestFactory
-from tests.bookings.steps import open_session, reload, submit
+from tests.bookings.steps import create_request, open_session, reload_row
 
 BODY = {
     "start": {"lat": 33.3150, "lng": 44.3450},
@@ -56,13 +56,13 @@ def test_invalid_request_is_refused_and_not_saved(rider_client, changes, code, f
 
 
 def test_second_open_request_is_refused(rider, rider_client):
-    submit(rider)
+    create_request(rider)
 
     assert rider_client.post("/requests", BODY).json()["code"] == "request_already_open"
 
 
 def test_eligibility_names_the_open_request(rider, rider_client):
-    request = submit(rider)
+    request = create_request(rider)
 
     eligibility = rider_client.get("/requests/eligibility").json()
 
@@ -91,7 +91,7 @@ def test_cancelling_frees_the_held_seat(held_request, rider_client):
     response = rider_client.post(f"/requests/{held_request.id}/cancel")
 
     assert response.json()["status"] == "cancelled"
-    assert reload(held_request.seat).status == "free"
+    assert reload_row(held_request.seat).status == "free"
 
 
 def test_cancelling_ends_the_pending_subscription_and_its_session(held_request, rider_client):
@@ -99,7 +99,10 @@ def test_cancelling_ends_the_pending_subscription_and_its_session(held_request, 
 
     rider_client.post(f"/requests/{held_request.id}/cancel")
 
-    assert (reload(payment).status, reload(payment.subscription).status) == ("expired", "cancelled")
+    assert (reload_row(payment).status, reload_row(payment.subscription).status) == (
+        "expired",
+        "cancelled",
+    )
 
 
 def test_repeated_cancellation_succeeds(held_request, rider_client):
@@ -112,7 +115,7 @@ def test_paid_request_cannot_be_cancelled(subscription, rider_client):
     response = rider_client.post(f"/requests/{subscription.request_id}/cancel")
 
     assert response.json()["code"] == "request_status_changed"
-    assert reload(subscription.seat).status == "taken"
+    assert reload_row(subscription.seat).status == "taken"
 
 
 def test_paid_request_shows_its_subscription_status(subscription, rider_client):

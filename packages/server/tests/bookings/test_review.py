@@ -3,7 +3,7 @@
 import pytest
 
 from tests.bookings.factories import AssignedRequestFactory, SeatRequestFactory
-from tests.bookings.steps import reload
+from tests.bookings.steps import reload_row
 from tests.helpers import list_notification_types
 
 
@@ -96,7 +96,7 @@ def test_invalid_assignment_changes_nothing(post_assignment, seat_request, line,
     AssignedRequestFactory(line=line)
 
     assert post_assignment(**changes).json()["code"] == code
-    assert reload(seat_request).status == "submitted"
+    assert reload_row(seat_request).status == "submitted"
 
 
 def test_request_cannot_get_a_second_seat(post_assignment):
@@ -116,7 +116,7 @@ def test_rejection_frees_the_seat_and_tells_the_reason(staff_client, held_reques
     response = staff_client.post(f"/staff/requests/{held_request.id}/reject", {"text": "بعيد"})
 
     assert (response.json()["status"], response.json()["staffNote"]) == ("rejected", "بعيد")
-    assert reload(held_request.seat).status == "free"
+    assert reload_row(held_request.seat).status == "free"
     assert list_notification_types(rider)[-1] == "request_rejected"
 
 

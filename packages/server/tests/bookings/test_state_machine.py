@@ -65,7 +65,7 @@ class BookingMachine(RuleBasedStateMachine):
             with suppress(ApiError):
                 action(request)
 
-    def deliver(self, payment, is_successful):
+    def deliver_result(self, payment, is_successful):
         steps.deliver_result(payment, is_successful)
         if is_successful:
             self.confirmed_payment_ids.add(payment.id)
@@ -86,10 +86,10 @@ class BookingMachine(RuleBasedStateMachine):
     @rule(rider_index=rider_indexes, seat_number=st.none() | seat_numbers)
     def request_and_assign(self, rider_index, seat_number):
         with suppress(ApiError):
-            steps.submit(self.riders[rider_index])
+            steps.create_request(self.riders[rider_index])
         if seat_number:
             self.apply_to_latest_request(
-                rider_index, lambda request: steps.assign(request, self.line, seat_number)
+                rider_index, lambda request: steps.assign_request(request, self.line, seat_number)
             )
 
     @rule(rider_index=rider_indexes, is_rejection=st.booleans())
@@ -102,24 +102,24 @@ class BookingMachine(RuleBasedStateMachine):
         def open_session_and_deliver(request):
             payment = steps.open_session(request)
             if is_successful is not None:
-                self.deliver(payment, is_successful)
+                self.deliver_result(payment, is_successful)
 
         self.apply_to_latest_request(rider_index, open_session_and_deliver)
 
     @rule(payment_index=st.integers(0, 20), is_successful=st.booleans())
     def deliver_late_or_repeated_webhook(self, payment_index, is_successful):
         if payments := list(Payment.objects.order_by("-id")):
-            self.deliver(payments[payment_index % len(payments)], is_successful)
+            self.deliver_result(payments[payment_index % len(payments)], is_successful)
 
     @rule(rider_index=rider_indexes)
-    def leave(self, rider_index):
+    def leave_rider_line(self, rider_index):
         if subscription := self.riders[rider_index].subscriptions.filter(status="active").first():
             with suppress(ApiError):
                 leave_line(subscription)
                 self.left_request_ids.add(subscription.request_id)
 
     @rule(rider_index=rider_indexes, seat_number=seat_numbers)
-    def move(self, rider_index, seat_number):
+    def move_rider_seat(self, rider_index, seat_number):
         self.apply_to_latest_request(
             rider_index, partial(move_rider, line_id=self.line.id, seat_number=seat_number)
         )

@@ -9,12 +9,12 @@ from maqadi.bookings.gateway import GatewayResult
 from maqadi.bookings.services.requests import cancel_request
 from tests.accounts.factories import RiderFactory
 from tests.bookings.steps import (
-    assign,
+    assign_request,
+    create_request,
     open_session,
-    pay,
-    reload,
+    pay_month,
+    reload_row,
     run_booking_jobs,
-    submit,
 )
 from tests.helpers import list_notification_types
 
@@ -41,7 +41,7 @@ def post_webhook(client):
 def test_success_activates_the_subscription_with_the_payments_dates(payment, post_webhook):
     assert post_webhook(payment) == 200
 
-    subscription = reload(payment.subscription)
+    subscription = reload_row(payment.subscription)
     assert (subscription.status, subscription.request.status) == ("active", "active")
     assert (subscription.start_date, subscription.end_date) == (
         date(2027, 1, 12),
@@ -58,14 +58,14 @@ def test_success_creates_the_schedule_on_the_operating_days(payment, post_webhoo
 
 def test_return_page_alone_activates_nothing(payment, client):
     assert client.get("/payments/return").status_code == 200
-    assert reload(payment.subscription).status == "pending_activation"
+    assert reload_row(payment.subscription).status == "pending_activation"
 
 
 def test_failure_keeps_the_subscription_pending_and_the_seat_held(payment, post_webhook, rider):
     post_webhook(payment, is_successful=False)
 
-    subscription = reload(payment.subscription)
-    assert (reload(payment).status, subscription.status) == ("failed", "pending_activation")
+    subscription = reload_row(payment.subscription)
+    assert (reload_row(payment).status, subscription.status) == ("failed", "pending_activation")
     assert subscription.seat.status == "held"
     assert list_notification_types(rider)[-1] == "payment_failed"
 
@@ -82,7 +82,7 @@ def test_failure_keeps_the_subscription_pending_and_the_seat_held(payment, post_
 )
 def test_mismatching_webhook_is_refused(payment, post_webhook, changes):
     assert post_webhook(payment, **changes) == 400
-    assert reload(payment).status == "created"
+    assert reload_row(payment).status == "created"
 
 
 def test_repeated_failure_and_success_activate_one_month(held_request, post_webhook, rider):
@@ -107,14 +107,14 @@ def test_success_is_final(payment, post_webhook):
     post_webhook(payment)
     post_webhook(payment, is_successful=False)
 
-    assert reload(payment).status == "succeeded"
+    assert reload_row(payment).status == "succeeded"
 
 
 def test_success_after_a_failure_counts(payment, post_webhook):
     post_webhook(payment, is_successful=False)
     post_webhook(payment)
 
-    assert reload(payment.subscription).status == "active"
+    assert reload_row(payment.subscription).status == "active"
 
 
 def test_success_after_the_session_expired_counts(payment, post_webhook, set_time):
@@ -123,18 +123,18 @@ def test_success_after_the_session_expired_counts(payment, post_webhook, set_tim
 
     post_webhook(payment)
 
-    assert reload(payment.subscription).status == "active"
+    assert reload_row(payment.subscription).status == "active"
 
 
 def test_late_success_evicts_nobody_and_is_flagged(payment, post_webhook, line, staff, set_time):
     set_time("2027-01-13T09:00")
     run_booking_jobs()
-    other_subscription = pay(assign(submit(RiderFactory()), line))
+    other_subscription = pay_month(assign_request(create_request(RiderFactory()), line))
 
     assert post_webhook(payment) == 200
 
     assert line.seats.get(number=4).rider == other_subscription.rider
-    payment = reload(payment)
+    payment = reload_row(payment)
     assert (payment.status, payment.refund_reason) == ("succeeded", "seat_released")
     assert list_notification_types(payment.subscription.rider)[-1] == "refund_flagged"
     assert list_notification_types(staff) == ["refund_required"]
@@ -145,14 +145,14 @@ def test_success_for_a_cancelled_request_is_flagged(payment, held_request, post_
 
     post_webhook(payment)
 
-    assert reload(payment).refund_reason == "request_closed"
+    assert reload_row(payment).refund_reason == "request_closed"
 
 
 def test_second_success_for_one_period_is_flagged(payment, held_request, post_webhook):
     post_webhook(payment, is_successful=False)
-    subscription = pay(held_request, date(2027, 1, 20))
+    subscription = pay_month(held_request, date(2027, 1, 20))
 
     post_webhook(payment)
 
-    assert reload(payment).refund_reason == "period_already_paid"
-    assert reload(subscription).start_date == date(2027, 1, 20)
+    assert reload_row(payment).refund_reason == "period_already_paid"
+    assert reload_row(subscription).start_date == date(2027, 1, 20)

@@ -132,12 +132,12 @@ def test_other_roles_are_refused(create_client, user_factory):
     assert create_client(user_factory()).get("/home").status_code == 403
 
 
-@pytest.mark.parametrize("fellow_rider_count", [0, 8])
+@pytest.mark.parametrize("other_rider_count", [0, 8])
 def test_query_count_is_independent_of_the_line_size(
-    get_home, rider, fellow_rider_count, django_assert_num_queries
+    get_home, rider, other_rider_count, django_assert_num_queries
 ):
     subscription = SubscriptionFactory(rider=rider)
-    SubscriptionFactory.create_batch(fellow_rider_count, line=subscription.line)
+    SubscriptionFactory.create_batch(other_rider_count, line=subscription.line)
     sync_scheduled_trips()
 
     with django_assert_num_queries(14):

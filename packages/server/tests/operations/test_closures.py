@@ -110,7 +110,7 @@ def test_removal_tells_the_riders(staff_client):
     assert list_notification_types(subscription.rider) == ["line_closure", "line_reopened"]
 
 
-def test_removal_is_silent_while_another_closure_applies(staff_client):
+def test_removal_notifies_nobody_while_another_closure_applies(staff_client):
     subscription = SubscriptionFactory()
     ClosureFactory()
 

@@ -141,7 +141,7 @@ def test_pickups_move_with_the_arrival_time(staff_client):
 
     edit_line(staff_client, subscription.line, arrivalTime="07:30")
 
-    assert steps.reload(subscription.request).pickup_time == time(6, 45)
+    assert steps.reload_row(subscription.request).pickup_time == time(6, 45)
     assert list_notification_types(subscription.rider) == ["pickup_changed"]
 
 

@@ -21,7 +21,7 @@ PICKUP = {"pickup": {"lat": 33.32, "lng": 44.35}, "pickupTime": "07:05", "pickup
 @pytest.fixture
 def subscription(staff):
     """A paid month on seat 1, from 10 January to 10 February."""
-    return steps.pay(AssignedRequestFactory())
+    return steps.pay_month(AssignedRequestFactory())
 
 
 def move_rider(client, request, line, seat_number=5, **extra):
@@ -84,7 +84,7 @@ def test_move_swaps_the_seat_and_tells_the_rider(staff_client, subscription):
     assert list_notification_types(subscription.rider)[-1] == "seat_moved"
 
 
-@pytest.mark.parametrize("start_renewal", [steps.pay, steps.open_session])
+@pytest.mark.parametrize("start_renewal", [steps.pay_month, steps.open_session])
 def test_move_takes_the_renewal_along_with_unchanged_dates(
     staff_client, subscription, set_time, start_renewal
 ):
@@ -157,7 +157,7 @@ def test_unpaid_rider_cannot_be_moved(staff_client):
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_moves_to_one_seat_admit_one_rider(staff_client, subscription, create_client):
     line, other_client = subscription.line, create_client(StaffFactory())
-    other_request = steps.pay(AssignedRequestFactory(line=line)).request
+    other_request = steps.pay_month(AssignedRequestFactory(line=line)).request
 
     responses = run_concurrently(
         lambda: move_rider(staff_client, subscription.request, line),

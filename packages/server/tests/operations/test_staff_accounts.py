@@ -62,12 +62,12 @@ def test_driver_is_not_converted(staff_client):
 
 
 def test_deactivated_staff_member_is_signed_out(staff_client, create_client):
-    colleague = StaffFactory()
-    colleague_client = create_client(colleague)
+    other_staff = StaffFactory()
+    other_client = create_client(other_staff)
 
-    set_active(staff_client, f"/staff/accounts/{colleague.id}", False)
+    set_active(staff_client, f"/staff/accounts/{other_staff.id}", False)
 
-    assert colleague_client.get("/staff/accounts").status_code == 401
+    assert other_client.get("/staff/accounts").status_code == 401
 
 
 def test_last_staff_account_cannot_be_deactivated(staff_client, staff):
@@ -86,12 +86,12 @@ def test_rider_cannot_be_deactivated_as_staff(staff_client):
 
 @pytest.mark.django_db(transaction=True)
 def test_two_members_cannot_deactivate_each_other_at_once(staff, staff_client, create_client):
-    colleague = StaffFactory()
-    colleague_client = create_client(colleague)
+    other_staff = StaffFactory()
+    other_client = create_client(other_staff)
 
     run_concurrently(
-        lambda: set_active(staff_client, f"/staff/accounts/{colleague.id}", False),
-        lambda: set_active(colleague_client, f"/staff/accounts/{staff.id}", False),
+        lambda: set_active(staff_client, f"/staff/accounts/{other_staff.id}", False),
+        lambda: set_active(other_client, f"/staff/accounts/{staff.id}", False),
     )
 
     assert len(list_active_staff_ids()) == 1

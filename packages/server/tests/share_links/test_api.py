@@ -77,13 +77,13 @@ def test_revocation_keeps_the_link_of_another_rider(rider_client, riders, create
 def test_link_ends_with_its_trip(rider_client, running_trip, path):
     rider_client.post(path)
 
-    running_trip.end()
+    running_trip.end_trip()
 
     assert rider_client.get(path).json() == {"link": None}
 
 
 def test_ended_trip_cannot_be_shared(rider_client, running_trip, path):
-    running_trip.end()
+    running_trip.end_trip()
 
     assert rider_client.post(path).json()["code"] == "trip_ended"
 

@@ -74,7 +74,7 @@ async def test_substitution_changes_the_name_and_plate(socket, running_trip):
     driver = await sync_to_async(DriverFactory)(display_name="سجاد عادل")
     vehicle = await sync_to_async(VehicleFactory)(plate="22 B 777")
 
-    await sync_to_async(running_trip.substitute)(driver, vehicle)
+    await sync_to_async(running_trip.substitute_driver)(driver, vehicle)
 
     message = await receive_message(socket, "family_progress")
     assert (message["driverFirstName"], message["plate"]) == ("سجاد", "22 B 777")
@@ -118,16 +118,16 @@ async def test_link_revoked_while_connecting_receives_nothing(link, open_socket,
 
 
 async def test_end_of_the_trip_closes_an_open_socket(socket, running_trip):
-    await sync_to_async(running_trip.end)()
+    await sync_to_async(running_trip.end_trip)()
 
     await assert_closes_without_message(socket, CloseCode.ACCESS_ENDED)
 
 
 async def test_end_of_the_trip_reports_the_dropoff_before_closing(socket, running_trip, riders):
-    await sync_to_async(running_trip.mark)(riders[0], "boarded")
+    await sync_to_async(running_trip.mark_pickup)(riders[0], "boarded")
     await receive_message(socket, "family_progress")
 
-    await sync_to_async(running_trip.end)()
+    await sync_to_async(running_trip.end_trip)()
 
     message = await receive_message(socket, "family_progress")
     assert (message["pickupStatus"], message["position"]) == ("dropped_off", None)
@@ -166,14 +166,14 @@ async def test_trip_is_hidden_once_the_ride_is_over(
 ):
     def end_ride():
         if pickup_status == "dropped_off":
-            running_trip.mark(riders[0], "boarded")
-            running_trip.mark(riders[0], "dropped_off")
+            running_trip.mark_pickup(riders[0], "boarded")
+            running_trip.mark_pickup(riders[0], "dropped_off")
         elif pickup_status == "no_show":
-            running_trip.mark(riders[0], "arrived")
+            running_trip.mark_pickup(riders[0], "arrived")
             set_time("2027-01-10T07:20")
-            running_trip.mark(riders[0], "no_show")
+            running_trip.mark_pickup(riders[0], "no_show")
         elif pickup_status == "skipped":
-            running_trip.skip(riders[0])
+            running_trip.skip_ride(riders[0])
         else:
             end_all_bookings(riders[0])
 

@@ -51,5 +51,5 @@ def home_trip(create_trip_client):
 
 @pytest.fixture
 def running_trip(outbound_trip):
-    assert outbound_trip.start().status_code == 200
+    assert outbound_trip.start_trip().status_code == 200
     return outbound_trip

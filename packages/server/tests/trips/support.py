@@ -48,26 +48,26 @@ class TripClient:
     def post_as_staff(self, action, body=None):
         return self.post(self.staff, f"/staff/trips/{self.trip.id}/{action}", body)
 
-    def start(self):
+    def start_trip(self):
         return self.post_as_driver("start")
 
-    def end(self):
+    def end_trip(self):
         return self.post_as_driver("end")
 
-    def mark(self, rider, kind):
+    def mark_pickup(self, rider, kind):
         return self.post_as_driver(f"pickups/{rider.id}", {"kind": kind})
 
     def send_position(self, point, **fields):
         return self.post_as_driver("positions", {"lat": point[0], "lng": point[1], **fields})
 
-    def skip(self, rider, path="/schedule/skips"):
+    def skip_ride(self, rider, path="/schedule/skips"):
         body = {"date": str(self.trip.service_date), "directions": [self.trip.direction]}
         return self.post(rider, path, body)
 
     def undo_skip(self, rider):
-        return self.skip(rider, "/schedule/skips/undo")
+        return self.skip_ride(rider, "/schedule/skips/undo")
 
-    def substitute(self, driver, vehicle, **fields):
+    def substitute_driver(self, driver, vehicle, **fields):
         body = {"driverId": driver.id, "vehicleId": vehicle.id, **fields}
         return self.post_as_staff("substitution", body)
 

@@ -31,7 +31,7 @@ def test_unverified_driver_cannot_start(outbound_trip, line):
     line.driver.is_verified = False
     line.driver.save()
 
-    assert outbound_trip.start().status_code == 404
+    assert outbound_trip.start_trip().status_code == 404
 
 
 def test_rider_sees_nothing_of_another_rider(running_trip, riders):
@@ -46,7 +46,7 @@ def test_rider_sees_nothing_of_another_rider(running_trip, riders):
 
 def test_rider_gets_the_drivers_phone_only_while_the_trip_runs(outbound_trip, riders):
     phones = []
-    for change_status in (lambda: None, outbound_trip.start, outbound_trip.end):
+    for change_status in (lambda: None, outbound_trip.start_trip, outbound_trip.end_trip):
         change_status()
         phones.append(outbound_trip.get_rider_view(riders[0])["driver"]["phone"])
 
@@ -56,7 +56,7 @@ def test_rider_gets_the_drivers_phone_only_while_the_trip_runs(outbound_trip, ri
 def test_rider_who_skipped_gets_no_position(running_trip, riders):
     running_trip.send_position(DISTANT_POINT)
 
-    running_trip.skip(riders[0])
+    running_trip.skip_ride(riders[0])
 
     assert running_trip.get_progress(riders[0])["position"] is None
 

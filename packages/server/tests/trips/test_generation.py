@@ -63,7 +63,7 @@ def test_sync_keeps_a_cancellation_by_staff(outbound_trip):
 
 def test_new_line_driver_replaces_everyone_but_a_substitute(outbound_trip, home_trip, line):
     substitute = DriverFactory()
-    outbound_trip.substitute(substitute, line.vehicle)
+    outbound_trip.substitute_driver(substitute, line.vehicle)
     line.driver = DriverFactory()
     line.save()
 

@@ -13,21 +13,21 @@ from tests.trips.support import list_notification_types
 
 
 def test_repeated_start_notifies_riders_once(running_trip, riders):
-    assert running_trip.start().json()["status"] == "running"
+    assert running_trip.start_trip().json()["status"] == "running"
     assert list_notification_types(riders[0]) == ["trip_started"]
 
 
 def test_tomorrows_trip_cannot_start(outbound_trip, line):
     outbound_trip.trip = line.trips.filter(service_date="2027-01-11").first()
 
-    assert outbound_trip.start().json()["code"] == "trip_not_today"
+    assert outbound_trip.start_trip().json()["code"] == "trip_not_today"
 
 
 def test_trip_without_riders_cannot_start(outbound_trip, riders):
     for rider in riders:
-        outbound_trip.skip(rider)
+        outbound_trip.skip_ride(rider)
 
-    assert outbound_trip.start().json()["code"] == "trip_has_no_riders"
+    assert outbound_trip.start_trip().json()["code"] == "trip_has_no_riders"
 
 
 def test_started_trip_keeps_its_stored_pickups(running_trip, riders):
@@ -37,25 +37,25 @@ def test_started_trip_keeps_its_stored_pickups(running_trip, riders):
 
 
 def test_end_drops_off_boarded_riders_and_marks_no_one_absent(running_trip, riders):
-    running_trip.mark(riders[0], "boarded")
-    running_trip.mark(riders[1], "arrived")
+    running_trip.mark_pickup(riders[0], "boarded")
+    running_trip.mark_pickup(riders[1], "arrived")
 
-    running_trip.end()
+    running_trip.end_trip()
 
     assert running_trip.list_statuses() == ["dropped_off", "arrived", "waiting"]
 
 
 def test_end_of_the_trip_home_drops_off_no_one(home_trip, riders):
-    home_trip.start()
-    home_trip.mark(riders[2], "boarded")
+    home_trip.start_trip()
+    home_trip.mark_pickup(riders[2], "boarded")
 
-    home_trip.end()
+    home_trip.end_trip()
 
     assert home_trip.list_statuses()[0] == "boarded"
 
 
 def test_leaving_withdraws_only_a_rider_who_has_not_boarded(running_trip, riders):
-    running_trip.mark(riders[0], "boarded")
+    running_trip.mark_pickup(riders[0], "boarded")
 
     running_trip.call(end_all_bookings, riders[0])
     running_trip.call(end_all_bookings, riders[1])
@@ -73,14 +73,14 @@ def test_cancellation_notifies_riders_and_the_driver(outbound_trip, riders):
 
 
 def test_finished_trip_cannot_be_cancelled(running_trip):
-    running_trip.end()
+    running_trip.end_trip()
 
     assert running_trip.post_as_staff("cancel", {"note": "عطل"}).json()["code"] == "trip_ended"
 
 
 def test_reopening_a_mistaken_end_puts_riders_back_on_board(running_trip, riders):
-    running_trip.mark(riders[0], "boarded")
-    running_trip.end()
+    running_trip.mark_pickup(riders[0], "boarded")
+    running_trip.end_trip()
 
     assert running_trip.post_as_staff("reopen").json()["status"] == "running"
     assert running_trip.list_statuses() == ["boarded", "waiting", "waiting"]

@@ -23,7 +23,7 @@ def test_out_of_order_position_is_dropped_and_near_is_pushed_once(running_trip, 
             (lat, 44.3450), recordedAt=f"2027-01-10T07:{recorded_time}+03:00"
         )
 
-    running_trip.end()
+    running_trip.end_trip()
     assert [point.lat for point in list_trace_points(running_trip.trip)] == [33.3230, 33.3228]
     assert list_push_types(riders[0]) == ["trip_started", "driver_near"]
 
@@ -35,7 +35,7 @@ def test_near_notification_carries_the_eta(running_trip, riders):
     assert payload["eta_minutes"] == running_trip.get_progress(riders[0])["etaMinutes"] > 0
 
 
-def test_silent_trip_is_stale_and_has_no_eta(running_trip, riders, set_time):
+def test_trip_without_recent_positions_is_stale_and_has_no_eta(running_trip, riders, set_time):
     set_time("2027-01-10T07:10")
     running_trip.send_position(DISTANT_POINT)
     set_time("2027-01-10T07:12")
@@ -71,7 +71,7 @@ def test_eta_counts_the_stops_before_the_riders(running_trip, riders):
 def test_eta_refers_to_the_drop_off_after_boarding(running_trip, riders):
     running_trip.send_position(FIRST_STOP)
 
-    running_trip.mark(riders[0], "boarded")
+    running_trip.mark_pickup(riders[0], "boarded")
 
     boarded, last_waiting = (
         running_trip.get_progress(riders[0]),

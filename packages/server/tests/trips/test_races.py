@@ -49,7 +49,7 @@ def test_starts_of_two_trips_start_one(outbound_trip, home_trip, post_concurrent
 
 
 def test_start_and_reopening_leave_one_trip_running(running_trip, home_trip, post_concurrently):
-    running_trip.end()
+    running_trip.end_trip()
     reopening = (running_trip.staff, f"/staff/trips/{running_trip.trip.id}/reopen")
 
     assert post_concurrently(build_start_request(home_trip), reopening) == [200, 409]

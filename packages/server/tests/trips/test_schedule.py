@@ -84,28 +84,28 @@ def test_disabled_day_removes_the_pickup(outbound_trip, riders, client):
 
 
 def test_skip_affects_only_its_direction(outbound_trip, home_trip, riders):
-    outbound_trip.skip(riders[0])
+    outbound_trip.skip_ride(riders[0])
 
     assert str(riders[0].id) not in outbound_trip.list_rider_ids()
     assert str(riders[0].id) in home_trip.list_rider_ids()
 
 
 def test_skip_of_the_first_rider_moves_the_planned_start(outbound_trip, riders):
-    outbound_trip.skip(riders[0])
+    outbound_trip.skip_ride(riders[0])
 
     outbound_trip.trip.refresh_from_db()
     assert outbound_trip.trip.planned_start_at.isoformat() == "2027-01-10T04:25:00+00:00"
 
 
 def test_skip_withdraws_a_waiting_rider_from_a_running_trip(running_trip, riders):
-    running_trip.skip(riders[1])
+    running_trip.skip_ride(riders[1])
 
     assert running_trip.list_statuses() == ["waiting", "skipped", "waiting"]
 
 
 def test_undo_restores_a_rider_who_skipped_before_the_start(outbound_trip, riders):
-    outbound_trip.skip(riders[1])
-    outbound_trip.start()
+    outbound_trip.skip_ride(riders[1])
+    outbound_trip.start_trip()
 
     outbound_trip.undo_skip(riders[1])
 
@@ -113,9 +113,9 @@ def test_undo_restores_a_rider_who_skipped_before_the_start(outbound_trip, rider
 
 
 def test_boarded_rider_cannot_skip(running_trip, riders):
-    running_trip.mark(riders[0], "boarded")
+    running_trip.mark_pickup(riders[0], "boarded")
 
-    assert running_trip.skip(riders[0]).json()["code"] == "ride_not_changeable"
+    assert running_trip.skip_ride(riders[0]).json()["code"] == "ride_not_changeable"
 
 
 @pytest.mark.parametrize("date", ["2027-01-07", "2027-01-15", "2027-06-01", "9999-12-31"])

@@ -92,7 +92,7 @@ async def test_reconnect_discards_a_plan_that_redis_failed_to_delete(
 ):
     await sync_to_async(running_trip.send_position)(DISTANT_POINT)
     with mock.patch.object(Redis, "delete", side_effect=RedisError):
-        await sync_to_async(running_trip.skip)(riders[0])
+        await sync_to_async(running_trip.skip_ride)(riders[0])
     set_time("2027-01-10T07:00:05")
     rider_socket = await open_trip_socket(riders[0])
     driver_socket = await open_trip_socket(running_trip.driver)
@@ -124,7 +124,7 @@ async def test_malformed_position_closes_the_socket(running_trip, open_trip_sock
 async def test_end_of_the_trip_sends_the_status_and_closes(running_trip, riders, open_trip_socket):
     socket = await open_trip_socket(riders[0])
 
-    await sync_to_async(running_trip.end)()
+    await sync_to_async(running_trip.end_trip)()
 
     assert (await receive_progress(socket))["status"] == "finished"
     assert await receive_close_code(socket) == CloseCode.ACCESS_ENDED
@@ -141,6 +141,6 @@ async def test_leaving_closes_the_riders_socket(riders, open_trip_socket):
 async def test_substitution_closes_the_old_drivers_socket(running_trip, line, open_trip_socket):
     socket = await open_trip_socket(running_trip.driver)
 
-    await sync_to_async(lambda: running_trip.substitute(DriverFactory(), line.vehicle))()
+    await sync_to_async(lambda: running_trip.substitute_driver(DriverFactory(), line.vehicle))()
 
     assert await receive_close_code(socket) == CloseCode.ACCESS_ENDED

@@ -45,7 +45,7 @@ def test_trip_that_runs_long_past_its_end_is_not_ended(running_trip, client, set
 
 def test_trip_that_started_late_gets_its_whole_duration(outbound_trip, client, set_time):
     set_time("2027-01-10T08:00")
-    outbound_trip.start()
+    outbound_trip.start_trip()
     set_time("2027-01-10T09:14")
 
     assert list_rows(client, "running")[0]["exception"] == "stale"
@@ -58,7 +58,7 @@ def test_late_trip_is_on_time_again_after_its_overdue_pickup(
     running_trip.send_position(FIRST_STOP)
     assert list_rows(client, "running")[0]["exception"] == "late"
 
-    running_trip.mark(riders[0], "boarded")
+    running_trip.mark_pickup(riders[0], "boarded")
     set_time("2027-01-10T07:21:05")
     running_trip.send_position(FIRST_STOP)
 
@@ -72,7 +72,7 @@ def test_trips_without_riders_are_hidden(client):
 
 
 def test_row_counts_the_boarded_riders(running_trip, riders, client):
-    running_trip.mark(riders[0], "boarded")
+    running_trip.mark_pickup(riders[0], "boarded")
 
     (row,) = list_rows(client, "running")
 

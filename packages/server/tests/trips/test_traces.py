@@ -12,7 +12,7 @@ def test_segment_times_are_learned_from_a_finished_trip(running_trip, line, set_
     line.route_to_dest = polyline.encode([DISTANT_POINT, FIRST_STOP, SECOND_STOP])
     line.save()
     drive_south(running_trip, set_time, DISTANT_POINT[0], 12)
-    running_trip.end()
+    running_trip.end_trip()
 
     traces.process_ended_traces()
 
@@ -32,7 +32,7 @@ def test_chunks_are_merged_after_the_trip(running_trip, set_time):
     running_trip.send_position(DISTANT_POINT)
     traces.save_running_trip_positions()
     drive_south(running_trip, set_time, DISTANT_POINT[0], 2)
-    running_trip.end()
+    running_trip.end_trip()
 
     traces.process_ended_traces()
 
@@ -42,7 +42,7 @@ def test_chunks_are_merged_after_the_trip(running_trip, set_time):
 @pytest.mark.parametrize(("date", "is_kept"), [("2027-02-08", True), ("2027-02-10", False)])
 def test_trace_is_kept_for_thirty_days(running_trip, set_time, date, is_kept):
     running_trip.send_position(DISTANT_POINT)
-    running_trip.end()
+    running_trip.end_trip()
     set_time(f"{date}T07:00")
 
     traces.purge_old_traces()

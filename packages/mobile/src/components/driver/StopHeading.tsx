@@ -11,13 +11,13 @@ const MIN_LARGE_TITLE_WIDTH = 360;
 const MAX_INLINE_TITLE_LENGTH = 16;
 
 interface StopHeadingProps {
-  eyebrow?: string;
+  overline?: string;
   title: string;
   note?: string;
   children?: ReactNode;
 }
 
-export function StopHeading({ eyebrow, title, note, children }: StopHeadingProps) {
+export function StopHeading({ overline, title, note, children }: StopHeadingProps) {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_LARGE_TITLE_WIDTH;
   const isLarge = !isNarrow && title.length <= MAX_LARGE_TITLE_LENGTH;
@@ -39,7 +39,7 @@ export function StopHeading({ eyebrow, title, note, children }: StopHeadingProps
   const isNoteBelow = isNarrow && !isStacked;
   return (
     <Column gap="none">
-      {!!eyebrow && <AppText color="textSecondary">{eyebrow}</AppText>}
+      {!!overline && <AppText color="textSecondary">{overline}</AppText>}
       {isStacked && titleText}
       <Row gap="sm">
         <Column flex={1} gap="none">

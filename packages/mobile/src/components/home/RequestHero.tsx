@@ -16,7 +16,7 @@ export function RequestHero({ request, onPress }: { request: SeatRequest; onPres
     <HeroCard onPress={onPress}>
       <Column gap="xs">
         <AppText variant="caption" color="onHeroSecondary">
-          {t('home.request.eyebrow')}
+          {t('home.request.overline')}
         </AppText>
         <AppText variant="title" color="onFill">
           {assignment?.line.name ?? formatRequestRoute(request)}

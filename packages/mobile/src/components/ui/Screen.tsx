@@ -17,7 +17,7 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   /** A short line above the title. */
-  eyebrow?: string;
+  overline?: string;
   headerAction?: ReactNode;
   footer?: ReactNode;
   onRefresh?: () => unknown;
@@ -30,7 +30,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
-  eyebrow,
+  overline,
   headerAction,
   footer,
   onRefresh,
@@ -51,9 +51,9 @@ export function Screen({
           <Row style={styles.header}>
             <GoBackControl onBack={onBack} />
             <Column flex={1} gap="none">
-              {!!eyebrow && (
+              {!!overline && (
                 <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                  {eyebrow}
+                  {overline}
                 </AppText>
               )}
               <AppText role="heading" variant="title" numberOfLines={2}>

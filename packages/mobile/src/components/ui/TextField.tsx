@@ -16,7 +16,7 @@ import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheetParts';
 import { SheetTextInput } from './SheetTextInput';
 
-const MAX_SEARCH_LENGTH = 60;
+const MAX_SEARCH_LENGTH = 80;
 
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -110,7 +110,7 @@ export function DriverTodayScreen({ navigation }: DriverScreenProps<'DriverToday
 
   return (
     <Screen
-      eyebrow={formatCalendarDate(today, { withWeekday: true })}
+      overline={formatCalendarDate(today, { withWeekday: true })}
       title={t('driver.today.greeting', { name: user.firstName })}
       headerAction={
         <Row gap="sm">

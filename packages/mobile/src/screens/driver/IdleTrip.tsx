@@ -64,7 +64,7 @@ export function IdleTrip({ trip, onEmergency }: { trip: DriverTrip; onEmergency:
           </AppText>
         </Row>
         <StopHeading
-          eyebrow={joinDetails(t(`driver.directions.${trip.direction}`), startTime)}
+          overline={joinDetails(t(`driver.directions.${trip.direction}`), startTime)}
           title={formatTripTitle(trip)}
         />
         <TripOutcome trip={trip} />

@@ -53,7 +53,7 @@ function StopControl({ point, pickup }: { point: GeoPoint; pickup?: TripPickup }
 function RiderStep({ trip, marker, pickup }: StepProps & { pickup: TripPickup }) {
   const { timeZone } = useCity();
   const openDialer = useDialer();
-  const eyebrow =
+  const overline =
     trip.direction === 'home'
       ? t('driver.steps.dropoff')
       : joinDetails(
@@ -63,7 +63,7 @@ function RiderStep({ trip, marker, pickup }: StepProps & { pickup: TripPickup })
   return (
     <>
       <StopHeading
-        eyebrow={joinDetails(eyebrow, formatSeat(pickup))}
+        overline={joinDetails(overline, formatSeat(pickup))}
         title={pickup.fullName}
         note={pickup.note}
       >
@@ -88,7 +88,7 @@ function BoardingStep({ trip, marker, pickups, onSelect }: StepProps & { pickups
   return (
     <>
       <StopHeading
-        eyebrow={joinDetails(
+        overline={joinDetails(
           t('driver.steps.boarding'),
           formatCityTime(trip.plannedStartAt, timeZone),
         )}
@@ -136,7 +136,7 @@ export function StepPanel({
     <>
       {step.kind === 'destination' ? (
         <StopHeading
-          eyebrow={joinDetails(
+          overline={joinDetails(
             t('driver.steps.destination'),
             formatCityTime(trip.plannedEndAt, timeZone),
           )}

@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }: RiderScreenProps<'Home'>) {
 
   return (
     <Screen
-      eyebrow={formatCalendarDate(today, { withWeekday: true })}
+      overline={formatCalendarDate(today, { withWeekday: true })}
       title={greeting}
       headerAction={<CountedNotificationsButton unreadCount={home?.unreadNotificationCount ?? 0} />}
       onRefresh={query.refetch}

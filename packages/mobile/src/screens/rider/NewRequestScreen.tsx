@@ -154,7 +154,7 @@ function RequestForm({ navigation, paidUntilDate }: RequestFormProps) {
   const stepCount = t('requests.form.stepCount', { number: stepIndex + 1, total: STEPS.length });
   return (
     <Screen
-      eyebrow={stepCount}
+      overline={stepCount}
       title={t(`requests.form.titles.${step.name}`)}
       onBack={stepIndex > 0 ? goToPreviousStep : undefined}
       footer={

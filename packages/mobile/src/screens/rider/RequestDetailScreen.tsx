@@ -64,7 +64,7 @@ export function RequestDetailScreen({ navigation, route }: RiderScreenProps<'Req
   return (
     <Screen
       title={t('requests.detail.title')}
-      eyebrow={query.data && t(`requests.statuses.${getDisplayedStatus(query.data)}`)}
+      overline={query.data && t(`requests.statuses.${getDisplayedStatus(query.data)}`)}
       onRefresh={query.refetch}
       footer={query.data && renderActions(query.data)}
     >

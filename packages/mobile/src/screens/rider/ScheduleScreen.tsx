@@ -82,7 +82,7 @@ export function ScheduleScreen({ navigation }: RiderScreenProps<'Schedule'>) {
   const selectedDay = query.data?.upcoming.find(day => day.date === selectedDate);
 
   return (
-    <Screen title={t('schedule.title')} eyebrow={query.data?.line?.name} onRefresh={query.refetch}>
+    <Screen title={t('schedule.title')} overline={query.data?.line?.name} onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={DAYS_PER_WEEK} />}>
         {({ line, shift, days, upcoming }) =>
           line === null ? (

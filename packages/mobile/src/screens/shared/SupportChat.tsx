@@ -91,7 +91,7 @@ export function SupportChat({
   return (
     <Screen
       title={thread?.subject ?? t('support.chat.title')}
-      eyebrow={
+      overline={
         thread &&
         joinDetails(
           t(`support.categories.${thread.category}`),

@@ -45,7 +45,7 @@ function ClosureList({ scope }: { scope: LineScope }) {
   return (
     <Screen
       title={t('lines.closures.title')}
-      eyebrow={scope?.name}
+      overline={scope?.name}
       isScrollable={false}
       footer={<AddClosureButton initialScope={scope} />}
     >

@@ -53,7 +53,7 @@ function LineForm({ line }: { line?: StaffLine }) {
   return (
     <Screen
       title={t(line ? 'lines.form.editTitle' : 'lines.add')}
-      eyebrow={line?.name}
+      overline={line?.name}
       footer={
         <>
           {Object.keys(form.formState.errors).length > 0 && (

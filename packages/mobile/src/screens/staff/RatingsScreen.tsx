@@ -49,7 +49,7 @@ function RatingList({ filter, viewControl }: { filter: RatingFilter; viewControl
   return (
     <Screen
       title={t('ratings.staff.title')}
-      eyebrow={viewControl ? undefined : subjectName}
+      overline={viewControl ? undefined : subjectName}
       isScrollable={false}
     >
       <PaginatedList

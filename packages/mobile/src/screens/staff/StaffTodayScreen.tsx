@@ -35,7 +35,7 @@ export function StaffTodayScreen({ navigation }: StaffScreenProps<'StaffToday'>)
   const query = useStaffTripCounts();
   return (
     <Screen
-      eyebrow={formatCalendarDate(today, { withWeekday: true })}
+      overline={formatCalendarDate(today, { withWeekday: true })}
       title={greeting}
       headerAction={
         <Row gap="sm">

@@ -106,9 +106,11 @@ def build_trip_progress(
 ) -> TripProgress:
     """`position` and `estimates` are None unless the trip runs and has sent a position."""
     now = get_current_time().timestamp()
-    silent_since = position.timestamp if position else plan.start_timestamp
+    activity_timestamp = position.timestamp if position else plan.start_timestamp
     is_running = plan.status == TripStatus.RUNNING
-    stale_timestamp = silent_since + STALE_AFTER_SECONDS if is_running and silent_since else None
+    stale_timestamp = (
+        activity_timestamp + STALE_AFTER_SECONDS if is_running and activity_timestamp else None
+    )
     is_stale = stale_timestamp is not None and now >= stale_timestamp
     if is_stale:
         estimates = None
@@ -132,7 +134,7 @@ def build_trip_progress(
         "isLate": delay_seconds > LATE_AFTER_SECONDS,
         "delayMinutes": round_to_minutes(delay_seconds),
         "serverTime": format_timestamp(now),
-        "pickups": build_pickup_progress(plan, estimates, silent_since or now),
+        "pickups": build_pickup_progress(plan, estimates, activity_timestamp or now),
     }
 
 

@@ -25,10 +25,10 @@ from maqadi.trips.selectors.pickups import load_trip_pickups
 from maqadi.trips.services.locking import lock_trip
 
 NEAR_DISTANCE_METERS = 1000
-# A position recorded this long before the previous one, after this much silence, is not out of
+# A position recorded this long before the previous one, after this long a gap, is not out of
 # order: the phone's clock was set back.
 CLOCK_SETBACK_SECONDS = 60
-CLOCK_SETBACK_SILENCE_SECONDS = 30
+CLOCK_SETBACK_GAP_SECONDS = 30
 
 
 @dataclass(frozen=True)
@@ -89,8 +89,7 @@ class TripTracker:
             return False
         accepted = store.read_live_values(self.trip_id).last_position
         return (
-            accepted is None
-            or current_timestamp - accepted.timestamp >= CLOCK_SETBACK_SILENCE_SECONDS
+            accepted is None or current_timestamp - accepted.timestamp >= CLOCK_SETBACK_GAP_SECONDS
         )
 
     def add_position(self, report: PositionReport) -> AcceptedPosition | None:

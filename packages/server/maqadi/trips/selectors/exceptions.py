@@ -33,11 +33,11 @@ class TripException(models.TextChoices):
 def find_stale_trip_ids(now: datetime) -> list[int]:
     """PostgreSQL's copy of a position lags, so Redis confirms each trip that looks stale."""
     deadline = now - timedelta(seconds=STALE_AFTER_SECONDS)
-    silent_trips = Trip.objects.filter(
+    stale_trips = Trip.objects.filter(
         Q(last_at__lte=deadline) | Q(last_at=None, started_at__lte=deadline),
         status=TripStatus.RUNNING,
     )
-    trip_ids = list(silent_trips.values_list("id", flat=True))
+    trip_ids = list(stale_trips.values_list("id", flat=True))
     positions = read_last_positions(trip_ids)
     return [
         trip_id

@@ -34,7 +34,7 @@ def test_drops_an_impossible_jump_and_continues():
     assert filter_positions(positions) == [True, False, True]
 
 
-def test_accepts_a_distant_position_after_a_long_silence():
+def test_accepts_a_distant_position_after_a_long_gap():
     positions = [Position(build_point(0), 0), Position(build_point(5000), 600)]
     assert filter_positions(positions) == [True, True]
 

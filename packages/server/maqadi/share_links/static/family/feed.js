@@ -3,7 +3,7 @@
 const FINAL_CLOSE_CODES = [4401, 4403];
 const CONNECT_TIMEOUT_MS = 10_000;
 // The server sends a heartbeat every 20 s.
-const SILENCE_TIMEOUT_MS = 45_000;
+const HEARTBEAT_TIMEOUT_MS = 45_000;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5000;
 
@@ -19,11 +19,11 @@ export function openFeed(token, { onProgress, onDisconnect, onInvalid }) {
 
   function connect() {
     const socket = new WebSocket(`${location.origin.replace('http', 'ws')}/ws/family`);
-    let silenceTimer = setTimeout(handleClose, CONNECT_TIMEOUT_MS);
+    let heartbeatTimer = setTimeout(handleClose, CONNECT_TIMEOUT_MS);
 
     /** @param {CloseEvent} [event] Absent when this page gives the connection up. */
     function handleClose(event) {
-      clearTimeout(silenceTimer);
+      clearTimeout(heartbeatTimer);
       removeEventListener('offline', handleOffline);
       socket.onmessage = socket.onclose = null;
       socket.close();
@@ -44,8 +44,8 @@ export function openFeed(token, { onProgress, onDisconnect, onInvalid }) {
     socket.onclose = handleClose;
     socket.onopen = () => socket.send(JSON.stringify({ type: 'authenticate', token }));
     socket.onmessage = event => {
-      clearTimeout(silenceTimer);
-      silenceTimer = setTimeout(handleClose, SILENCE_TIMEOUT_MS);
+      clearTimeout(heartbeatTimer);
+      heartbeatTimer = setTimeout(handleClose, HEARTBEAT_TIMEOUT_MS);
       const message = JSON.parse(event.data);
       if (message.type === 'family_progress') {
         retryDelayMs = MIN_RETRY_DELAY_MS;

@@ -2,7 +2,7 @@
 
 const ZOOM = 15;
 const MARKER_SIZE = 42;
-const GLIDE_DURATION_MS = 2000;
+const MOVE_DURATION_MS = 2000;
 
 /** @typedef {{lat: number, lng: number}} Position */
 
@@ -72,7 +72,7 @@ export async function createVehicleMap({ container, recenterButton, iconHtml }, 
     const startTime = performance.now();
     const drawFrame = () => {
       const elapsedMs = performance.now() - startTime;
-      const ratio = isAnimated ? Math.min(elapsedMs / GLIDE_DURATION_MS, 1) : 1;
+      const ratio = isAnimated ? Math.min(elapsedMs / MOVE_DURATION_MS, 1) : 1;
       marker.setLatLng([
         origin.lat + (target.lat - origin.lat) * ratio,
         origin.lng + (target.lng - origin.lng) * ratio,
@@ -84,7 +84,7 @@ export async function createVehicleMap({ container, recenterButton, iconHtml }, 
     cancelAnimationFrame(frameId);
     drawFrame();
     if (isFollowing) {
-      map.panTo(target, { animate: isAnimated, duration: GLIDE_DURATION_MS / 1000 });
+      map.panTo(target, { animate: isAnimated, duration: MOVE_DURATION_MS / 1000 });
     }
   };
 }
