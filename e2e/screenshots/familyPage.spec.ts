@@ -30,6 +30,7 @@ test('a whole ride', async ({ page, server }) => {
   await trip.markPickup('dropped_off');
   await captureState(page, 'dropped-off', 'على السلامة');
   await trip.end();
+  await page.reload();
   await captureState(page, 'invalid', 'لم يعد صالحاً');
 });
 
@@ -54,7 +55,7 @@ test('a rider who skips the trip', async ({ page, server }) => {
   await openFamilyPage(page, server, trip);
   const rider = await server.signIn('activeRider');
   await rider.post('/schedule/skips', { date: '2027-01-10', directions: ['to_dest'] });
-  await captureState(page, 'skipped', 'لن يركب');
+  await captureState(page, 'skipped', 'اعتذر عن الرحلة');
 });
 
 test('a rider who does not show up', async ({ page, server }) => {
