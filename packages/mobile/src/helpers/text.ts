@@ -1,4 +1,5 @@
 // Bidirectional isolation, phone number display and search normalization.
+import type { Point } from '../api/types.gen';
 
 import { normalizeDigits } from './numbers';
 
@@ -9,6 +10,11 @@ const POP_DIRECTIONAL_ISOLATE = '\u2069';
 /** Keeps the groups of `text` in stored order, and on one line, inside an Arabic sentence. */
 export function isolateLeftToRight(text: string): string {
   return `${LEFT_TO_RIGHT_ISOLATE}${text.replaceAll(' ', NO_BREAK_SPACE)}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** The zero-width space lets a narrow row wrap between the numbers instead of inside one. */
+export function formatCoordinates({ lat, lng }: Point): string {
+  return isolateLeftToRight(`${lat.toFixed(5)}, \u200b${lng.toFixed(5)}`);
 }
 
 /** Formats `+9647701234567` as an isolated `0770 123 4567`. */

@@ -8,7 +8,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 
 import type { Point, StaffEmergency } from '../../api';
 import { formatDistance } from '../../helpers/numbers';
-import { formatPhone, isolateLeftToRight, joinDetails } from '../../helpers/text';
+import {
+  formatPhone,
+  formatCoordinates,
+  isolateLeftToRight,
+  joinDetails,
+} from '../../helpers/text';
 import { t } from '../../strings';
 import { Column, DetailRow, IconButton, ListCard, ListRow, Row } from '../ui';
 
@@ -48,7 +53,7 @@ export function EmergencyDetails({
             accuracyMeters !== null &&
               t('emergencies.staff.accuracy', { distance: formatDistance(accuracyMeters) }),
           )}
-          value={isolateLeftToRight(`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`)}
+          value={formatCoordinates(position)}
           onPress={() => onOpenPosition(position)}
         />
       )}

@@ -14,7 +14,9 @@ function ToastCard({ message, tone }: { message?: string; tone: Tone }) {
   return (
     <Row role="alert" aria-live="polite" gap="sm" style={useStyles().toast}>
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size={32} isRound />
-      <AppText variant="label">{message}</AppText>
+      <AppText variant="label" color="page">
+        {message}
+      </AppText>
     </Row>
   );
 }
@@ -43,7 +45,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    // Inverted, so that it stands out from the cards beneath it.
+    backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
 }));
