@@ -3,17 +3,17 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from django.db import transaction
 
 from maqadi.common.topics import Topic
 from maqadi.realtime.groups import STAFF_GROUP, CloseCode, build_user_group
-from maqadi.realtime.layer import GroupEvent, Message, encode_message, send_group_events
+from maqadi.realtime.layer import GroupEvent, Message, encode_message
+from maqadi.realtime.publisher import publish_group_events
 
 
 def publish_events(events: list[tuple[str, GroupEvent]]) -> None:
     """Publish each (group, event) after commit. Never raises for a Redis failure."""
-    transaction.on_commit(lambda: async_to_sync(send_group_events)(events))
+    transaction.on_commit(lambda: publish_group_events(events))
 
 
 def publish_to_group(group: str, message: Message) -> None:

@@ -7,10 +7,10 @@ import pytest
 from asgiref.sync import sync_to_async
 
 from dev.fakes import FakePushSender, set_sender_fault
-from maqadi.config.base_settings import build_channel_layers
+from maqadi.common.redis import get_redis_client
 from maqadi.emergencies.tasks import send_emergency_alerts
 from maqadi.notifications.tasks import retry_pushes, send_pushes
-from maqadi.realtime.layer import get_layer
+from maqadi.realtime import services as realtime_services
 from tests.accounts.factories import RiderFactory, StaffFactory
 from tests.emergencies.factories import POSITION, build_report_body, create_emergency
 from tests.helpers import list_push_types, receive_message, run_concurrently
@@ -36,13 +36,14 @@ def list_staff_reports(create_client, staff_member):
 
 @pytest.fixture
 def _unreachable_redis(settings, monkeypatch):
-    """Point the channel layer at a port that refuses connections; fail on any broker call."""
+    """Point the Redis client at a port that refuses connections; fail on any broker call."""
     with socket.socket() as unused_socket:
         unused_socket.bind(("127.0.0.1", 0))
-        redis_url = f"redis://127.0.0.1:{unused_socket.getsockname()[1]}"
-        settings.CHANNEL_LAYERS = build_channel_layers(redis_url, settings.REDIS_PREFIX)
+        settings.REDIS_URL = f"redis://127.0.0.1:{unused_socket.getsockname()[1]}"
+        get_redis_client.cache_clear()
         monkeypatch.setattr(send_pushes, "delay", lambda *_: pytest.fail("The broker was used."))
         yield
+    get_redis_client.cache_clear()
 
 
 def test_report_sent_again_after_a_lost_response(post_report, list_staff_reports, staff_member):
@@ -102,8 +103,7 @@ def test_report_while_the_push_sender_fails(
 def test_slow_push_sender_delays_no_socket_message(post_report, monkeypatch):
     calls = mock.Mock()
     monkeypatch.setattr(FakePushSender, "send", calls.push)
-    calls.publish = mock.AsyncMock()
-    monkeypatch.setattr(get_layer(), "group_send", calls.publish)
+    monkeypatch.setattr(realtime_services, "publish_group_events", calls.publish)
 
     post_report(build_report_body())
 
