@@ -9,6 +9,7 @@ from maqadi.accounts import serializers
 from maqadi.accounts.services import register_push_token, update_profile
 from maqadi.accounts.sign_in import RESEND_INTERVAL, send_sign_in_code, verify_sign_in_code
 from maqadi.accounts.views import ALL_ROLES, RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.common.views import PublicView
 
@@ -35,7 +36,7 @@ class VerifyCodeView(PublicView):
     )
     def post(self, request: Request) -> Response:
         token = verify_sign_in_code(**self.parse_body(serializers.VerifyCodeSerializer))
-        return Response(serializers.SessionSerializer(token).data)
+        return Response(serialize_object(serializers.SessionSerializer, token))
 
 
 class ProfileView(RoleView):
@@ -46,7 +47,7 @@ class ProfileView(RoleView):
         operation_id="getProfile", tags=[Topic.ACCOUNT], responses=serializers.UserSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(serializers.UserSerializer(self.user).data)
+        return Response(serialize_object(serializers.UserSerializer, self.user))
 
     @extend_schema(
         operation_id="updateProfile",
@@ -56,7 +57,7 @@ class ProfileView(RoleView):
     )
     def put(self, request: Request) -> Response:
         update_profile(self.user, **self.parse_body(serializers.ProfileSerializer))
-        return Response(serializers.UserSerializer(self.user).data)
+        return Response(serialize_object(serializers.UserSerializer, self.user))
 
 
 class PushTokenView(RoleView):

@@ -8,11 +8,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 
 from maqadi.common.fields import WholeNumberField
+from maqadi.common.serialization import SerializerClass
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
-SerializerClass = type[serializers.Serializer[Any]]
 Handler = TypeVar("Handler", bound=Callable[..., Any])
 
 

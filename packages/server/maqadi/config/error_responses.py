@@ -6,11 +6,11 @@ from typing import Any
 from django.core.exceptions import ObjectDoesNotExist, RequestDataTooBig, SuspiciousOperation
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize
 from redis import RedisError
 from rest_framework import exceptions
 
 from maqadi.common import errors
+from maqadi.common.camel_case import camelize_key
 
 logger = logging.getLogger(__name__)
 
@@ -56,11 +56,10 @@ def handle_server_error(request: HttpRequest) -> JsonResponse:
 
 
 def build_error_response(error: errors.ApiError) -> JsonResponse:
-    field = next(iter(camelize({error.field: None})))
     body = {
         "code": error.code,
         "message": error.message,
-        "field": field,
+        "field": error.field and camelize_key(error.field),
         "retryAfterSeconds": error.retry_after_seconds,
     }
     response = JsonResponse(body, status=error.status_code)

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from maqadi.common.clock import get_city_date, get_current_time
 from maqadi.common.redis import get_redis_client
+from maqadi.common.serialization import serialize_object
 from maqadi.common.views import PublicView
 
 
@@ -28,7 +29,7 @@ class CityConfigView(PublicView):
             "time_zone": settings.TIME_ZONE,
             "police_number": settings.POLICE_NUMBER,
         }
-        return Response(CityConfigSerializer(config).data)
+        return Response(serialize_object(CityConfigSerializer, config))
 
 
 class HealthView(PublicView):

@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import ALL_ROLES, RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.emergencies import selectors, services
 from maqadi.emergencies.serializers import (
@@ -26,7 +27,7 @@ TAGS = [Topic.EMERGENCIES]
 
 def build_staff_response(emergency_id: UUID) -> Response:
     emergency = get_object_or_404(selectors.filter_emergencies(), id=emergency_id)
-    return Response(StaffEmergencySerializer(emergency).data)
+    return Response(serialize_object(StaffEmergencySerializer, emergency))
 
 
 class EmergencyListView(RoleView):
@@ -48,7 +49,7 @@ class EmergencyListView(RoleView):
     def post(self, request: Request) -> Response:
         """Store a report, or add the position to one that was sent without it."""
         emergency = services.report_emergency(self.user, **self.parse_body(NewEmergencySerializer))
-        return Response(EmergencySerializer(emergency).data)
+        return Response(serialize_object(EmergencySerializer, emergency))
 
 
 class StaffEmergencyListView(RoleView):
@@ -76,7 +77,9 @@ class EmergencySummaryView(RoleView):
         operation_id="getEmergencySummary", tags=TAGS, responses=EmergencySummarySerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(EmergencySummarySerializer(selectors.get_emergency_summary()).data)
+        return Response(
+            serialize_object(EmergencySummarySerializer, selectors.get_emergency_summary())
+        )
 
 
 class StaffEmergencyDetailView(RoleView):

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.home.selectors import get_home
 from maqadi.home.serializers import HomeSerializer
@@ -28,4 +29,4 @@ class HomeView(RoleView):
         responses=HomeSerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response(HomeSerializer(get_home(self.user)).data)
+        return Response(serialize_object(HomeSerializer, get_home(self.user)))

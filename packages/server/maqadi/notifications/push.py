@@ -9,9 +9,10 @@ from django.conf import settings
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils.module_loading import import_string
-from djangorestframework_camel_case.util import camelize
 
+from maqadi.common.camel_case import camelize_keys
 from maqadi.common.clock import get_current_time
+from maqadi.common.serialization import serialize_list
 from maqadi.notifications.models import Notification, NotificationType
 from maqadi.notifications.serializers import NotificationSerializer
 
@@ -42,7 +43,7 @@ def send_pending_pushes(
     """Attempt the due pushes of `notifications`, until `deadline`. Safe to run concurrently."""
     sender: PushSender = import_string(settings.PUSH_SENDER)()
     while batch := _claim_due_pushes(notifications):
-        bodies = camelize(NotificationSerializer(batch, many=True).data)
+        bodies = camelize_keys(serialize_list(NotificationSerializer, batch))
         completed_ids = [
             notification.id
             for notification, body in zip(batch, bodies, strict=True)

@@ -11,6 +11,7 @@ from kombu.exceptions import OperationalError
 
 from maqadi.accounts.selectors import list_active_staff_ids
 from maqadi.common.clock import get_current_time
+from maqadi.common.serialization import serialize_object
 from maqadi.notifications.models import Notification, NotificationType
 from maqadi.notifications.serializers import NotificationSerializer
 from maqadi.notifications.tasks import send_pushes
@@ -71,7 +72,7 @@ def mark_notifications_read(notifications: QuerySet[Notification]) -> None:
 
 def _publish_notifications(notifications: list[Notification]) -> None:
     """Publish `notifications`, which differ only in id and user, so one is serialized for all."""
-    body = NotificationSerializer(notifications[0]).data
+    body = serialize_object(NotificationSerializer, notifications[0])
     events: list[tuple[str, GroupEvent]] = []
     for notification in notifications:
         message = {"type": "notification", "notification": {**body, "id": notification.id}}

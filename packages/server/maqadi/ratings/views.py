@@ -12,6 +12,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.ratings import selectors, services
 from maqadi.ratings.serializers import (
@@ -39,7 +40,7 @@ class SubscriptionRatingView(RoleView):
     def get(self, request: Request, subscription_id: int) -> Response:
         subscriptions = selectors.filter_ratable_subscriptions(self.user)
         subscription = get_object_or_404(subscriptions, id=subscription_id)
-        return Response(RatableSubscriptionSerializer(subscription).data)
+        return Response(serialize_object(RatableSubscriptionSerializer, subscription))
 
     @extend_schema(
         operation_id="createRating",
@@ -50,7 +51,7 @@ class SubscriptionRatingView(RoleView):
     def post(self, request: Request, subscription_id: int) -> Response:
         subscription = get_object_or_404(self.user.subscriptions, id=subscription_id)
         rating = services.rate_subscription(subscription, **self.parse_body(NewRatingSerializer))
-        return Response(RatingSerializer(rating).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(RatingSerializer, rating), status.HTTP_201_CREATED)
 
 
 class RatingSkipView(RoleView):
@@ -75,7 +76,6 @@ class RatingPhotoView(RoleView):
         ratings = selectors.filter_visible_ratings(self.user).exclude(photo="")
         rating = get_object_or_404(ratings, id=rating_id)
         is_thumbnail = self.parse_query(RatingPhotoQuerySerializer)["is_thumbnail"]
-        # Not a FileResponse: under ASGI, Django buffers a synchronous stream anyway, and warns.
         with (rating.thumbnail if is_thumbnail else rating.photo).open() as photo_file:
             return HttpResponse(
                 photo_file.read(), content_type="image/jpeg", headers={"Cache-Control": "no-store"}
@@ -107,7 +107,7 @@ class RatingAveragesView(RoleView):
     )
     def get(self, request: Request) -> Response:
         averages = selectors.compute_averages(**self.parse_query(RatingQuerySerializer))
-        return Response(RatingAveragesSerializer(averages).data)
+        return Response(serialize_object(RatingAveragesSerializer, averages))
 
 
 class RatingGroupListView(RoleView):

@@ -11,6 +11,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.share_links.selectors import find_rider_link
 from maqadi.share_links.serializers import CurrentShareLinkSerializer, ShareLinkSerializer
@@ -33,7 +34,7 @@ class ShareLinkView(RoleView):
     def get(self, request: Request, trip_id: int) -> Response:
         trip = self.get_trip(trip_id)
         link = find_rider_link(self.user, trip.id)
-        return Response(CurrentShareLinkSerializer({"link": link}).data)
+        return Response(serialize_object(CurrentShareLinkSerializer, {"link": link}))
 
     @extend_schema(
         operation_id="createShareLink",
@@ -42,7 +43,9 @@ class ShareLinkView(RoleView):
         responses=ShareLinkSerializer,
     )
     def post(self, request: Request, trip_id: int) -> Response:
-        return Response(ShareLinkSerializer(create_share_link(self.user, trip_id)).data)
+        return Response(
+            serialize_object(ShareLinkSerializer, create_share_link(self.user, trip_id))
+        )
 
     @extend_schema(operation_id="revokeShareLink", tags=[Topic.SHARE_LINKS], responses={204: None})
     def delete(self, request: Request, trip_id: int) -> Response:

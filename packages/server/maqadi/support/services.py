@@ -6,6 +6,7 @@ from django.db import transaction
 
 from maqadi.accounts.models import Role, User
 from maqadi.accounts.services import lock_authenticated_user, lock_user
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.notifications.models import NotificationType
 from maqadi.notifications.services import notify_staff, notify_users
@@ -129,7 +130,9 @@ def _deliver_message(thread: SupportThread, message: SupportMessage) -> None:
         notify_staff(
             NotificationType.SUPPORT_MESSAGE, {**payload, "person_name": message.sender.full_name}
         )
-    event = SupportMessageEventSerializer({"type": "support_message", "message": message}).data
+    event = serialize_object(
+        SupportMessageEventSerializer, {"type": "support_message", "message": message}
+    )
     publish_to_users([thread.rider_id], event)
     publish_to_staff(event)
     _publish_thread_change(thread)

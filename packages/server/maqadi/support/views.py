@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.support import services
 from maqadi.support.models import SupportThread
@@ -39,7 +40,7 @@ class ThreadListView(RoleView):
     )
     def post(self, request: Request) -> Response:
         thread = services.create_thread(self.user, **self.parse_body(NewSupportThreadSerializer))
-        return Response(SupportThreadSerializer(thread).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(SupportThreadSerializer, thread), status.HTTP_201_CREATED)
 
 
 class VisibleThreadView(RoleView):
@@ -54,7 +55,7 @@ class ThreadDetailView(VisibleThreadView):
 
     @extend_schema(operation_id="getSupportThread", tags=TAGS, responses=SupportThreadSerializer)
     def get(self, request: Request, thread_id: int) -> Response:
-        return Response(SupportThreadSerializer(self.get_thread(thread_id)).data)
+        return Response(serialize_object(SupportThreadSerializer, self.get_thread(thread_id)))
 
 
 class MessageListView(VisibleThreadView):
@@ -76,7 +77,9 @@ class MessageListView(VisibleThreadView):
         message = services.send_message(
             self.get_thread(thread_id), self.user, **self.parse_body(NewSupportMessageSerializer)
         )
-        return Response(SupportMessageSerializer(message).data, status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(SupportMessageSerializer, message), status.HTTP_201_CREATED
+        )
 
 
 class ThreadReadView(VisibleThreadView):

@@ -15,6 +15,7 @@ from maqadi.bookings.models import (
 from maqadi.bookings.models.requests import MAX_PLACE_NAME_LENGTH
 from maqadi.bookings.selectors import RequestBlocker, RequestEligibility
 from maqadi.common.fields import BoundedTextField, PointField, TimeOfDayField
+from maqadi.common.serialization import serialize_object
 from maqadi.lines.serializers import LineSummarySerializer
 
 
@@ -62,7 +63,7 @@ class SeatRequestSerializer(RideDetailsSerializer):
 
     @extend_schema_field(AssignedSeatSerializer(allow_null=True))
     def get_assignment(self, request: SeatRequest) -> dict[str, Any] | None:
-        return AssignedSeatSerializer(request).data if request.seat_id else None
+        return serialize_object(AssignedSeatSerializer, request) if request.seat_id else None
 
 
 class RequestEligibilitySerializer(serializers.Serializer[RequestEligibility]):

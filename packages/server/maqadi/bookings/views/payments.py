@@ -18,6 +18,7 @@ from maqadi.bookings.serializers.payments import (
 from maqadi.bookings.services.checkout import prepare_payment, start_payment
 from maqadi.bookings.views.requests import OwnRequestView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 
 
@@ -31,7 +32,7 @@ class PaymentTermsView(OwnRequestView):
     )
     def put(self, request: Request, request_id: int) -> Response:
         terms = prepare_payment(self.get_own_request(request_id))
-        return Response(PaymentTermsSerializer(terms).data)
+        return Response(serialize_object(PaymentTermsSerializer, terms))
 
 
 class PaymentListView(RoleView):
@@ -52,7 +53,7 @@ class PaymentListView(RoleView):
         body = self.parse_body(NewPaymentSerializer)
         subscription = get_object_or_404(Subscription, id=body["subscription_id"], rider=self.user)
         payment = start_payment(subscription, body["start_date"], body["accepts_no_refund"])
-        return Response(CheckoutPaymentSerializer(payment).data)
+        return Response(serialize_object(CheckoutPaymentSerializer, payment))
 
 
 class PaymentDetailView(RoleView):
@@ -63,4 +64,4 @@ class PaymentDetailView(RoleView):
     )
     def get(self, request: Request, payment_id: int) -> Response:
         payment = get_object_or_404(filter_payments(), id=payment_id, subscription__rider=self.user)
-        return Response(CheckoutPaymentSerializer(payment).data)
+        return Response(serialize_object(CheckoutPaymentSerializer, payment))

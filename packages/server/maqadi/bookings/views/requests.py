@@ -17,6 +17,7 @@ from maqadi.bookings.serializers.requests import (
 )
 from maqadi.bookings.services.requests import RequestDetails, cancel_request, submit_request
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 
 
@@ -28,7 +29,7 @@ class OwnRequestView(RoleView):
 
     def build_response(self, request_id: int, status_code: int = status.HTTP_200_OK) -> Response:
         seat_request = get_object_or_404(filter_requests(), id=request_id, rider=self.user)
-        return Response(SeatRequestSerializer(seat_request).data, status_code)
+        return Response(serialize_object(SeatRequestSerializer, seat_request), status_code)
 
 
 class RequestListView(OwnRequestView):
@@ -54,7 +55,9 @@ class RequestEligibilityView(OwnRequestView):
         responses=RequestEligibilitySerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response(RequestEligibilitySerializer(get_request_eligibility(self.user)).data)
+        return Response(
+            serialize_object(RequestEligibilitySerializer, get_request_eligibility(self.user))
+        )
 
 
 class RequestDetailView(OwnRequestView):

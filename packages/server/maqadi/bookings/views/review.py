@@ -22,6 +22,7 @@ from maqadi.bookings.serializers.review import (
 )
 from maqadi.bookings.services import review
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_list, serialize_object
 from maqadi.common.topics import Topic
 
 QUEUE_STATUSES = {
@@ -38,7 +39,7 @@ class StaffRequestView(RoleView):
 
     def build_response(self, request_id: int) -> Response:
         seat_request = get_object_or_404(filter_requests().select_related("rider"), id=request_id)
-        return Response(StaffSeatRequestSerializer(seat_request).data)
+        return Response(serialize_object(StaffSeatRequestSerializer, seat_request))
 
 
 class RequestQueueView(StaffRequestView):
@@ -59,7 +60,7 @@ class RequestCountsView(StaffRequestView):
         operation_id="getRequestCounts", tags=[Topic.REQUESTS], responses=RequestCountsSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(RequestCountsSerializer(count_open_requests()).data)
+        return Response(serialize_object(RequestCountsSerializer, count_open_requests()))
 
 
 class StaffRequestDetailView(StaffRequestView):
@@ -81,7 +82,7 @@ class LineCandidatesView(StaffRequestView):
     def get(self, request: Request, request_id: int) -> Response:
         search = self.parse_query(SearchQuerySerializer)["search"]
         candidates = rank_lines(self.get_seat_request(request_id), search)
-        return Response(LineCandidateSerializer(candidates, many=True).data)
+        return Response(serialize_list(LineCandidateSerializer, candidates))
 
 
 class ReviewStartView(StaffRequestView):

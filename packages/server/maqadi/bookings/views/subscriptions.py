@@ -8,6 +8,7 @@ from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.bookings.selectors import get_subscription_overview
 from maqadi.bookings.serializers.subscriptions import SubscriptionOverviewSerializer
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 
 
@@ -20,4 +21,6 @@ class SubscriptionOverviewView(RoleView):
         responses=SubscriptionOverviewSerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response(SubscriptionOverviewSerializer(get_subscription_overview(self.user)).data)
+        return Response(
+            serialize_object(SubscriptionOverviewSerializer, get_subscription_overview(self.user))
+        )

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.account_deletion.selectors import get_deletion_preview
 from maqadi.operations.account_deletion.serializers import DeletionPreviewSerializer
@@ -23,7 +24,9 @@ class AccountDeletionView(RoleView):
         responses=DeletionPreviewSerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response(DeletionPreviewSerializer(get_deletion_preview(self.user)).data)
+        return Response(
+            serialize_object(DeletionPreviewSerializer, get_deletion_preview(self.user))
+        )
 
     @extend_schema(
         operation_id="deleteAccount", tags=[Topic.ACCOUNT], request=None, responses={204: None}

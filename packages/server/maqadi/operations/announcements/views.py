@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.announcements.models import Announcement
 from maqadi.operations.announcements.serializers import (
@@ -40,4 +41,6 @@ class AnnouncementListView(RoleView):
     )
     def post(self, request: Request) -> Response:
         announcement = send_announcement(self.user, **self.parse_body(AnnouncementInputSerializer))
-        return Response(AnnouncementSerializer(announcement).data, status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(AnnouncementSerializer, announcement), status.HTTP_201_CREATED
+        )

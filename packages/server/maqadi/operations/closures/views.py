@@ -9,6 +9,7 @@ from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.clock import get_city_date
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_list
 from maqadi.common.topics import Topic
 from maqadi.lines.models import Closure
 from maqadi.operations.closures.serializers import ClosureInputSerializer, ClosureSerializer
@@ -41,7 +42,7 @@ class ClosureListView(RoleView):
     )
     def post(self, request: Request) -> Response:
         closures = create_closures(**self.parse_body(ClosureInputSerializer))
-        return Response(ClosureSerializer(closures, many=True).data, status.HTTP_201_CREATED)
+        return Response(serialize_list(ClosureSerializer, closures), status.HTTP_201_CREATED)
 
 
 class ClosureView(RoleView):

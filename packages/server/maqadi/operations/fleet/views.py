@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.activation import ActivationSerializer
 from maqadi.operations.fleet import services
@@ -25,7 +26,9 @@ WRITE_TOPICS = [Topic.FLEET, Topic.LINES, Topic.TRIPS]
 
 
 def build_driver_response(driver_id: int, status_code: int = status.HTTP_200_OK) -> Response:
-    return Response(FleetDriverSerializer(filter_drivers().get(id=driver_id)).data, status_code)
+    return Response(
+        serialize_object(FleetDriverSerializer, filter_drivers().get(id=driver_id)), status_code
+    )
 
 
 class DriverListView(RoleView):
@@ -85,7 +88,9 @@ class DriverActivationView(RoleView):
 
 
 def build_vehicle_response(vehicle_id: int, status_code: int = status.HTTP_200_OK) -> Response:
-    return Response(FleetVehicleSerializer(filter_vehicles().get(id=vehicle_id)).data, status_code)
+    return Response(
+        serialize_object(FleetVehicleSerializer, filter_vehicles().get(id=vehicle_id)), status_code
+    )
 
 
 class VehicleListView(RoleView):

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, slice_page
+from maqadi.common.serialization import serialize_list
 from maqadi.common.topics import Topic
 from maqadi.operations.history.selectors import build_history_entries, filter_staff_events
 from maqadi.operations.history.serializers import HistoryEntrySerializer, HistoryQuerySerializer
@@ -24,5 +25,5 @@ class HistoryView(RoleView):
         events = filter_staff_events(**self.parse_query(HistoryQuerySerializer))
         page_events, next_offset = slice_page(events, **self.parse_query(PageQuerySerializer))
         entries = build_history_entries(page_events)
-        results = HistoryEntrySerializer(entries, many=True).data
+        results = serialize_list(HistoryEntrySerializer, entries)
         return Response({"results": results, "next_offset": next_offset})

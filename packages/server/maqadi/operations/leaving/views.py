@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.bookings.models import Subscription
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.leaving.serializers import LeaveResultSerializer
 from maqadi.operations.leaving.services import leave_line
@@ -25,4 +26,4 @@ class LeaveLineView(RoleView):
     def post(self, request: Request, subscription_id: int) -> Response:
         period = leave_line(get_object_or_404(Subscription, id=subscription_id, rider=self.user))
         result = {"ratable_subscription_id": period.id if period else None}
-        return Response(LeaveResultSerializer(result).data)
+        return Response(serialize_object(LeaveResultSerializer, result))

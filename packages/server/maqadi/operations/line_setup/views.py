@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_list, serialize_object
 from maqadi.common.topics import Topic
 from maqadi.lines.models import Line
 from maqadi.operations.activation import ActivationSerializer
@@ -31,7 +32,9 @@ WRITE_TOPICS = [Topic.LINES, Topic.FLEET, Topic.TRIPS]
 
 
 def build_line_response(line_id: int, status_code: int = status.HTTP_200_OK) -> Response:
-    return Response(StaffLineDetailSerializer(filter_lines().get(id=line_id)).data, status_code)
+    return Response(
+        serialize_object(StaffLineDetailSerializer, filter_lines().get(id=line_id)), status_code
+    )
 
 
 class LineListView(RoleView):
@@ -63,7 +66,7 @@ class LineCountsView(RoleView):
 
     @extend_schema(operation_id="getLineCounts", tags=[Topic.LINES], responses=LineCountsSerializer)
     def get(self, request: Request) -> Response:
-        return Response(LineCountsSerializer(count_lines()).data)
+        return Response(serialize_object(LineCountsSerializer, count_lines()))
 
 
 class LineView(RoleView):
@@ -126,4 +129,4 @@ class LineTraceListView(RoleView):
         line = get_object_or_404(Line, id=line_id)
         trips = filter_traced_trips(line.id, **self.parse_query(RouteDirectionSerializer))
         latest_trips = trips.prefetch_related("trace_chunks")[:OFFERED_TRACE_COUNT]
-        return Response([TripTraceSerializer(trip).data for trip in latest_trips])
+        return Response(serialize_list(TripTraceSerializer, latest_trips))

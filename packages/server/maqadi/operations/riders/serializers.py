@@ -9,6 +9,7 @@ from maqadi.accounts.models import User
 from maqadi.bookings.selectors import filter_paid_periods
 from maqadi.bookings.serializers.review import RequestRiderSerializer
 from maqadi.bookings.serializers.subscriptions import PaidPeriodSerializer
+from maqadi.common.serialization import serialize_list
 from maqadi.lines.serializers import SeatSerializer
 
 
@@ -25,4 +26,4 @@ class RiderDetailSerializer(RequestRiderSerializer):
 
     @extend_schema_field(PaidPeriodSerializer(many=True))
     def get_periods(self, rider: User) -> Any:
-        return [PaidPeriodSerializer(period).data for period in filter_paid_periods(rider)]
+        return serialize_list(PaidPeriodSerializer, filter_paid_periods(rider))

@@ -14,6 +14,7 @@ from maqadi.bookings.selectors import filter_payments, filter_requests
 from maqadi.bookings.serializers.payments import PaymentSerializer
 from maqadi.bookings.serializers.requests import SeatRequestSerializer
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.riders.selectors import filter_riders
 from maqadi.operations.riders.serializers import RiderDetailSerializer, RiderSummarySerializer
@@ -40,7 +41,9 @@ class RiderView(RoleView):
         operation_id="getRider", tags=[Topic.SUBSCRIPTIONS], responses=RiderDetailSerializer
     )
     def get(self, request: Request, rider_id: UUID) -> Response:
-        return Response(RiderDetailSerializer(get_object_or_404(filter_riders(), id=rider_id)).data)
+        return Response(
+            serialize_object(RiderDetailSerializer, get_object_or_404(filter_riders(), id=rider_id))
+        )
 
 
 class RiderRequestListView(RoleView):

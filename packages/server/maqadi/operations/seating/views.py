@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.bookings.models import SeatRequest
+from maqadi.common.serialization import serialize_list
 from maqadi.common.topics import Topic
 from maqadi.lines.models import Line
 from maqadi.operations.seating.selectors import list_planned_seats
@@ -32,7 +33,7 @@ class SeatPlanView(RoleView):
     )
     def get(self, request: Request, line_id: int) -> Response:
         seats = list_planned_seats(get_object_or_404(Line, id=line_id))
-        return Response(PlannedSeatSerializer(seats, many=True).data)
+        return Response(serialize_list(PlannedSeatSerializer, seats))
 
 
 class PickupView(RoleView):

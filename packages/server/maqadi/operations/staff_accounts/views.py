@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role, User
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.activation import ActivationSerializer
 from maqadi.operations.staff_accounts.serializers import (
@@ -37,7 +38,7 @@ class StaffAccountListView(RoleView):
     )
     def post(self, request: Request) -> Response:
         user = create_work_account(role=Role.STAFF, **self.parse_body(WorkAccountInputSerializer))
-        return Response(StaffAccountSerializer(user).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(StaffAccountSerializer, user), status.HTTP_201_CREATED)
 
 
 class StaffActivationView(RoleView):
@@ -51,4 +52,4 @@ class StaffActivationView(RoleView):
     )
     def put(self, request: Request, user_id: UUID) -> Response:
         user = set_staff_active(user_id, **self.parse_body(ActivationSerializer))
-        return Response(StaffAccountSerializer(user).data)
+        return Response(serialize_object(StaffAccountSerializer, user))

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import extend_list_schema
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.operations.support_inbox.selectors import filter_inbox_threads
 from maqadi.operations.support_inbox.serializers import (
@@ -44,7 +45,7 @@ class InboxCountsView(RoleView):
         operation_id="getSupportCounts", tags=[Topic.SUPPORT], responses=SupportCountsSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(SupportCountsSerializer(count_threads_by_status()).data)
+        return Response(serialize_object(SupportCountsSerializer, count_threads_by_status()))
 
 
 class InboxThreadView(RoleView):
@@ -57,7 +58,7 @@ class InboxThreadView(RoleView):
     )
     def get(self, request: Request, thread_id: int) -> Response:
         thread = get_object_or_404(filter_inbox_threads(), id=thread_id)
-        return Response(StaffSupportThreadSerializer(thread).data)
+        return Response(serialize_object(StaffSupportThreadSerializer, thread))
 
 
 class ThreadCloseView(RoleView):

@@ -10,6 +10,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.trips.live.tracker import PositionReport
 from maqadi.trips.selectors.access import filter_driver_trips
@@ -30,7 +31,7 @@ class BaseDriverView(RoleView):
 
     def respond_with_trip(self, loaded_trip: LoadedTrip) -> Response:
         (detail,) = build_trip_details([loaded_trip])
-        return Response(DriverTripSerializer(detail).data)
+        return Response(serialize_object(DriverTripSerializer, detail))
 
 
 class DriverTripListView(BaseDriverView):
@@ -38,7 +39,7 @@ class DriverTripListView(BaseDriverView):
         operation_id="getDriverTrips", tags=[Topic.TRIPS], responses=DriverDaysSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(DriverDaysSerializer(list_driver_days(self.user)).data)
+        return Response(serialize_object(DriverDaysSerializer, list_driver_days(self.user)))
 
 
 class DriverTripView(BaseDriverView):

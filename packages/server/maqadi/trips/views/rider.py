@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_list, serialize_object
 from maqadi.common.topics import Topic
 from maqadi.trips.selectors.rider import get_rider_trip, list_rider_trips
 from maqadi.trips.serializers.rider import RiderTripSerializer
@@ -20,7 +21,7 @@ class RiderTripListView(RoleView):
         responses=RiderTripSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        return Response(RiderTripSerializer(list_rider_trips(self.user), many=True).data)
+        return Response(serialize_list(RiderTripSerializer, list_rider_trips(self.user)))
 
 
 class RiderTripView(RoleView):
@@ -28,4 +29,4 @@ class RiderTripView(RoleView):
 
     @extend_schema(operation_id="getRiderTrip", tags=[Topic.TRIPS], responses=RiderTripSerializer)
     def get(self, request: Request, trip_id: int) -> Response:
-        return Response(RiderTripSerializer(get_rider_trip(self.user, trip_id)).data)
+        return Response(serialize_object(RiderTripSerializer, get_rider_trip(self.user, trip_id)))

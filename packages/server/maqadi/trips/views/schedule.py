@@ -7,6 +7,7 @@ from rest_framework.response import Response
 
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.schedules.models import WEEKDAYS
 from maqadi.trips.selectors.schedule import get_schedule
@@ -25,7 +26,7 @@ class BaseScheduleView(RoleView):
     allowed_roles = (Role.RIDER,)
 
     def respond_with_schedule(self) -> Response:
-        return Response(ScheduleSerializer(get_schedule(self.user)).data)
+        return Response(serialize_object(ScheduleSerializer, get_schedule(self.user)))
 
 
 class ScheduleView(BaseScheduleView):

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, slice_page
+from maqadi.common.serialization import serialize_list, serialize_object
 from maqadi.common.topics import Topic
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors import staff, today
@@ -28,7 +29,7 @@ class BaseStaffView(RoleView):
     allowed_roles = (Role.STAFF,)
 
     def respond_with_trip(self, loaded_trip: LoadedTrip) -> Response:
-        return Response(StaffTripSerializer(staff.build_staff_trip(loaded_trip)).data)
+        return Response(serialize_object(StaffTripSerializer, staff.build_staff_trip(loaded_trip)))
 
 
 class TripListView(BaseStaffView):
@@ -42,7 +43,7 @@ class TripListView(BaseStaffView):
         query = self.parse_query(TripFilterQuerySerializer)
         keys = today.list_today_keys(query.pop("filter"), **query)
         page_keys, next_offset = slice_page(keys, **self.parse_query(PageQuerySerializer))
-        results = StaffTripRowSerializer(today.load_trip_rows(page_keys), many=True).data
+        results = serialize_list(StaffTripRowSerializer, today.load_trip_rows(page_keys))
         return Response({"results": results, "next_offset": next_offset})
 
 
@@ -51,7 +52,7 @@ class TripCountsView(BaseStaffView):
         operation_id="getStaffTripCounts", tags=[Topic.TRIPS], responses=TripCountsSerializer
     )
     def get(self, request: Request) -> Response:
-        return Response(TripCountsSerializer(today.count_today_trips()).data)
+        return Response(serialize_object(TripCountsSerializer, today.count_today_trips()))
 
 
 class TripMapView(BaseStaffView):
@@ -62,7 +63,7 @@ class TripMapView(BaseStaffView):
         responses=StaffTripRowSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        return Response(StaffTripRowSerializer(today.list_map_rows(), many=True).data)
+        return Response(serialize_list(StaffTripRowSerializer, today.list_map_rows()))
 
 
 class TripView(BaseStaffView):
