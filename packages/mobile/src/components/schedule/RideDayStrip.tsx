@@ -1,16 +1,13 @@
 // Weeks of dates that show on which of them the rider rides.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RideDay } from '../../api';
 import { useAppearance } from '../../context/AppearanceContext';
 import { addDays, formatCalendarDate, getDayOfMonth, getWeekStart } from '../../helpers/dates';
-import { formatShortWeekday, WEEKDAYS_FROM_SATURDAY } from '../../helpers/weekdays';
+import { formatShortWeekday } from '../../helpers/weekdays';
 import { t } from '../../strings';
-import { radius, spacing, touchTarget, type ColorName } from '../../theme';
-import { AppText, Column, Row, Touchable } from '../ui';
-
-const CELL_INSET = 2;
-const MIN_ROW_WIDTH = WEEKDAYS_FROM_SATURDAY.length * touchTarget.minimum;
+import { radius, spacing, type ColorName } from '../../theme';
+import { AppText, Column, Touchable, WEEK_GRID_INSET, WeekGrid } from '../ui';
 
 type DisplayState = RideDay['state'] | 'partly_skipped';
 
@@ -55,12 +52,7 @@ function RideDayCell({ day, isToday, onPress }: RideDayCellProps) {
           },
         ]}
       >
-        <AppText
-          variant="micro"
-          color={foreground}
-          maxFontSizeMultiplier={1.3}
-          style={styles.weekday}
-        >
+        <AppText variant="micro" color={foreground}>
           {formatShortWeekday(day.weekday)}
         </AppText>
         <AppText
@@ -83,46 +75,40 @@ interface RideDayStripProps {
   onSelect: (date: string) => void;
 }
 
-/** Draws one row for each week that `days` touches, from Saturday. */
+/** Draws one grid for each week that `days` touches, from Saturday. */
 export function RideDayStrip({ days, today, onSelect }: RideDayStripProps) {
-  // On a narrow phone the rows extend into the page's margins to keep the touch targets.
-  const { width } = useWindowDimensions();
-  const marginHorizontal = Math.min(-CELL_INSET, (width - MIN_ROW_WIDTH) / 2 - spacing.page);
   const weekStarts = [...new Set(days.map(({ date }) => getWeekStart(date)))];
   return (
-    <Column gap="xs" style={{ marginHorizontal }}>
+    <Column gap="sm">
       {weekStarts.map(weekStart => (
-        <Row key={weekStart} gap="none">
-          {WEEKDAYS_FROM_SATURDAY.map((weekday, index) => {
+        <WeekGrid
+          key={weekStart}
+          renderDay={(_weekday, index) => {
             const day = days.find(({ date }) => date === addDays(weekStart, index));
             return (
-              <Column key={weekday} flex={1}>
-                {day && (
-                  <RideDayCell
-                    day={day}
-                    isToday={day.date === today}
-                    onPress={() => onSelect(day.date)}
-                  />
-                )}
-              </Column>
+              day && (
+                <RideDayCell
+                  day={day}
+                  isToday={day.date === today}
+                  onPress={() => onSelect(day.date)}
+                />
+              )
             );
-          })}
-        </Row>
+          }}
+        />
       ))}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { paddingHorizontal: CELL_INSET },
+  target: { paddingHorizontal: WEEK_GRID_INSET },
   cell: {
     alignItems: 'center',
     paddingVertical: spacing.xs + 1,
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
-  // With large text on a narrow phone, the longest name needs the cell's borders.
-  weekday: { marginHorizontal: -spacing.xs },
   cancelled: { textDecorationLine: 'line-through' },
   dot: { width: 4, height: 4, borderRadius: radius.full },
 });

@@ -1,12 +1,14 @@
 // Selects any number of weekdays, shown from Saturday.
 
+import { View } from 'react-native';
+
 import { formatShortWeekday, formatWeekday, WEEKDAYS_FROM_SATURDAY } from '../../helpers/weekdays';
-import { radius, touchTarget } from '../../theme';
+import { radius } from '../../theme';
 import { AppText } from './AppText';
 import { createThemedStyles } from './createThemedStyles';
 import { Field, type FieldProps } from './Field';
-import { Row } from './Layout';
 import { Touchable } from './Touchable';
+import { WEEK_GRID_INSET, WeekGrid } from './WeekGrid';
 
 export interface WeekdayPickerProps extends FieldProps {
   value: readonly number[];
@@ -23,44 +25,47 @@ export function WeekdayPicker({
   const styles = useStyles();
   return (
     <Field {...fieldProps}>
-      <Row role="group" aria-label={fieldProps.label} gap="xs" isWrapping>
-        {WEEKDAYS_FROM_SATURDAY.map(weekday => {
-          const isSelected = value.includes(weekday);
-          const isDisabled = !isSelected && !allowedWeekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-label={formatWeekday(weekday)}
-              aria-checked={isSelected}
-              disabled={isDisabled}
-              onPress={() =>
-                onChange(
-                  isSelected ? value.filter(day => day !== weekday) : [...value, weekday].sort(),
-                )
-              }
-              style={[styles.day, isSelected && styles.selected, isDisabled && styles.disabled]}
-            >
-              <AppText
-                variant="micro"
-                weight={isSelected ? 'bold' : 'medium'}
-                color={isSelected ? 'onFill' : 'text'}
+      <View role="group" aria-label={fieldProps.label}>
+        <WeekGrid
+          renderDay={weekday => {
+            const isSelected = value.includes(weekday);
+            const isDisabled = !isSelected && !allowedWeekdays.includes(weekday);
+            return (
+              <Touchable
+                role="checkbox"
+                aria-label={formatWeekday(weekday)}
+                aria-checked={isSelected}
+                disabled={isDisabled}
+                onPress={() =>
+                  onChange(
+                    isSelected ? value.filter(day => day !== weekday) : [...value, weekday].sort(),
+                  )
+                }
+                style={styles.target}
               >
-                {formatShortWeekday(weekday)}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </Row>
+                <View
+                  style={[styles.day, isSelected && styles.selected, isDisabled && styles.disabled]}
+                >
+                  <AppText
+                    variant="micro"
+                    weight={isSelected ? 'bold' : 'medium'}
+                    color={isSelected ? 'onFill' : 'text'}
+                  >
+                    {formatShortWeekday(weekday)}
+                  </AppText>
+                </View>
+              </Touchable>
+            );
+          }}
+        />
+      </View>
     </Field>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  target: { paddingHorizontal: WEEK_GRID_INSET },
   day: {
-    flexGrow: 1,
-    minWidth: touchTarget.minimum,
-    maxWidth: 72,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

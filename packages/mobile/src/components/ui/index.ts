@@ -41,3 +41,4 @@ export { showToast } from '../../services/toast';
 export { ToastHost } from './Toast';
 export { Checkbox, SwitchRow } from './Toggles';
 export { Touchable } from './Touchable';
+export { WEEK_GRID_INSET, WeekGrid } from './WeekGrid';
