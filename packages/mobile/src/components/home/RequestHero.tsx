@@ -4,10 +4,12 @@ import { formatRequestRoute, REQUEST_STEPS } from '../../helpers/requestProgress
 import { formatRideTimes } from '../../helpers/rideTimes';
 import { joinDetails } from '../../helpers/text';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../strings';
 import { AppText, Column, HeroCard, ProgressBar, Row } from '../ui';
 
 export function RequestHero({ request, onPress }: { request: SeatRequest; onPress: () => void }) {
+  const isNarrow = useIsNarrowWindow();
   const { assignment } = request;
   const stepCount = REQUEST_STEPS.length;
   const step = REQUEST_STEPS.findIndex(name => name === request.status) + 1;
@@ -18,7 +20,7 @@ export function RequestHero({ request, onPress }: { request: SeatRequest; onPres
         <AppText variant="caption" color="onHeroSecondary">
           {t('home.request.overline')}
         </AppText>
-        <AppText variant="title" color="onFill">
+        <AppText variant={isNarrow ? 'heading' : 'title'} weight="bold" color="onFill">
           {assignment?.line.name ?? formatRequestRoute(request)}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">

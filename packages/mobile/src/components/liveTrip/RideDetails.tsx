@@ -23,28 +23,32 @@ interface RideDriverProps {
 
 export function RideDriver({ ride: { driver, vehicle } }: RideDriverProps) {
   const isNarrow = useIsNarrowWindow();
+  const vehicleDescription = vehicle && (
+    <AppText variant="caption" color="textSecondary">
+      {joinDetails(vehicle.model, vehicle.colour)}
+    </AppText>
+  );
   return (
-    <Row isWrapping gap="sm" style={isNarrow && styles.narrowRow}>
-      <Row style={[styles.identity, isNarrow && styles.narrowIdentity]}>
-        {driver && !isNarrow && <Avatar name={driver.displayName} />}
-        <Column flex={1} gap="none">
-          <Row gap="xs">
-            <AppText variant="heading">{driver?.displayName ?? t('liveTrip.noDriver')}</AppText>
-            {driver?.isVerified && (
-              <View accessible role="img" aria-label={t('common.verified')}>
-                <Icon icon={BadgeCheck} size={17} color="accent" />
-              </View>
-            )}
-          </Row>
-          {vehicle && (
-            <AppText variant="caption" color="textSecondary">
-              {joinDetails(vehicle.model, vehicle.colour)}
-            </AppText>
-          )}
-        </Column>
+    <Column gap="xs">
+      <Row isWrapping gap="sm" style={isNarrow && styles.narrowRow}>
+        <Row style={[styles.identity, isNarrow && styles.narrowIdentity]}>
+          {driver && !isNarrow && <Avatar name={driver.displayName} />}
+          <Column flex={1} gap="none">
+            <Row gap="xs">
+              <AppText variant="heading">{driver?.displayName ?? t('liveTrip.noDriver')}</AppText>
+              {driver?.isVerified && (
+                <View accessible role="img" aria-label={t('common.verified')}>
+                  <Icon icon={BadgeCheck} size={17} color="accent" />
+                </View>
+              )}
+            </Row>
+            {!isNarrow && vehicleDescription}
+          </Column>
+        </Row>
+        {vehicle && <Plate plate={vehicle.plate} />}
       </Row>
-      {vehicle && <Plate plate={vehicle.plate} />}
-    </Row>
+      {isNarrow && vehicleDescription}
+    </Column>
   );
 }
 

@@ -11,6 +11,8 @@ import { createThemedStyles } from './createThemedStyles';
 import { Icon, type IconComponent } from './Icon';
 
 const MAX_BADGE_COUNT = 99;
+/** Fixed, since a badge that follows the font scale covers its icon. */
+const BADGE_SIZE = 20;
 
 interface StatusPillProps {
   label: string;
@@ -46,7 +48,7 @@ export function CountBadge({ count }: { count: number }) {
   }
   return (
     <View style={styles.badge}>
-      <AppText variant="micro" weight="bold" color="onFill" isCentered>
+      <AppText variant="micro" weight="bold" color="onFill" allowFontScaling={false} isCentered>
         {formatBadgeCount(count)}
       </AppText>
     </View>
@@ -70,9 +72,10 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.md,
   },
   badge: {
-    minWidth: 20,
+    minWidth: BADGE_SIZE,
+    height: BADGE_SIZE,
+    justifyContent: 'center',
     paddingHorizontal: 5,
-    paddingVertical: 1,
     borderRadius: radius.full,
     backgroundColor: colors.dangerFill,
   },
