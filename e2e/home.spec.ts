@@ -1,7 +1,9 @@
 // The rider's Home before and during a subscription.
 import { expect, type Page, test, updateDevice } from './support';
+import { emulateSmallPhone } from './support/capture';
 import { DemoTrip } from './support/demoTrip';
 import { openEmergencyScreen, raiseEmergency } from './support/emergencies';
+import { getButton, getExactButton } from './support/locators';
 
 test('acceptance 01: a new rider sees the empty state with a New request button', async ({
   openApp,
@@ -63,6 +65,54 @@ test('a cancelled trip opens its reason', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'التفاصيل' }).click();
 
   await expect(page.getByRole('heading', { name: 'أُلغيت الرحلة' })).toBeVisible();
+});
+
+test.describe('Emergency is visible without scrolling', () => {
+  // The header's button precedes the tile.
+  const expectEmergencyInViewport = (page: Page) =>
+    expect(getExactButton(page, 'طوارئ').first()).toBeInViewport({ ratio: 1 });
+
+  for (const [persona, loadedText] of [
+    ['rejectedRider', 'تعذّر قبول طلبك'],
+    ['awaitingPaymentRider', 'مقعدك جاهز'],
+    ['activeRider', 'أسبوعك'],
+  ] as const) {
+    test(`for ${persona} on a small phone with large text`, async ({ openApp }) => {
+      const page = await openApp(persona);
+      await page.getByText(loadedText).waitFor();
+
+      await emulateSmallPhone(page);
+
+      await expectEmergencyInViewport(page);
+    });
+  }
+
+  test('on a short phone whose cards push the tile out of view', async ({ openApp }) => {
+    const page = await openApp('renewalDueRider');
+    await page.getByText('آخر يوم للتجديد').waitFor();
+
+    await page.setViewportSize({ width: 375, height: 667 });
+
+    await expect(getExactButton(page, 'طوارئ').last()).not.toBeInViewport({ ratio: 1 });
+    await expectEmergencyInViewport(page);
+  });
+
+  test('as the tile alone on a regular phone', async ({ openApp }) => {
+    const page = await openApp('activeRider');
+    await page.getByText('أسبوعك').waitFor();
+
+    await expect(getExactButton(page, 'طوارئ')).toHaveText(['طوارئ']);
+    await expectEmergencyInViewport(page);
+  });
+});
+
+test("the header's Emergency button opens the report screen", async ({ openApp }) => {
+  const page = await openApp('activeRider');
+  await emulateSmallPhone(page);
+
+  await openEmergencyScreen(page);
+
+  await expect(getButton(page, 'أرسل بلاغ طوارئ')).toBeVisible();
 });
 
 test.describe('with a queued emergency report', () => {

@@ -65,6 +65,22 @@ test('home and sign-out with a queued report', async ({ openApp }) => {
   await captureWithText(page, 'sign-out-queued-report', 'لديك بلاغ طوارئ');
 });
 
+test('home with cards that push the Emergency tile out of view', async ({ openApp }) => {
+  const page = await openApp('renewalDueRider');
+  await openEmergencyScreen(page);
+  await updateDevice(page, { network: 'offline' });
+  await raiseEmergency(page);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'رجوع' }).click();
+  await captureWithText(page, 'home-overflowing', 'عرض البلاغ');
+});
+
+test('home with its whole week', async ({ openApp }) => {
+  const page = await openApp('activeRider');
+  await expect(page.getByText('أسبوعك')).toBeVisible();
+  await capture(page, 'home-week', { isTall: true });
+});
+
 test('home offline', async ({ openApp }) => {
   const page = await openApp('activeRider');
   await expect(page.getByText('أسبوعك')).toBeVisible();

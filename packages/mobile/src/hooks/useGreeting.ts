@@ -6,9 +6,10 @@ import { getCityTimeOfDay } from '../helpers/cityTime';
 import { t } from '../strings';
 import { useServerTime } from './useServerTime';
 
-export function useGreeting(): string {
+/** `isShort` omits the time of day, for a header with little room. */
+export function useGreeting({ isShort = false } = {}): string {
   const { user } = useSession();
   const { timeZone } = useCity();
   const period = getCityTimeOfDay(useServerTime(), timeZone) < '12:00' ? 'morning' : 'evening';
-  return t(`home.greetings.${period}`, { name: user.firstName });
+  return t(`home.greetings.${isShort ? 'short' : period}`, { name: user.firstName });
 }

@@ -1,7 +1,11 @@
 // Arabic texts of the rider's Home.
 
 export const homeStrings = {
-  greetings: { morning: 'صباح الخير، {{name}}', evening: 'مساء الخير، {{name}}' },
+  greetings: {
+    morning: 'صباح الخير، {{name}}',
+    evening: 'مساء الخير، {{name}}',
+    short: 'أهلاً، {{name}}',
+  },
   actions: { newRequest: 'طلب جديد', myRequests: 'طلباتي', support: 'الدعم', emergency: 'طوارئ' },
   empty: {
     title: 'لا اشتراك بعد',

@@ -10,11 +10,19 @@ import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
 
+const ICON_COLORS = {
+  surface: 'text',
+  floating: 'text',
+  filled: 'onFill',
+  dangerTinted: 'danger',
+  plain: 'text',
+} satisfies Record<string, ColorName>;
+
 interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => unknown;
-  variant?: 'surface' | 'floating' | 'filled' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
   size?: 'regular' | 'driver';
   color?: ColorName;
   badgeCount?: number;
@@ -28,7 +36,7 @@ export function IconButton({
   onPress,
   variant = 'surface',
   size = 'regular',
-  color = variant === 'filled' ? 'onFill' : 'text',
+  color = ICON_COLORS[variant],
   badgeCount = 0,
   isLoading = false,
   isDisabled = false,
@@ -72,6 +80,7 @@ const useStyles = createThemedStyles(colors => ({
   surface: { backgroundColor: colors.surface },
   floating: { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.shadow}` },
   filled: { backgroundColor: colors.accentFill },
+  dangerTinted: { backgroundColor: colors.dangerTint },
   plain: {},
   disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: -3, end: -3 },

@@ -1,7 +1,13 @@
 // The frame of a screen: header, banner, scrolling content and a footer above the keyboard.
 
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type LayoutChangeEvent,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '../../context/AppearanceContext';
@@ -25,6 +31,8 @@ interface ScreenProps {
   onBack?: () => void;
   /** False for content that scrolls itself; such content also gets no padding. */
   isScrollable?: boolean;
+  /** Reports the scroll view's layout. */
+  onViewportLayout?: (event: LayoutChangeEvent) => void;
   children?: ReactNode;
 }
 
@@ -36,6 +44,7 @@ export function Screen({
   onRefresh,
   onBack,
   isScrollable = true,
+  onViewportLayout,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -67,6 +76,10 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             {...inputScrollProps}
+            onLayout={event => {
+              inputScrollProps.onLayout?.(event);
+              onViewportLayout?.(event);
+            }}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
