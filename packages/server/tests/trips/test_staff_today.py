@@ -3,6 +3,8 @@
 import pytest
 
 from maqadi.accounts.services import rename_user
+from maqadi.trips.selectors.rows import load_trip_rows
+from maqadi.trips.serializers.staff import StaffTripRowSerializer
 from tests.trips.factories import TripFactory
 from tests.trips.support import DISTANT_POINT, FIRST_STOP
 
@@ -123,3 +125,16 @@ def test_tomorrow_follows_today_on_request(line, client):
 
     dates = [row["plannedStartAt"][:10] for row in rows]
     assert dates == ["2027-01-10", "2027-01-10", "2027-01-11", "2027-01-11"]
+
+
+def test_row_has_exactly_the_fields_of_its_schema(running_trip):
+    (row,) = load_trip_rows([(running_trip.id, None)])
+
+    assert row.keys() == StaffTripRowSerializer().fields.keys()
+
+
+def test_row_gives_its_times_in_city_time(running_trip, client, set_time):
+    set_time("2027-01-10T07:06")
+    running_trip.send_position(DISTANT_POINT)
+
+    assert list_rows(client, "running")[0]["positionUpdatedAt"] == "2027-01-10T07:06:00+03:00"

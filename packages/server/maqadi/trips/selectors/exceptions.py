@@ -7,6 +7,7 @@ from django.db import models
 from django.db.models import Case, F, Q, QuerySet, Value, When
 
 from maqadi.common.clock import get_current_time
+from maqadi.common.lookups import build_id_filter
 from maqadi.trips.live.messages import TripProgress
 from maqadi.trips.live.store import (
     LATE_AFTER_SECONDS,
@@ -80,8 +81,8 @@ def build_exception_case(stale_trip_ids: list[int], late_trip_ids: list[int]) ->
         & Q(planned_start_at__lt=now - timedelta(seconds=LATE_AFTER_SECONDS)),
         TripException.NOT_ENDED: is_running
         & Q(planned_end_at__lt=end_deadline, started_at__lt=end_deadline - planned_duration),
-        TripException.STALE: Q(id__in=stale_trip_ids),
-        TripException.LATE: is_running & Q(id__in=late_trip_ids),
+        TripException.STALE: build_id_filter("id", stale_trip_ids),
+        TripException.LATE: is_running & build_id_filter("id", late_trip_ids),
     }
     cases = [When(condition, then=Value(name.value)) for name, condition in conditions.items()]
     return Case(*cases)

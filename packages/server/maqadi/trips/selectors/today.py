@@ -1,7 +1,5 @@
 """Today's trips for staff: the list, its counts and the map."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
@@ -11,33 +9,16 @@ from django.db.models.functions import Coalesce
 
 from maqadi.accounts.search import build_text_filter, build_user_filter
 from maqadi.common.clock import get_city_date
-from maqadi.trips.live.progress import round_to_minutes
-from maqadi.trips.live.store import LastPosition, read_last_positions
 from maqadi.trips.models import (
     OPEN_TRIP_STATUSES,
-    Pickup,
-    PickupStatus,
     Trip,
     TripStatus,
 )
 from maqadi.trips.selectors.exceptions import TripException, annotate_exception
+from maqadi.trips.selectors.rows import TripRow, load_trip_rows
 from maqadi.trips.timetable import ONE_DAY, build_day_filter, build_today_filter
 
 MAX_MAP_TRIP_COUNT = 100
-ROW_FIELDS = (
-    "line__name",
-    "driver__display_name",
-    "direction",
-    "status",
-    "planned_start_at",
-    "started_at",
-    "finished_at",
-    "cancel_reason",
-    "rider_count",
-    "last_lat",
-    "last_lng",
-    "last_at",
-)
 
 
 class TripFilter(models.TextChoices):
@@ -55,18 +36,6 @@ FILTER_CONDITIONS = {
     TripFilter.SCHEDULED: Q(status=TripStatus.SCHEDULED),
     TripFilter.ENDED: ~Q(status__in=OPEN_TRIP_STATUSES),
 }
-
-
-@dataclass(frozen=True)
-class TripRow:
-    trip: Trip
-    exception: str | None
-    last_position: LastPosition | None
-    boarded_count: int
-
-    @property
-    def delay_minutes(self) -> int:
-        return round_to_minutes(self.last_position.delay_seconds) if self.last_position else 0
 
 
 def filter_today_trips(*, includes_tomorrow: bool = False) -> QuerySet[Any]:
@@ -112,30 +81,7 @@ def count_today_trips() -> dict[str, int]:
     )
 
 
-def load_trip_rows(keys: Sequence[tuple[Any, ...]]) -> list[TripRow]:
-    """Load the rows for one page of `list_today_keys`."""
-    trip_ids = [trip_id for trip_id, _ in keys]
-    trips = Trip.objects.select_related("line", "driver").only(*ROW_FIELDS).in_bulk(trip_ids)
-    positions = read_last_positions(trip_ids)
-    boarded_counts = dict(
-        Pickup.objects.filter(
-            trip_id__in=trip_ids, status__in=[PickupStatus.BOARDED, PickupStatus.DROPPED_OFF]
-        )
-        .values_list("trip_id")
-        .annotate(Count("id"))
-    )
-    return [
-        TripRow(
-            trip=trips[trip_id],
-            exception=exception,
-            last_position=positions.get(trip_id) or LastPosition.from_trip(trips[trip_id]),
-            boarded_count=boarded_counts.get(trip_id, 0),
-        )
-        for trip_id, exception in keys
-    ]
-
-
 def list_map_rows() -> list[TripRow]:
     """Return at most MAX_MAP_TRIP_COUNT running trips that have a position, exceptions first."""
     rows = load_trip_rows(list(list_today_keys(TripFilter.RUNNING)[:MAX_MAP_TRIP_COUNT]))
-    return [row for row in rows if row.last_position]
+    return [row for row in rows if row["position"]]

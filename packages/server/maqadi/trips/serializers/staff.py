@@ -20,15 +20,13 @@ class TripFilterQuerySerializer(SearchQuerySerializer):
 
 
 class StaffTripRowSerializer(TripSummarySerializer):
-    driver_name = serializers.CharField(source="trip.driver.display_name", allow_null=True)
-    rider_count = serializers.IntegerField(source="trip.rider_count")
+    driver_name = serializers.CharField(allow_null=True)
+    rider_count = serializers.IntegerField()
     boarded_count = serializers.IntegerField()
     exception = serializers.ChoiceField(TripException.choices, allow_null=True)
     delay_minutes = serializers.IntegerField()
-    position = PointField(source="last_position", allow_null=True)
-    position_updated_at = serializers.DateTimeField(
-        source="last_position.updated_at", allow_null=True
-    )
+    position = PointField(allow_null=True)
+    position_updated_at = serializers.DateTimeField(allow_null=True)
 
 
 class TripCountsSerializer(serializers.Serializer[Any]):

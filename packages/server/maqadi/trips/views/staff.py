@@ -8,11 +8,12 @@ from rest_framework.response import Response
 from maqadi.accounts.models import Role
 from maqadi.accounts.views import RoleView
 from maqadi.common.pagination import PageQuerySerializer, extend_list_schema, slice_page
-from maqadi.common.serialization import serialize_list, serialize_object
+from maqadi.common.serialization import serialize_object
 from maqadi.common.topics import Topic
 from maqadi.trips.models import Trip
 from maqadi.trips.selectors import staff, today
 from maqadi.trips.selectors.pickups import LoadedTrip
+from maqadi.trips.selectors.rows import load_trip_rows
 from maqadi.trips.serializers.staff import (
     StaffTripRowSerializer,
     StaffTripSerializer,
@@ -43,8 +44,7 @@ class TripListView(BaseStaffView):
         query = self.parse_query(TripFilterQuerySerializer)
         keys = today.list_today_keys(query.pop("filter"), **query)
         page_keys, next_offset = slice_page(keys, **self.parse_query(PageQuerySerializer))
-        results = serialize_list(StaffTripRowSerializer, today.load_trip_rows(page_keys))
-        return Response({"results": results, "next_offset": next_offset})
+        return Response({"results": load_trip_rows(page_keys), "next_offset": next_offset})
 
 
 class TripCountsView(BaseStaffView):
@@ -63,7 +63,7 @@ class TripMapView(BaseStaffView):
         responses=StaffTripRowSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        return Response(serialize_list(StaffTripRowSerializer, today.list_map_rows()))
+        return Response(today.list_map_rows())
 
 
 class TripView(BaseStaffView):
