@@ -13,6 +13,6 @@ def filter_riders(search: str = "") -> QuerySet[User]:
     return (
         User.objects.filter(build_user_filter(search), role=Role.RIDER)
         .exclude(full_name="")
-        .prefetch_related(Prefetch("seats", seats))
+        .prefetch_related(Prefetch("seats", seats, "sorted_seats"))
         .order_by("search_text", "id")
     )

@@ -18,7 +18,9 @@ class RiderSeatSerializer(SeatSerializer):
 
 
 class RiderSummarySerializer(RequestRiderSerializer):
-    seats = RiderSeatSerializer(many=True, help_text="Taken seats, then held ones.")
+    seats = RiderSeatSerializer(
+        source="sorted_seats", many=True, help_text="Taken seats, then held ones."
+    )
 
 
 class RiderDetailSerializer(RequestRiderSerializer):

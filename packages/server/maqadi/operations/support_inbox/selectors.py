@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import F, Prefetch, QuerySet
 
 from maqadi.accounts.search import build_user_filter
 from maqadi.bookings.selectors import filter_unended_periods
@@ -20,7 +20,11 @@ def filter_inbox_threads(
 
     `rider.paid_periods` holds the rider's current and prepaid subscriptions, in date order.
     """
-    periods = filter_unended_periods().select_related("seat", "line__driver")
+    periods = filter_unended_periods().annotate(
+        line_name=F("line__name"),
+        seat_number=F("seat__number"),
+        driver_name=F("line__driver__display_name"),
+    )
     threads: QuerySet[SupportThread] = (
         SupportThread.objects.filter(build_user_filter(search, "rider__"))
         .select_related("rider")

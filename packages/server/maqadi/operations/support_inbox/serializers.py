@@ -18,9 +18,9 @@ class InboxQuerySerializer(SearchQuerySerializer):
 
 
 class SupportRiderPeriodSerializer(serializers.Serializer[Subscription]):
-    line_name = serializers.CharField(source="line.name")
-    seat_number = serializers.IntegerField(source="seat.number")
-    driver_name = serializers.CharField(source="line.driver.display_name")
+    line_name = serializers.CharField()
+    seat_number = serializers.IntegerField()
+    driver_name = serializers.CharField()
 
 
 class SupportRiderSerializer(serializers.Serializer[User]):
