@@ -128,7 +128,7 @@ def test_tomorrow_follows_today_on_request(line, client):
 
 
 def test_row_has_exactly_the_fields_of_its_schema(running_trip):
-    (row,) = load_trip_rows([(running_trip.id, None)])
+    (row,) = load_trip_rows([(running_trip.trip.id, None)])
 
     assert row.keys() == StaffTripRowSerializer().fields.keys()
 

@@ -56,7 +56,7 @@ def list_service_dates() -> list[date]:
     return [today + timedelta(days=offset) for offset in SERVICE_DAY_OFFSETS]
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def sync_line_batch(line_ids: Sequence[int]) -> None:
     dates = list_service_dates()
     missing_trips = build_missing_trips(Line.objects.filter(id__in=line_ids), dates)
