@@ -11,6 +11,7 @@ from channels.testing import WebsocketCommunicator
 from django.db import connections
 from rest_framework.test import APIClient
 
+from maqadi.common.async_redis import get_async_redis
 from maqadi.common.redis import build_redis_key, get_redis_client
 from maqadi.config.base_settings import build_channel_layers
 from maqadi.config.routing import websocket_application
@@ -70,7 +71,13 @@ def staff_client(create_client, staff):
 
 
 @pytest.fixture
-async def open_socket(transactional_db):
+async def async_redis():
+    yield get_async_redis()
+    await get_async_redis().connection.disconnect()
+
+
+@pytest.fixture
+async def open_socket(transactional_db, async_redis):
     """Connect to `path` and send the authenticate message for `user` or `token`, if given."""
     communicators = []
 

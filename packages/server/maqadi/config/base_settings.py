@@ -137,7 +137,7 @@ def build_channel_layers(redis_url: str, prefix: str) -> dict[str, Any]:
     return {
         "default": {
             "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-            "CONFIG": {"hosts": [host], "prefix": prefix},
+            "CONFIG": {"hosts": [host], "prefix": prefix, "serializer_format": "orjson"},
         }
     }
 

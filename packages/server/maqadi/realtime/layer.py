@@ -1,19 +1,14 @@
-"""Events on the channel layer, and their publication from async code."""
+"""Events on the channel layer, and the encoding of socket messages."""
 
-import asyncio
 import json
-import logging
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from typing import Any, NotRequired, TypedDict
 
+import orjson
 from channels.layers import BaseChannelLayer, channel_layers
+from channels_redis.serializers import BaseMessageSerializer, registry
 from djangorestframework_camel_case.util import camelize
-from redis import RedisError
 from rest_framework.utils.encoders import JSONEncoder
-
-from maqadi.common.redis import REDIS_TIMEOUT_SECONDS
-
-logger = logging.getLogger(__name__)
 
 Message = Mapping[str, Any]
 
@@ -27,20 +22,19 @@ class GroupEvent(TypedDict):
     data: NotRequired[dict[str, Any]]
 
 
+class OrjsonSerializer(BaseMessageSerializer):  # type: ignore[misc]
+    """Costs less CPU per broadcast than the layer's default, msgpack."""
+
+    as_bytes = staticmethod(orjson.dumps)
+    from_bytes = staticmethod(orjson.loads)
+
+
+registry.register_serializer("orjson", OrjsonSerializer)
+
+
 def get_layer() -> BaseChannelLayer:
     return channel_layers["default"]
 
 
 def encode_message(message: Message) -> str:
     return json.dumps(camelize(message), cls=JSONEncoder, ensure_ascii=False, separators=(",", ":"))
-
-
-async def send_group_events(events: Iterable[tuple[str, GroupEvent]]) -> None:
-    """Publish each (group, event). A Redis failure is logged; sockets then close and reconnect."""
-    layer = get_layer()
-    try:
-        for group, event in events:
-            async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-                await layer.group_send(group, dict(event))
-    except (RedisError, OSError) as error:
-        logger.warning("Publishing to the channel layer failed: %r", error)

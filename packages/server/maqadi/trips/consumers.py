@@ -9,9 +9,8 @@ from rest_framework.exceptions import ValidationError
 from maqadi.accounts.models import Role, User
 from maqadi.realtime.consumers import SocketRefusedError, UserConsumer, run_database_call
 from maqadi.realtime.groups import CloseCode
-from maqadi.realtime.layer import GroupEvent, send_group_events
+from maqadi.realtime.layer import GroupEvent
 from maqadi.trips.live.broadcast import (
-    build_group_event,
     build_trip_group,
     extract_rider_progress,
     load_trip_broadcast,
@@ -85,11 +84,8 @@ class TripConsumer(UserConsumer):
         is_position = message.get("type") == "position" and message.get("tripId") == self.trip_id
         if self.tracker is None or not is_position:
             raise SocketRefusedError(CloseCode.INVALID_MESSAGE)
-        accepted = await run_database_call(self.tracker.add_position, parse_position(message))
-        if accepted:
-            await send_group_events([build_group_event(accepted.broadcast)])
-            if accepted.near_rider_ids:
-                await run_database_call(mark_riders_near, self.trip_id, accepted.near_rider_ids)
+        if near_rider_ids := await self.tracker.add_position_async(parse_position(message)):
+            await run_database_call(mark_riders_near, self.trip_id, near_rider_ids)
 
 
 def parse_position(message: dict[str, Any]) -> PositionReport:

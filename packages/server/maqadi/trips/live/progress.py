@@ -3,6 +3,7 @@
 import json
 from collections.abc import Sequence
 from datetime import UTC, datetime
+from functools import lru_cache
 
 from maqadi.common.clock import get_current_time
 from maqadi.common.geometry import Point
@@ -29,8 +30,14 @@ from maqadi.trips.models import (
 StopEstimates = Sequence[float | None]
 
 
+# All running trips format the same seconds: those of the next hour or two.
+@lru_cache(maxsize=2 * 60 * 60)
+def format_epoch_second(epoch_second: int) -> str:
+    return datetime.fromtimestamp(epoch_second, UTC).isoformat()
+
+
 def format_timestamp(timestamp: float) -> str:
-    return datetime.fromtimestamp(timestamp, UTC).isoformat(timespec="seconds")
+    return format_epoch_second(int(timestamp))
 
 
 def round_to_minutes(seconds: float) -> int:

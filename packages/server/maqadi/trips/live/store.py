@@ -17,7 +17,6 @@ STALE_AFTER_SECONDS = 90
 LATE_AFTER_SECONDS = 5 * 60
 # Bounds how long a plan can stay outdated after Redis missed its deletion.
 PLAN_TTL_SECONDS = 5 * 60
-TRACKING_TTL_SECONDS = 6 * 60 * 60
 MAX_TRACE_BATCH_SIZE = 10_000
 
 
@@ -53,6 +52,10 @@ def build_trip_key(trip_id: int, kind: str) -> str:
     return build_redis_key("trip", trip_id, kind)
 
 
+def build_late_trips_key() -> str:
+    return build_redis_key("late_trips")
+
+
 def read_values(keys: Sequence[str]) -> list[str | None]:
     """Read `keys`. While Redis is down they read as missing, so that PostgreSQL's copy is used."""
     try:
@@ -83,7 +86,7 @@ def read_recently_late_trip_ids(timestamp: float) -> list[int]:
     """Return the trips that had a late position in the STALE_AFTER_SECONDS before `timestamp`."""
     try:
         trip_ids = get_redis_client().zrangebyscore(
-            build_redis_key("late_trips"), timestamp - STALE_AFTER_SECONDS, "+inf"
+            build_late_trips_key(), timestamp - STALE_AFTER_SECONDS, "+inf"
         )
     except RedisError:
         logger.warning("Reading the late trips from Redis failed.")
@@ -101,28 +104,6 @@ def delete_plan(trip_id: int) -> None:
         get_redis_client().delete(build_trip_key(trip_id, "plan"))
     except RedisError:
         logger.warning("Deleting the plan of trip %d from Redis failed.", trip_id)
-
-
-def write_estimator(trip_id: int, estimator_json: str) -> None:
-    key = build_trip_key(trip_id, "estimator")
-    get_redis_client().set(key, estimator_json, ex=TRACKING_TTL_SECONDS)
-
-
-def write_position(
-    trip_id: int, estimator_json: str, position: LastPosition, recorded_timestamp: float
-) -> None:
-    """Store an accepted position in one round trip."""
-    trace_key = build_trip_key(trip_id, "trace")
-    pipeline = get_redis_client().pipeline(transaction=False)
-    pipeline.set(build_trip_key(trip_id, "estimator"), estimator_json, ex=TRACKING_TTL_SECONDS)
-    pipeline.set(build_trip_key(trip_id, "position"), json.dumps(position), ex=TRACKING_TTL_SECONDS)
-    pipeline.rpush(trace_key, json.dumps([position.lat, position.lng, recorded_timestamp]))
-    pipeline.expire(trace_key, TRACKING_TTL_SECONDS)
-    if position.is_late:
-        late_key = build_redis_key("late_trips")
-        pipeline.zadd(late_key, {str(trip_id): position.timestamp})
-        pipeline.zremrangebyscore(late_key, 0, position.timestamp - STALE_AFTER_SECONDS)
-    pipeline.execute()
 
 
 def pop_trace_rows(trip_ids: Sequence[int]) -> dict[int, list[list[float]]]:

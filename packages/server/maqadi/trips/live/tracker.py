@@ -1,19 +1,25 @@
 """Processes a driver's positions against the plan in Redis, without SQL per position."""
 
-import json
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+import orjson
 from django.db import transaction
 
 from maqadi.common.clock import get_current_time
 from maqadi.common.geometry import Point, compute_distance_meters
-from maqadi.trips.eta import Position, TripEstimator
+from maqadi.realtime.consumers import run_database_call
+from maqadi.trips.eta import Position
 from maqadi.trips.live import store
 from maqadi.trips.live.broadcast import build_trip_broadcast
-from maqadi.trips.live.messages import TripBroadcast
 from maqadi.trips.live.plan import TripPlan, build_trip_plan
+from maqadi.trips.live.position_writer import (
+    AcceptedPosition,
+    PositionUpdate,
+    write_update,
+    write_update_async,
+)
 from maqadi.trips.live.progress import (
     build_trip_progress,
     compute_delay_seconds,
@@ -29,6 +35,8 @@ NEAR_DISTANCE_METERS = 1000
 # order: the phone's clock was set back.
 CLOCK_SETBACK_SECONDS = 60
 CLOCK_SETBACK_GAP_SECONDS = 30
+# A write fails only when another write to the same trip came between its read and itself.
+MAX_WRITE_ATTEMPTS = 3
 
 
 @dataclass(frozen=True)
@@ -37,13 +45,6 @@ class PositionReport:
     lng: float
     recorded_at: datetime | None = None
     accuracy: float | None = None
-
-
-@dataclass(frozen=True)
-class AcceptedPosition:
-    broadcast: TripBroadcast
-    # Waiting riders whose pickup point is within NEAR_DISTANCE_METERS.
-    near_rider_ids: list[UUID]
 
 
 @transaction.atomic
@@ -55,7 +56,52 @@ def rebuild_trip_plan(trip_id: int) -> TripPlan:
     return plan
 
 
-def find_near_riders(plan: TripPlan, point: Point) -> list[UUID]:
+class TripState:
+    """A decoded copy of a trip's values in Redis, which each position advances."""
+
+    def __init__(self, trip_id: int) -> None:
+        plan_json, estimator_json, self.last_position = store.read_live_values(trip_id)
+        self.plan = TripPlan.decode(plan_json) if plan_json else rebuild_trip_plan(trip_id)
+        self.plan_json = plan_json or self.plan.encode()
+        self.estimator = restore_estimator(self.plan, estimator_json)
+        self.estimator_json = estimator_json or ""
+
+    def is_clock_set_back(self, recorded_timestamp: float, current_timestamp: float) -> bool:
+        previous = self.estimator.last_position
+        if previous is None or previous.timestamp - recorded_timestamp < CLOCK_SETBACK_SECONDS:
+            return False
+        return (
+            self.last_position is None
+            or current_timestamp - self.last_position.timestamp >= CLOCK_SETBACK_GAP_SECONDS
+        )
+
+    def apply_report(self, report: PositionReport) -> PositionUpdate:
+        """Filter `report` and advance this copy, without I/O. Return what Redis must store."""
+        plan, now = self.plan, get_current_time()
+        # A clock that runs ahead must not make every later position look out of order.
+        recorded_timestamp = min(report.recorded_at or now, now).timestamp()
+        if self.is_clock_set_back(recorded_timestamp, now.timestamp()):
+            self.estimator = plan.build_estimator(None)
+        point = Point(report.lat, report.lng)
+        accepted = None
+        if self.estimator.add_position(Position(point, recorded_timestamp, report.accuracy)):
+            estimates = estimate_stops(plan, self.estimator)
+            delay_seconds = compute_delay_seconds(plan, estimates, now.timestamp())
+            self.last_position = store.LastPosition(*point, now.timestamp(), round(delay_seconds))
+            progress = build_trip_progress(plan, self.last_position, estimates)
+            accepted = AcceptedPosition(
+                self.last_position, recorded_timestamp, build_trip_broadcast(plan, progress)
+            )
+        source_json = self.plan_json + self.estimator_json
+        self.estimator_json = orjson.dumps([plan.signature, self.estimator.export_state()]).decode()
+        return PositionUpdate(plan.trip_id, source_json, self.estimator_json, accepted)
+
+
+def find_near_riders(plan: TripPlan, update: PositionUpdate) -> list[UUID]:
+    """Return the waiting riders whose pickup point is within NEAR_DISTANCE_METERS."""
+    if update.accepted is None:
+        return []
+    point = Point(update.accepted.position.lat, update.accepted.position.lng)
     return [
         UUID(pickup.rider_id)
         for pickup in plan.pickups
@@ -65,56 +111,30 @@ def find_near_riders(plan: TripPlan, point: Point) -> list[UUID]:
 
 
 class TripTracker:
-    """Redis holds the state; a tracker only reuses its decoded form while that is unchanged."""
+    """Redis holds the state; a tracker only reuses its copy while Redis accepts its writes."""
 
     def __init__(self, trip_id: int, driver_user_id: UUID) -> None:
         self.trip_id = trip_id
         self.driver_user_id = str(driver_user_id)
-        self.source_json: tuple[str | None, str | None] = (None, None)
-        self.decoded: tuple[TripPlan, TripEstimator] | None = None
+        self.written_state: TripState | None = None
 
-    def load_state(self) -> tuple[TripPlan, TripEstimator]:
-        plan_json, estimator_json, _ = store.read_live_values(self.trip_id)
-        if not (plan_json and self.decoded and self.source_json == (plan_json, estimator_json)):
-            plan = TripPlan.decode(plan_json) if plan_json else rebuild_trip_plan(self.trip_id)
-            self.decoded = (plan, restore_estimator(plan, estimator_json))
-            self.source_json = (plan_json, estimator_json)
-        return self.decoded
+    def add_position(self, report: PositionReport) -> list[UUID]:
+        """Filter, store and publish `report` if its sender may send. Return the near riders."""
+        self.written_state = None
+        for _ in range(MAX_WRITE_ATTEMPTS):
+            state = TripState(self.trip_id)
+            plan = state.plan
+            if plan.status != TripStatus.RUNNING or plan.driver_user_id != self.driver_user_id:
+                break
+            if write_update(update := state.apply_report(report)):
+                self.written_state = state
+                return find_near_riders(plan, update)
+        return []
 
-    def is_clock_set_back(
-        self, estimator: TripEstimator, recorded_timestamp: float, current_timestamp: float
-    ) -> bool:
-        previous = estimator.last_position
-        if previous is None or previous.timestamp - recorded_timestamp < CLOCK_SETBACK_SECONDS:
-            return False
-        accepted = store.read_live_values(self.trip_id).last_position
-        return (
-            accepted is None or current_timestamp - accepted.timestamp >= CLOCK_SETBACK_GAP_SECONDS
-        )
-
-    def add_position(self, report: PositionReport) -> AcceptedPosition | None:
-        """Filter and store `report`. Return None when it is dropped or the sender may not send."""
-        plan, estimator = self.load_state()
-        if plan.status != TripStatus.RUNNING or plan.driver_user_id != self.driver_user_id:
-            return None
-        now = get_current_time()
-        # A clock that runs ahead must not make every later position look out of order.
-        recorded_timestamp = min(report.recorded_at or now, now).timestamp()
-        if self.is_clock_set_back(estimator, recorded_timestamp, now.timestamp()):
-            estimator = plan.build_estimator(None)
-            self.decoded = (plan, estimator)
-        point = Point(report.lat, report.lng)
-        is_accepted = estimator.add_position(Position(point, recorded_timestamp, report.accuracy))
-        estimator_json = json.dumps([plan.signature, estimator.export_state()])
-        self.source_json = (self.source_json[0], estimator_json)
-        if not is_accepted:
-            # The state also counts dropped positions, to recover from a bad first fix.
-            store.write_estimator(self.trip_id, estimator_json)
-            return None
-
-        estimates = estimate_stops(plan, estimator)
-        delay_seconds = compute_delay_seconds(plan, estimates, now.timestamp())
-        position = store.LastPosition(point.lat, point.lng, now.timestamp(), round(delay_seconds))
-        store.write_position(self.trip_id, estimator_json, position, recorded_timestamp)
-        progress = build_trip_progress(plan, position, estimates)
-        return AcceptedPosition(build_trip_broadcast(plan, progress), find_near_riders(plan, point))
+    async def add_position_async(self, report: PositionReport) -> list[UUID]:
+        """Do the same on the event loop and without a read, while nobody else changes the trip."""
+        if state := self.written_state:
+            update = state.apply_report(report)
+            if await write_update_async(update):
+                return find_near_riders(state.plan, update)
+        return await run_database_call(self.add_position, report)

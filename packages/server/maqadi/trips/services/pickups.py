@@ -11,9 +11,8 @@ from maqadi.accounts.models import User
 from maqadi.common.clock import get_current_time
 from maqadi.common.topics import Topic
 from maqadi.notifications.models import NotificationType
-from maqadi.realtime.services import publish_change, publish_events
+from maqadi.realtime.services import publish_change
 from maqadi.trips.errors import NoShowTooEarlyError, PickupTransitionInvalidError
-from maqadi.trips.live.broadcast import build_group_event
 from maqadi.trips.live.messages import select_rider_progress
 from maqadi.trips.live.progress import load_trip_progress
 from maqadi.trips.live.tracker import PositionReport, TripTracker
@@ -133,8 +132,5 @@ def mark_riders_near(trip_id: int, rider_ids: Collection[UUID]) -> None:
 
 def record_position(user: User, trip_id: int, report: PositionReport) -> None:
     """Process one position that arrives outside the driver's socket."""
-    accepted = TripTracker(trip_id, user.id).add_position(report)
-    if accepted:
-        publish_events([build_group_event(accepted.broadcast)])
-        if accepted.near_rider_ids:
-            mark_riders_near(trip_id, accepted.near_rider_ids)
+    if near_rider_ids := TripTracker(trip_id, user.id).add_position(report):
+        mark_riders_near(trip_id, near_rider_ids)
