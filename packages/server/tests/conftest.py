@@ -8,7 +8,7 @@ import hypothesis
 import pytest
 from asgiref.sync import sync_to_async
 from channels.testing import WebsocketCommunicator
-from django.db import connections
+from django.db import close_old_connections, connections
 from rest_framework.test import APIClient
 
 from maqadi.common.async_redis import get_async_redis
@@ -77,8 +77,11 @@ async def async_redis():
 
 
 @pytest.fixture
-async def open_socket(transactional_db, async_redis):
+async def open_socket(transactional_db, async_redis, monkeypatch):
     """Connect to `path` and send the authenticate message for `user` or `token`, if given."""
+    # The communicator replaces `close_old_connections` with `no_op` to protect a test's
+    # transaction. These tests have none, and the pool threads' connections would stay open.
+    monkeypatch.setattr("channels.testing.application.no_op", close_old_connections)
     communicators = []
 
     async def connect_socket(path, *, user=None, token=None):
