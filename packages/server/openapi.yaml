@@ -4514,7 +4514,7 @@ components:
       - results
     HeartbeatMessage:
       type: object
-      description: Sent every 20 seconds.
+      description: Sent after about 20 seconds without another message.
       properties:
         type:
           $ref: '#/components/schemas/HeartbeatMessageType'

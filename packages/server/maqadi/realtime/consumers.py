@@ -16,14 +16,13 @@ from redis import RedisError
 from maqadi.accounts.models import Role, User
 from maqadi.accounts.selectors import find_user_by_token
 from maqadi.realtime.groups import STAFF_GROUP, CloseCode, build_session_group, build_user_group
+from maqadi.realtime.heartbeats import heartbeat_timer
 from maqadi.realtime.hub import hub
 from maqadi.realtime.layer import GroupEvent, Message, encode_message
 
 logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-HEARTBEAT_INTERVAL_SECONDS = 20
-HEARTBEAT_TEXT = encode_message({"type": "heartbeat"})
 MAX_MESSAGE_LENGTH = 1024
 RATE_WINDOW_SECONDS = 10
 MAX_MESSAGES_PER_WINDOW = 100
@@ -56,7 +55,8 @@ class GroupConsumer(AsyncWebsocketConsumer):
         self.joined_groups: list[str] = []
         self.is_authenticated = False
         self.is_closed = False
-        self.heartbeat_task: asyncio.Task[None] | None = None
+        self.idle_tick_count = 0
+        self.timeout_task: asyncio.Task[None] | None = None
         self.window_start_time = 0.0
         self.window_message_count = 0
 
@@ -83,6 +83,7 @@ class GroupConsumer(AsyncWebsocketConsumer):
 
     async def send_text(self, text: str) -> None:
         if not self.is_closed:
+            self.idle_tick_count = 0
             await self.send(text)
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
@@ -104,14 +105,14 @@ class GroupConsumer(AsyncWebsocketConsumer):
                 await getattr(self, get_handler_name(event))(event)
         finally:
             self.is_closed = True
-            if self.heartbeat_task:
-                self.heartbeat_task.cancel()
+            self._cancel_timeout()
+            heartbeat_timer.remove_receiver(self)
             for group in self.joined_groups:
                 hub.remove_member(group, self)
 
     async def connect(self) -> None:
         await self.accept()
-        self.heartbeat_task = asyncio.create_task(self._send_heartbeats())
+        self.timeout_task = asyncio.create_task(self._close_after_timeout())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.is_closed:
@@ -137,6 +138,8 @@ class GroupConsumer(AsyncWebsocketConsumer):
             raise SocketRefusedError(CloseCode.TOKEN_INVALID)
         await self.open_feed(token)
         self.is_authenticated = True
+        self._cancel_timeout()
+        heartbeat_timer.add_receiver(self)
         await self.send_message({"type": "ready"})
 
     def _check_message_rate(self) -> None:
@@ -147,13 +150,14 @@ class GroupConsumer(AsyncWebsocketConsumer):
         if self.window_message_count > MAX_MESSAGES_PER_WINDOW:
             raise SocketRefusedError(CloseCode.RATE_LIMITED)
 
-    async def _send_heartbeats(self) -> None:
+    async def _close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        if not self.is_authenticated:
-            await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
-        while not self.is_closed:
-            await self.send_text(HEARTBEAT_TEXT)
-            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+        await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    def _cancel_timeout(self) -> None:
+        if self.timeout_task:
+            self.timeout_task.cancel()
+            self.timeout_task = None
 
 
 class UserConsumer(GroupConsumer):

@@ -15,7 +15,7 @@ class ReadyMessageSerializer(serializers.Serializer[None]):
 
 @register_socket_message
 class HeartbeatMessageSerializer(serializers.Serializer[None]):
-    """Sent every 20 seconds."""
+    """Sent after about 20 seconds without another message."""
 
     type = serializers.ChoiceField(["heartbeat"])
 

@@ -2,7 +2,7 @@
 
 const FINAL_CLOSE_CODES = [4401, 4403];
 const CONNECT_TIMEOUT_MS = 10_000;
-// The server sends a heartbeat every 20 s.
+// The server sends a message or a heartbeat at least every 20 s.
 const HEARTBEAT_TIMEOUT_MS = 45_000;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5000;
