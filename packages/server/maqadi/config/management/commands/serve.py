@@ -5,17 +5,16 @@ import os
 from argparse import ArgumentParser
 from typing import Any
 
-from daphne.server import Server
 from django.conf import settings
 from django.core.management.base import BaseCommand, CommandError
 from django.utils.module_loading import import_string
 
 from maqadi.config.asgi import application
 from maqadi.config.daphne_limits import install_body_limit
+from maqadi.config.daphne_scans import InfrequentScanServer
 from maqadi.config.daphne_sockets import install_direct_writes
 
 LISTEN_BACKLOG = 2048
-# daphne applies this to sent messages too, and a full bus's progress is about 10 KiB.
 # Consumers refuse much smaller client messages themselves.
 MAX_WEBSOCKET_BYTES = 32 * 1024
 # Pings only find dead clients; the consumers' heartbeats keep proxies and clients connected.
@@ -44,7 +43,7 @@ class Command(BaseCommand):
         settings.DATABASES["default"]["OPTIONS"]["pool"] = POOL_OPTIONS
         install_body_limit()
         install_direct_writes()
-        server = Server(
+        server = InfrequentScanServer(
             application,
             endpoints=[f"tcp:port={port}:interface={host}:backlog={LISTEN_BACKLOG}"],
             proxy_forwarded_address_header="X-Forwarded-For" if behind_proxy else None,
