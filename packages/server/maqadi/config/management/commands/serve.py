@@ -21,8 +21,9 @@ MAX_WEBSOCKET_BYTES = 32 * 1024
 PING_INTERVAL_SECONDS = 120
 # Only this process pools connections: a prefork worker would rebuild its pool for each task.
 POOL_OPTIONS = {"min_size": 2, "max_size": 12, "timeout": 10, "reconnect_timeout": 5}
-# Fewer collections of a frozen heap keep the p99 latency of socket messages low.
-GC_THRESHOLDS = (50_000, 20, 100)
+# A collection stalls every request and socket. Young ones stay at a few milliseconds, and full
+# ones, which visit the objects of every open socket, are rare.
+GC_THRESHOLDS = (2_000, 3, 100)
 
 
 class Command(BaseCommand):
