@@ -7,8 +7,9 @@ from typing import Any, NotRequired, TypedDict
 import orjson
 from channels.layers import BaseChannelLayer, channel_layers
 from channels_redis.serializers import BaseMessageSerializer, registry
-from djangorestframework_camel_case.util import camelize
 from rest_framework.utils.encoders import JSONEncoder
+
+from maqadi.common.camel_case import camelize_keys
 
 Message = Mapping[str, Any]
 
@@ -37,4 +38,6 @@ def get_layer() -> BaseChannelLayer:
 
 
 def encode_message(message: Message) -> str:
-    return json.dumps(camelize(message), cls=JSONEncoder, ensure_ascii=False, separators=(",", ":"))
+    return json.dumps(
+        camelize_keys(dict(message)), cls=JSONEncoder, ensure_ascii=False, separators=(",", ":")
+    )
