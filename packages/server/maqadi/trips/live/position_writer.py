@@ -28,10 +28,10 @@ def compute_digest(text: str) -> str:
     return sha1(text.encode(), usedforsecurity=False).hexdigest()
 
 
-# ARGV ends after `estimator` for a dropped position, and after `event` for one that is not late.
+# ARGV ends after `estimator` for a dropped position, and after `trip_id` for one that is not late.
 WRITE_SCRIPT = f"""
 local plan_key, estimator_key, position_key, trace_key, late_key = unpack(KEYS)
-local digest, estimator, position, trace_row, channel, event, trip_id, timestamp = unpack(ARGV)
+local digest, estimator, position, trace_row, channel, event, trip_id, late_at = unpack(ARGV)
 local source = redis.call('MGET', plan_key, estimator_key)
 if redis.sha1hex((source[1] or '') .. (source[2] or '')) ~= digest then return 0 end
 redis.call('SET', estimator_key, estimator, 'EX', {TRACKING_TTL_SECONDS})
@@ -41,9 +41,11 @@ if position then
     redis.call('EXPIRE', trace_key, {TRACKING_TTL_SECONDS})
     redis.call('PUBLISH', channel, event)
 end
-if trip_id then
-    redis.call('ZADD', late_key, timestamp, trip_id)
-    redis.call('ZREMRANGEBYSCORE', late_key, 0, timestamp - {STALE_AFTER_SECONDS})
+if late_at then
+    redis.call('ZADD', late_key, late_at, trip_id)
+    redis.call('ZREMRANGEBYSCORE', late_key, 0, late_at - {STALE_AFTER_SECONDS})
+elseif position then
+    redis.call('ZREM', late_key, trip_id)
 end
 return 1
 """
@@ -78,9 +80,10 @@ def build_script_call(update: PositionUpdate) -> tuple[list[str], list[str | byt
             orjson.dumps(tuple(position)),
             orjson.dumps([position.lat, position.lng, recorded_timestamp]),
             *encode_publication(*build_group_event(broadcast)),
+            update.trip_id,
         ]
         if position.is_late:
-            arguments += [update.trip_id, position.timestamp]
+            arguments.append(position.timestamp)
     return keys, arguments
 
 

@@ -1,11 +1,11 @@
 """The Redis keys of a running trip: plan, estimator state, last position and unsaved trace."""
 
-import json
 import logging
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import NamedTuple, Self, cast
 
+import orjson
 from redis import RedisError
 
 from maqadi.common.redis import build_redis_key, get_redis_client
@@ -69,21 +69,21 @@ def read_live_values(trip_id: int) -> LiveValues:
     plan_json, estimator_json, position_json = read_values(
         [build_trip_key(trip_id, kind) for kind in ("plan", "estimator", "position")]
     )
-    last_position = LastPosition(*json.loads(position_json)) if position_json else None
+    last_position = LastPosition(*orjson.loads(position_json)) if position_json else None
     return LiveValues(plan_json, estimator_json, last_position)
 
 
 def read_last_positions(trip_ids: Sequence[int]) -> dict[int, LastPosition]:
     values = read_values([build_trip_key(trip_id, "position") for trip_id in trip_ids])
     return {
-        trip_id: LastPosition(*json.loads(value))
+        trip_id: LastPosition(*orjson.loads(value))
         for trip_id, value in zip(trip_ids, values, strict=True)
         if value
     }
 
 
-def read_recently_late_trip_ids(timestamp: float) -> list[int]:
-    """Return the trips that had a late position in the STALE_AFTER_SECONDS before `timestamp`."""
+def read_late_trip_ids(timestamp: float) -> list[int]:
+    """Return the trips whose last position is late, and is not stale at `timestamp`."""
     try:
         trip_ids = get_redis_client().zrangebyscore(
             build_late_trips_key(), timestamp - STALE_AFTER_SECONDS, "+inf"
@@ -112,7 +112,7 @@ def pop_trace_rows(trip_ids: Sequence[int]) -> dict[int, list[list[float]]]:
     for trip_id in trip_ids:
         pipeline.lpop(build_trip_key(trip_id, "trace"), MAX_TRACE_BATCH_SIZE)
     return {
-        trip_id: [json.loads(row) for row in rows]
+        trip_id: [orjson.loads(row) for row in rows]
         for trip_id, rows in zip(trip_ids, pipeline.execute(), strict=True)
         if rows
     }

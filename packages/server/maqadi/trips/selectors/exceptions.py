@@ -13,7 +13,7 @@ from maqadi.trips.live.store import (
     LATE_AFTER_SECONDS,
     STALE_AFTER_SECONDS,
     read_last_positions,
-    read_recently_late_trip_ids,
+    read_late_trip_ids,
 )
 from maqadi.trips.models import OPEN_TRIP_STATUSES, Trip, TripStatus
 
@@ -47,17 +47,11 @@ def find_stale_trip_ids(now: datetime) -> list[int]:
     ]
 
 
-def find_late_trip_ids(now: datetime) -> list[int]:
-    positions = read_last_positions(read_recently_late_trip_ids(now.timestamp()))
-    return [trip_id for trip_id, position in positions.items() if position.is_late]
-
-
 def annotate_exception(trips: QuerySet[Trip]) -> QuerySet[Any]:
     """Add `exception`: the first TripException that applies, or null."""
     now = get_current_time()
-    return trips.annotate(
-        exception=build_exception_case(find_stale_trip_ids(now), find_late_trip_ids(now))
-    )
+    stale_ids, late_ids = find_stale_trip_ids(now), read_late_trip_ids(now.timestamp())
+    return trips.annotate(exception=build_exception_case(stale_ids, late_ids))
 
 
 def find_trip_exception(trip: Trip, progress: TripProgress) -> str | None:
