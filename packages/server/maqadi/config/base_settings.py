@@ -129,7 +129,10 @@ LOGGING = {
 
 
 def build_databases(database_url: str) -> dict[str, Any]:
-    return {"default": env.db_url_config(database_url, engine="maqadi.config.postgresql")}
+    database = env.db_url_config(database_url, engine="maqadi.config.postgresql")
+    # PostgreSQL's default cost assumes a spinning disk, and makes a search scan a whole table.
+    database["OPTIONS"] = {"options": "-c random_page_cost=1.1", **database.get("OPTIONS", {})}
+    return {"default": database}
 
 
 def build_channel_layers(redis_url: str, prefix: str) -> dict[str, Any]:
