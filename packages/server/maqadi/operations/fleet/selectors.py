@@ -2,6 +2,7 @@
 
 from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
 
+from maqadi.accounts.models import Role
 from maqadi.accounts.search import build_user_filter
 from maqadi.common.text import normalize_search_text
 from maqadi.lines.models import Driver, Line, Vehicle
@@ -13,8 +14,9 @@ def build_plate_key(plate: str) -> str:
 
 def filter_drivers(*, search: str = "", is_assignable: bool = False) -> QuerySet[Driver]:
     """Order by active, then unverified; with `is_assignable`, drivers without a line come first."""
+    # Every driver has that role; the condition lets an index skip the riders' rows.
     drivers = (
-        Driver.objects.filter(build_user_filter(search, prefix="user__"))
+        Driver.objects.filter(build_user_filter(search, prefix="user__"), user__role=Role.DRIVER)
         .select_related("user")
         .prefetch_related(_prefetch_active_lines())
     )
