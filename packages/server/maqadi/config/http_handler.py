@@ -45,4 +45,7 @@ class SingleThreadCallHandler(ASGIHandler):
 
 def _buffer_response(response: Any) -> HttpResponse:
     """Read a static file's response before its file is closed."""
-    return HttpResponse(response.getvalue(), status=response.status_code, headers=response.headers)
+    buffered_response = HttpResponse(response.getvalue(), status=response.status_code)
+    # The constructor adds `Content-Type: text/html`, which a cache would copy from a 304.
+    buffered_response.headers = response.headers
+    return buffered_response

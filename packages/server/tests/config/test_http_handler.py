@@ -6,9 +6,11 @@ from django.core.signals import request_finished, request_started
 from maqadi.config.asgi import application
 from maqadi.config.http_handler import SingleThreadCallHandler
 
+STATIC_PATH = "/static/leaflet/leaflet.js"
 
-async def send_request(handler, path):
-    communicator = HttpCommunicator(handler, "GET", path, headers=[(b"host", b"test")])
+
+async def send_request(handler, path, headers=()):
+    communicator = HttpCommunicator(handler, "GET", path, headers=[(b"host", b"test"), *headers])
     response = await communicator.get_response(timeout=10)
     await communicator.wait(timeout=10)
     return response
@@ -21,13 +23,21 @@ async def test_a_request_passes_through_the_middleware_to_its_view(transactional
 
 
 async def test_a_static_file_is_sent_whole(transactional_db):
-    response = await send_request(application, "/static/leaflet/leaflet.js")
+    response = await send_request(application, STATIC_PATH)
 
     assert len(response["body"]) == int(dict(response["headers"])[b"Content-Length"]) > 100_000
 
 
-async def test_a_request_starts_and_finishes_in_one_thread_that_outlives_it(transactional_db):
-    handler = SingleThreadCallHandler()
+async def test_an_unmodified_static_file_has_no_content_type(transactional_db):
+    etag = dict((await send_request(application, STATIC_PATH))["headers"])[b"ETag"]
+
+    response = await send_request(application, STATIC_PATH, [(b"if-none-match", etag)])
+
+    assert (response["status"], dict(response["headers"]).get(b"Content-Type")) == (304, None)
+
+
+async def record_signal_threads(handler):
+    """Return the threads that sent one request's `request_started` and `request_finished`."""
     threads = []
 
     def record_thread(**kwargs):
@@ -35,11 +45,21 @@ async def test_a_request_starts_and_finishes_in_one_thread_that_outlives_it(tran
 
     request_started.connect(record_thread)
     request_finished.connect(record_thread)
-
     await send_request(handler, "/config")
+    return threads
 
-    start_thread, finish_thread = threads
+
+async def test_a_request_starts_and_finishes_in_one_thread(transactional_db):
+    start_thread, finish_thread = await record_signal_threads(SingleThreadCallHandler())
+
     assert start_thread is finish_thread
+
+
+async def test_a_thread_outlives_its_request(transactional_db):
+    handler = SingleThreadCallHandler()
+
+    start_thread, _ = await record_signal_threads(handler)
+
     assert start_thread.is_alive()
 
 
