@@ -106,3 +106,19 @@ async def test_position_is_stored_after_a_failed_write(tracker, async_redis, err
         await tracker.add_position_async(NEXT_REPORT)
 
     assert read_last_lat(tracker) == NEXT_REPORT.lat
+
+
+async def test_position_is_stored_once_after_a_lost_reply(tracker, monkeypatch, set_time):
+    write_update_async = tracker_module.write_update_async
+
+    async def write_and_time_out(update):
+        await write_update_async(update)
+        set_time("2027-01-10T07:00:06")
+        return False
+
+    monkeypatch.setattr(tracker_module, "write_update_async", write_and_time_out)
+
+    await tracker.add_position_async(NEXT_REPORT)
+
+    trace_rows = store.pop_trace_rows([tracker.trip_id])[tracker.trip_id]
+    assert [row[0] for row in trace_rows] == [DISTANT_POINT[0], NEXT_REPORT.lat]

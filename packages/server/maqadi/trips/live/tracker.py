@@ -1,7 +1,7 @@
 """Processes a driver's positions against the plan in Redis, without SQL per position."""
 
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import dataclass, replace
+from datetime import UTC, datetime
 from uuid import UUID
 
 import orjson
@@ -132,9 +132,14 @@ class TripTracker:
         return []
 
     async def add_position_async(self, report: PositionReport) -> list[UUID]:
-        """Do the same on the event loop and without a read, while nobody else changes the trip."""
+        """Write from `written_state` on the event loop, or else run `add_position` in a thread."""
         if state := self.written_state:
             update = state.apply_report(report)
             if await write_update_async(update):
                 return find_near_riders(state.plan, update)
+            if update.accepted:
+                # Redis may have run the script before a timeout. The position filter drops the
+                # repeat only if its timestamp is the same.
+                recorded_at = datetime.fromtimestamp(update.accepted.recorded_timestamp, UTC)
+                report = replace(report, recorded_at=recorded_at)
         return await run_database_call(self.add_position, report)
