@@ -7,6 +7,7 @@ from django.http import Http404
 from rest_framework.exceptions import ValidationError
 
 from maqadi.accounts.models import Role, User
+from maqadi.common.serialization import validate_data
 from maqadi.realtime.consumers import SocketRefusedError, UserConsumer, run_database_call
 from maqadi.realtime.groups import CloseCode
 from maqadi.realtime.layer import GroupEvent
@@ -20,9 +21,6 @@ from maqadi.trips.live.tracker import PositionReport, TripTracker, rebuild_trip_
 from maqadi.trips.models import OPEN_TRIP_STATUSES, PickupStatus
 from maqadi.trips.serializers.progress import PositionReportSerializer
 from maqadi.trips.services.pickups import mark_riders_near
-
-# Shared because building a serializer's fields costs more than validating with them.
-POSITION_SERIALIZER = PositionReportSerializer()
 
 
 class TripConsumer(UserConsumer):
@@ -90,8 +88,8 @@ class TripConsumer(UserConsumer):
 
 def parse_position(message: dict[str, Any]) -> PositionReport:
     try:
-        values = POSITION_SERIALIZER.run_validation(
-            {**message, "recorded_at": message.get("recordedAt")}
+        values = validate_data(
+            PositionReportSerializer, {**message, "recorded_at": message.get("recordedAt")}
         )
     except ValidationError as error:
         raise SocketRefusedError(CloseCode.INVALID_MESSAGE) from error
