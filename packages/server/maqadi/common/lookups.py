@@ -8,7 +8,7 @@ from django.db.models import BooleanField, F, Func, Q, Value
 def build_id_filter(field_name: str, ids: Iterable[int]) -> Q:
     """Match rows whose `field_name` is in `ids`.
 
-    `__in` prepares, places and escapes one parameter per id; this sends one array literal.
+    `__in` prepares and escapes one parameter per id; this sends one array literal.
     """
     array = Func(
         Value("{" + ",".join(map(str, ids)) + "}"), template="ANY(%(expressions)s::bigint[])"

@@ -60,6 +60,6 @@ class Command(BaseCommand):
         server.run()
         if server.abort_start:
             raise CommandError(f"Cannot listen on {host}:{port}")
-        # A normal exit joins request threads that wait on the stopped event loop, and hangs.
+        # A normal exit joins the request threads, which may be waiting for a lock or a provider.
         # PostgreSQL rolls back their transactions.
         os._exit(0)
